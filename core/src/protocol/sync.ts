@@ -1,0 +1,81 @@
+import {z} from 'zod';
+import {
+  hasEqualContent,
+  includesAllEdits,
+  recordChangeSchema,
+  type LogbookRecord,
+} from '../records';
+import {cursorSchema} from './cursor';
+import {membershipSchema} from './unit';
+
+export const MAX_SYNC_BATCH_SIZE = 1000;
+
+/** Each change is validated separately, so that an invalid record blocks no other. */
+export const pushRequestSchema = z.object({
+  changes: z
+    .array(z.object({type: z.string(), record: z.unknown()}))
+    .max(MAX_SYNC_BATCH_SIZE),
+});
+
+const resultFields = {type: z.string(), id: z.string()};
+const serverRecordSchema = z.record(z.string(), z.unknown());
+
+export const pushResultSchema = z.discriminatedUnion('outcome', [
+  z.object({
+    ...resultFields,
+    outcome: z.literal('accepted'),
+    /** Present when nothing was written: the server's copy supersedes the pushed record. */
+    record: serverRecordSchema.optional(),
+  }),
+  z.object({
+    ...resultFields,
+    outcome: z.literal('conflict'),
+    record: serverRecordSchema,
+  }),
+  z.object({
+    ...resultFields,
+    outcome: z.literal('rejected'),
+    message: z.string(),
+  }),
+]);
+
+export const pushResponseSchema = z.object({
+  results: z.array(pushResultSchema),
+  /**
+   * The user's cursor before and after this push. A device whose cursor equals `previousCursor`
+   * has every earlier write, so it can advance to `cursor` without pulling its own records back.
+   */
+  previousCursor: cursorSchema,
+  cursor: cursorSchema,
+});
+
+export const pullResponseSchema = z.object({
+  changes: z.array(recordChangeSchema),
+  cursor: cursorSchema,
+  hasMore: z.boolean(),
+  /** Included so that an idle sync detects a removal or a role change in its one request. */
+  membership: membershipSchema.nullable(),
+});
+
+export type PushResult = z.infer<typeof pushResultSchema>;
+export type PushResponse = z.infer<typeof pushResponseSchema>;
+export type PullResponse = z.infer<typeof pullResponseSchema>;
+
+export type MergeDecision = 'keepStored' | 'writeIncoming' | 'conflict';
+
+/** Decides between two versions of one record by edit history, never by device clocks. */
+export function decideMerge(
+  incoming: LogbookRecord,
+  stored: LogbookRecord | undefined,
+): MergeDecision {
+  if (stored === undefined) {
+    return 'writeIncoming';
+  }
+  if (includesAllEdits(stored, incoming)) {
+    return 'keepStored';
+  }
+  if (includesAllEdits(incoming, stored)) {
+    return 'writeIncoming';
+  }
+  return hasEqualContent(incoming, stored) ? 'keepStored' : 'conflict';
+}

@@ -1,0 +1,38 @@
+import {z} from 'zod';
+import {airframeSchema} from './airframe';
+import {deadlineSchema} from './deadline';
+import {flightSchema} from './flight';
+import {minimumRuleSchema} from './minimumRule';
+import {openingTotalSchema} from './openingTotal';
+import {profileSchema} from './profile';
+import type {Draft} from './recordFields';
+
+/** A record tagged with its type, as sync and backup transfer it. */
+export const recordChangeSchema = z.discriminatedUnion('type', [
+  z.object({type: z.literal('profile'), record: profileSchema}),
+  z.object({type: z.literal('airframe'), record: airframeSchema}),
+  z.object({type: z.literal('minimumRule'), record: minimumRuleSchema}),
+  z.object({type: z.literal('deadline'), record: deadlineSchema}),
+  z.object({type: z.literal('openingTotal'), record: openingTotalSchema}),
+  z.object({type: z.literal('flight'), record: flightSchema}),
+]);
+
+export type RecordChange = z.infer<typeof recordChangeSchema>;
+export type RecordType = RecordChange['type'];
+export type LogbookRecord = RecordChange['record'];
+export type RecordByType = {
+  [Change in RecordChange as Change['type']]: Change['record'];
+};
+
+export const RECORD_TYPES: readonly RecordType[] =
+  recordChangeSchema.options.map(option => option.shape.type.value);
+
+/** An unsaved record tagged with its type. */
+export type DraftChange = {
+  [Type in RecordType]: {type: Type; record: Draft<RecordByType[Type]>};
+}[RecordType];
+
+/** Ids are unique within a type only. */
+export function getRecordKey(type: RecordType, id: string): string {
+  return `${type}/${id}`;
+}
