@@ -1,0 +1,3 @@
+export interface ImportJob {
+  id: string;
+}

@@ -1,0 +1,108 @@
+import {splitIntoChunks, type RecordType} from '@bladetime/core';
+import type {KeyValueStorage} from '@services/types';
+import {DEFAULT_DOCUMENTS, type Documents} from './documents';
+import {FORMAT_VERSION, migrateValues, type StorageValues} from './migrations';
+import {StorageError} from './StorageError';
+import {
+  FORMAT_VERSION_KEY,
+  getDocumentKey,
+  getPartitionType,
+} from './storageKeys';
+import type {StoredRecord} from './storedRecord';
+
+// Android SQLite binds at most 999 parameters per statement.
+const MAX_KEYS_PER_READ = 999;
+
+// Android cannot read a row larger than its 2 MB CursorWindow. A UTF-16 code unit takes at most
+// 3 bytes in UTF-8, and the JSON around user text is ASCII.
+const MAX_VALUE_LENGTH = 800_000;
+
+/** The records stored under one key. */
+export interface Partition {
+  key: string;
+  type: RecordType;
+  records: readonly StoredRecord[];
+}
+
+async function readAllValues(storage: KeyValueStorage): Promise<StorageValues> {
+  const values: StorageValues = {};
+  const keys = await storage.getAllKeys();
+  for (const keyChunk of splitIntoChunks(keys, MAX_KEYS_PER_READ)) {
+    const chunkValues = await storage.getMany(keyChunk);
+    for (const key of keyChunk) {
+      const value = chunkValues[key];
+      if (typeof value !== 'string') {
+        throw new StorageError(
+          'unreadable',
+          `Key ${key} is listed but has no value`,
+        );
+      }
+      values[key] = value;
+    }
+  }
+  return values;
+}
+
+/** Rejects when a value cannot be read or parsed, or has a newer format version. */
+export async function readLogbook(
+  storage: KeyValueStorage,
+): Promise<{partitions: Partition[]; documents: Documents}> {
+  const storedValues = await readAllValues(storage);
+  if (Object.keys(storedValues).length === 0) {
+    return {partitions: [], documents: DEFAULT_DOCUMENTS};
+  }
+  const migratedValues = migrateValues(storedValues);
+  const values = {...storedValues, ...migratedValues};
+
+  const partitions = Object.entries(values).flatMap(([key, value]) => {
+    const type = getPartitionType(key);
+    return type
+      ? [{key, type, records: JSON.parse(value) as StoredRecord[]}]
+      : [];
+  });
+  const documents = {...DEFAULT_DOCUMENTS};
+  for (const name of Object.keys(DEFAULT_DOCUMENTS)) {
+    const value = values[getDocumentKey(name)];
+    if (value !== undefined) {
+      Object.assign(documents, {[name]: JSON.parse(value)});
+    }
+  }
+
+  if (Object.keys(migratedValues).length > 0) {
+    await storage.setMany(migratedValues);
+  }
+  return {partitions, documents};
+}
+
+/** Writes `partitions` and `documents` in one atomic call. */
+export async function writeLogbook(
+  storage: KeyValueStorage,
+  partitions: readonly Partition[],
+  documents: Partial<Documents>,
+): Promise<void> {
+  const values: StorageValues = {[FORMAT_VERSION_KEY]: String(FORMAT_VERSION)};
+  for (const {key, records} of partitions) {
+    values[key] = JSON.stringify(records);
+  }
+  for (const [name, document] of Object.entries(documents)) {
+    values[getDocumentKey(name)] = JSON.stringify(document);
+  }
+
+  for (const [key, value] of Object.entries(values)) {
+    if (value.length > MAX_VALUE_LENGTH) {
+      throw new StorageError(
+        'valueTooLarge',
+        `${key} must be at most ${MAX_VALUE_LENGTH} characters, received ${value.length}`,
+      );
+    }
+  }
+  try {
+    await storage.setMany(values);
+  } catch (error) {
+    throw new StorageError(
+      'writeFailed',
+      `setMany failed for ${Object.keys(values).length} keys`,
+      {cause: error},
+    );
+  }
+}

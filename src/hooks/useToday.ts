@@ -1,0 +1,7 @@
+import type {CalendarDate} from '@bladetime/core';
+import {useStore} from 'zustand';
+import {useRuntime} from './useRuntime';
+
+export function useToday(): CalendarDate {
+  return useStore(useRuntime().todayStore, state => state.today);
+}

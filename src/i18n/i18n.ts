@@ -1,0 +1,24 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+import {createInstance} from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import {en} from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: {en: {translation: en}},
+  initAsync: false,
+  // React Native renders strings as text, so escaping would show HTML entities.
+  interpolation: {escapeValue: false},
+});
+
+/** For mappers and other code outside components, which call `useTranslation`. */
+export const {t} = i18n;

@@ -1,0 +1,23 @@
+import accountStrings from './account.json';
+import commonStrings from './common.json';
+import currencyStrings from './currency.json';
+import flightsStrings from './flights.json';
+import importStrings from './import.json';
+import planningStrings from './planning.json';
+import reportsStrings from './reports.json';
+import settingsStrings from './settings.json';
+import unitStrings from './unit.json';
+import unlockStrings from './unlock.json';
+
+export const en = {
+  common: commonStrings,
+  settings: settingsStrings,
+  currency: currencyStrings,
+  flights: flightsStrings,
+  import: importStrings,
+  reports: reportsStrings,
+  account: accountStrings,
+  unit: unitStrings,
+  planning: planningStrings,
+  unlock: unlockStrings,
+};

@@ -1,0 +1,170 @@
+import {createManualClock} from '../../dev/services/manualClock';
+import {createMemoryStorage} from '../../dev/services/memoryStorage';
+import {buildFlight} from '../../dev/testing/builders';
+import {
+  createTestLogbook,
+  seedLogbook,
+} from '../../dev/testing/createTestLogbook';
+import {Logbook} from './Logbook';
+
+function saveFlights(logbook, ...flights) {
+  return logbook.saveEdit(() => ({
+    drafts: flights.map(record => ({type: 'flight', record})),
+  }));
+}
+
+async function loadLogbook(storage) {
+  const logbook = new Logbook({storage, clock: createManualClock()});
+  await logbook.load();
+  return logbook;
+}
+
+const getFlightDates = logbook =>
+  logbook.getState().flights.map(flight => flight.date);
+
+describe('saveEdit', () => {
+  it('stores flights that a restart loads newest first', async () => {
+    const {logbook, storage} = await createTestLogbook();
+
+    await saveFlights(
+      logbook,
+      ...['2026-12-30', '2027-01-02', '2027-01-05'].map(date =>
+        buildFlight({date}),
+      ),
+    );
+
+    expect(getFlightDates(await loadLogbook(storage))).toEqual([
+      '2027-01-05',
+      '2027-01-02',
+      '2026-12-30',
+    ]);
+  });
+
+  it('writes only the month of the saved flight', async () => {
+    const {logbook, storage} = await createTestLogbook({
+      flights: [buildFlight({date: '2026-12-30'})],
+    });
+    const setMany = jest.spyOn(storage, 'setMany');
+
+    await saveFlights(logbook, buildFlight({date: '2027-01-05'}));
+
+    expect(Object.keys(setMany.mock.calls[0][0])).toEqual([
+      'formatVersion',
+      'records/flight/2027-01',
+    ]);
+  });
+
+  it('stores one copy of a flight that moves to another month', async () => {
+    const flight = buildFlight({date: '2026-12-30'});
+    const {logbook, storage} = await createTestLogbook({flights: [flight]});
+
+    await saveFlights(logbook, {...flight, date: '2027-01-05'});
+
+    expect(getFlightDates(await loadLogbook(storage))).toEqual(['2027-01-05']);
+  });
+
+  it('stores the last of two drafts with one id', async () => {
+    const flight = buildFlight({date: '2026-12-30'});
+    const {logbook} = await createTestLogbook();
+
+    await saveFlights(logbook, flight, {...flight, date: '2027-01-05'});
+
+    expect(getFlightDates(logbook)).toEqual(['2027-01-05']);
+  });
+
+  it('keeps both of two concurrent saves to one month', async () => {
+    const {logbook, storage} = await createTestLogbook();
+
+    await Promise.all([
+      saveFlights(logbook, buildFlight({date: '2027-01-02'})),
+      saveFlights(logbook, buildFlight({date: '2027-01-05'})),
+    ]);
+
+    expect(getFlightDates(await loadLogbook(storage))).toEqual([
+      '2027-01-05',
+      '2027-01-02',
+    ]);
+  });
+
+  it('leaves memory unchanged when the write fails', async () => {
+    const {logbook, storage} = await createTestLogbook();
+    jest
+      .spyOn(storage, 'setMany')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await expect(saveFlights(logbook, buildFlight())).rejects.toMatchObject({
+      code: 'writeFailed',
+    });
+
+    expect(logbook.getState().flights).toEqual([]);
+  });
+
+  it('rejects a month too large for Android to read back', async () => {
+    const {logbook} = await createTestLogbook();
+    const flights = Array.from({length: 2500}, () => buildFlight());
+
+    await expect(saveFlights(logbook, ...flights)).rejects.toMatchObject({
+      code: 'valueTooLarge',
+    });
+  });
+
+  it('extends the opened version when a pull replaced the record', async () => {
+    const openedFlight = buildFlight({editIds: ['a']});
+    const {logbook} = await createTestLogbook();
+    await seedLogbook(logbook, {
+      flights: [{...openedFlight, editIds: ['a', 'b']}],
+      syncState: 'synced',
+    });
+
+    await saveFlights(logbook, openedFlight);
+
+    expect(logbook.getState().flights[0].editIds).toEqual([
+      'a',
+      expect.not.stringMatching(/^b$/),
+    ]);
+  });
+});
+
+describe('load', () => {
+  const corruptValues = {
+    formatVersion: '1',
+    'records/flight/2027-01': '[{"record":',
+  };
+
+  it('reports a value that is not JSON as unreadable', async () => {
+    const logbook = await loadLogbook(createMemoryStorage(corruptValues));
+
+    expect(logbook.getState().status).toBe('unreadable');
+  });
+
+  it('never overwrites unreadable data', async () => {
+    const storage = createMemoryStorage(corruptValues);
+    const logbook = await loadLogbook(storage);
+
+    await expect(saveFlights(logbook, buildFlight())).rejects.toThrow(
+      'status must be ready',
+    );
+
+    expect(Object.fromEntries(storage.values)).toEqual(corruptValues);
+  });
+
+  it('reports a newer format version', async () => {
+    const logbook = await loadLogbook(
+      createMemoryStorage({formatVersion: '99'}),
+    );
+
+    expect(logbook.getState().status).toBe('newerFormat');
+  });
+});
+
+describe('eraseAll', () => {
+  it('leaves no value in storage', async () => {
+    const {logbook, storage} = await createTestLogbook({
+      flights: [buildFlight()],
+    });
+
+    await logbook.eraseAll();
+
+    expect(storage.values.size).toBe(0);
+  });
+});

@@ -1,0 +1,179 @@
+import {
+  groupByKey,
+  type DraftChange,
+  type LogbookRecord,
+  type RecordType,
+} from '@bladetime/core';
+import type {Documents} from '@db/documents';
+import {readLogbook, writeLogbook, type Partition} from '@db/logbookStorage';
+import {StorageError} from '@db/StorageError';
+import type {StoredEntry, StoredRecordOf} from '@db/storedRecord';
+import type {Clock, KeyValueStorage} from '@services/types';
+import {v4 as generateUuid} from 'uuid';
+import {createStore} from 'zustand/vanilla';
+import {
+  deriveLiveRecords,
+  INITIAL_STATE,
+  type LogbookState,
+} from './logbookState';
+import {RecordTable} from './RecordTable';
+import {createTaskQueue} from './taskQueue';
+
+export interface Transaction {
+  entries?: readonly StoredEntry[];
+  documents?: Partial<Documents>;
+}
+
+export interface Edit {
+  drafts: readonly DraftChange[];
+  documents?: Partial<Documents>;
+}
+
+/**
+ * The logbook in memory. Writes run one at a time, each is atomic, and memory changes only after
+ * storage has. A write takes a callback so that it is built from the state that it applies to.
+ */
+export class Logbook {
+  readonly store = createStore<LogbookState>(() => INITIAL_STATE);
+  readonly clock: Clock;
+  private readonly storage: KeyValueStorage;
+  private readonly tables = new Map<RecordType, RecordTable>();
+  private readonly enqueueTask = createTaskQueue();
+
+  constructor({storage, clock}: {storage: KeyValueStorage; clock: Clock}) {
+    this.storage = storage;
+    this.clock = clock;
+  }
+
+  getState(): LogbookState {
+    return this.store.getState();
+  }
+
+  /** Also returns a tombstone. */
+  getStoredRecord<Type extends RecordType>(
+    type: Type,
+    id: string,
+  ): StoredRecordOf<Type> | undefined {
+    return this.getTable(type).getRecord(id) as
+      StoredRecordOf<Type> | undefined;
+  }
+
+  /** Never rejects: a failure sets `status`, which blocks every write. */
+  load(): Promise<void> {
+    return this.enqueueTask(async () => {
+      this.resetMemory('loading');
+      try {
+        const {partitions, documents} = await readLogbook(this.storage);
+        this.updateMemory(partitions, {...documents, status: 'ready'});
+      } catch (error) {
+        const isNewerFormat =
+          error instanceof StorageError && error.code === 'newerFormat';
+        this.resetMemory(isNewerFormat ? 'newerFormat' : 'unreadable');
+      }
+    });
+  }
+
+  /** Saves a user's edit: each draft becomes a new version of its record. */
+  saveEdit(buildEdit: (state: LogbookState) => Edit): Promise<void> {
+    return this.commitTransaction(state => {
+      const {drafts, documents} = buildEdit(state);
+      const editId = generateUuid();
+      const updatedAt = this.clock.getNow().toISOString();
+      const syncState = state.account ? 'pending' : 'local';
+      const entries = drafts.map((draft): StoredEntry => {
+        const record: LogbookRecord = {
+          ...draft.record,
+          deleted: draft.record.deleted ?? false,
+          editIds: [...this.getBaseEditIds(draft), editId],
+          updatedAt,
+        };
+        return {type: draft.type, stored: {record, syncState}};
+      });
+      return {entries, documents};
+    });
+  }
+
+  /** Stores entries and documents exactly as given. Rejects with a `StorageError`. */
+  commitTransaction(
+    buildTransaction: (state: LogbookState) => Transaction,
+  ): Promise<void> {
+    return this.enqueueTask(async () => {
+      const state = this.getState();
+      if (state.status !== 'ready') {
+        throw new StorageError(
+          'writeFailed',
+          `status must be ready to write, received ${state.status}`,
+        );
+      }
+      const {entries = [], documents = {}} = buildTransaction(state);
+      if (entries.length === 0 && Object.keys(documents).length === 0) {
+        return;
+      }
+      const partitions = [...groupByKey(entries, entry => entry.type)].flatMap(
+        ([type, typeEntries]) =>
+          this.getTable(type).buildChangedPartitions(
+            typeEntries.map(entry => entry.stored),
+          ),
+      );
+      await writeLogbook(this.storage, partitions, documents);
+      this.updateMemory(partitions, documents);
+    });
+  }
+
+  /** Deletes every record and document from this device, leaving no tombstones. */
+  eraseAll(): Promise<void> {
+    return this.enqueueTask(async () => {
+      await this.storage.clear();
+      this.resetMemory('ready');
+    });
+  }
+
+  /**
+   * A pull can replace a record while its editor is open. The save then extends the version that
+   * was opened, so that the server reports a conflict instead of losing the pulled edit.
+   */
+  private getBaseEditIds({type, record}: DraftChange): string[] {
+    const stored = this.getStoredRecord(type, record.id);
+    const isLocalVersion =
+      stored?.syncState === 'local' || stored?.syncState === 'pending';
+    if (isLocalVersion) {
+      return [
+        ...new Set([...stored.record.editIds, ...(record.editIds ?? [])]),
+      ];
+    }
+    return record.editIds ?? stored?.record.editIds ?? [];
+  }
+
+  private getTable(type: RecordType): RecordTable {
+    const table = this.tables.get(type) ?? new RecordTable(type);
+    this.tables.set(type, table);
+    return table;
+  }
+
+  private updateMemory(
+    partitions: readonly Partition[],
+    values: Partial<LogbookState>,
+  ): void {
+    const storedRecords = {...this.getState().storedRecords};
+    const update = {...values};
+    for (const [type, typePartitions] of groupByKey(
+      partitions,
+      partition => partition.type,
+    )) {
+      const table = this.getTable(type);
+      typePartitions.forEach(partition => table.replacePartition(partition));
+      Object.assign(storedRecords, {[type]: table.listRecords()});
+      Object.assign(
+        update,
+        {storedRecords},
+        deriveLiveRecords(type, storedRecords),
+      );
+    }
+    this.store.setState(update);
+  }
+
+  private resetMemory(status: LogbookState['status']): void {
+    this.tables.clear();
+    this.store.setState({...INITIAL_STATE, status});
+  }
+}

@@ -1,0 +1,89 @@
+import type {
+  Airframe,
+  AirframeNames,
+  Deadline,
+  Flight,
+  LogbookRecord,
+  MinimumRule,
+  OpeningTotal,
+  Profile,
+  RecordType,
+} from '@bladetime/core';
+import {DEFAULT_DOCUMENTS, type Documents} from '@db/documents';
+import type {StoredRecord, StoredRecordOf} from '@db/storedRecord';
+
+export type StoredRecords = {
+  [Type in RecordType]: readonly StoredRecordOf<Type>[];
+};
+
+/** The records that are not deleted. Each value keeps its identity until its record type changes. */
+export interface LiveRecords {
+  profile: Profile | null;
+  airframes: readonly Airframe[];
+  airframeNames: AirframeNames;
+  /** Newest first. */
+  flights: readonly Flight[];
+  rules: readonly MinimumRule[];
+  deadlines: readonly Deadline[];
+  openingTotals: readonly OpeningTotal[];
+}
+
+export interface LogbookState extends LiveRecords, Documents {
+  status: 'loading' | 'ready' | 'unreadable' | 'newerFormat';
+  /** Every record with its sync state, tombstones included. */
+  storedRecords: StoredRecords;
+}
+
+export const INITIAL_STATE: LogbookState = {
+  status: 'loading',
+  storedRecords: {
+    profile: [],
+    airframe: [],
+    minimumRule: [],
+    deadline: [],
+    openingTotal: [],
+    flight: [],
+  },
+  profile: null,
+  airframes: [],
+  airframeNames: new Map(),
+  flights: [],
+  rules: [],
+  deadlines: [],
+  openingTotals: [],
+  ...DEFAULT_DOCUMENTS,
+};
+
+function listLiveRecords<Record extends LogbookRecord>(
+  storedRecords: readonly StoredRecord<Record>[],
+): Record[] {
+  return storedRecords
+    .map(stored => stored.record)
+    .filter(record => !record.deleted);
+}
+
+/** Returns the values of `LiveRecords` that derive from records of `type`. */
+export function deriveLiveRecords(
+  type: RecordType,
+  storedRecords: StoredRecords,
+): Partial<LiveRecords> {
+  switch (type) {
+    case 'profile':
+      return {profile: listLiveRecords(storedRecords.profile)[0] ?? null};
+    case 'airframe':
+      return {
+        airframes: listLiveRecords(storedRecords.airframe),
+        airframeNames: new Map(
+          storedRecords.airframe.map(({record}) => [record.id, record.name]),
+        ),
+      };
+    case 'flight':
+      return {flights: listLiveRecords(storedRecords.flight)};
+    case 'minimumRule':
+      return {rules: listLiveRecords(storedRecords.minimumRule)};
+    case 'deadline':
+      return {deadlines: listLiveRecords(storedRecords.deadline)};
+    case 'openingTotal':
+      return {openingTotals: listLiveRecords(storedRecords.openingTotal)};
+  }
+}
