@@ -24,7 +24,9 @@ export interface Partition {
   records: readonly StoredRecord[];
 }
 
-async function readAllValues(storage: KeyValueStorage): Promise<StorageValues> {
+export async function readAllValues(
+  storage: KeyValueStorage,
+): Promise<StorageValues> {
   const values: StorageValues = {};
   const keys = await storage.getAllKeys();
   for (const keyChunk of splitIntoChunks(keys, MAX_KEYS_PER_READ)) {

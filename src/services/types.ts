@@ -33,6 +33,11 @@ export interface Clock {
   startTimer(callback: () => void, delayMs: number): () => void;
 }
 
+export interface SystemAppearance {
+  /** Sets the scheme of the keyboard and system pickers; null follows the system. */
+  overrideColorScheme(scheme: 'light' | 'dark' | null): void;
+}
+
 export interface DatePickerProps {
   isVisible: boolean;
   title: string;
@@ -113,6 +118,7 @@ export interface Services {
   connectivity: Connectivity;
   lifecycle: Lifecycle;
   clock: Clock;
+  systemAppearance: SystemAppearance;
   DatePicker: ComponentType<DatePickerProps>;
   filePicker: FilePicker;
   fileWriter: FileWriter;

@@ -58,3 +58,8 @@ export function compareFlightsNewestFirst(left: Flight, right: Flight): number {
     compareStrings(right.updatedAt, left.updatedAt)
   );
 }
+
+/** Returns the key by which duty positions are compared. */
+export function getDutyPositionKey(dutyPosition: string): string {
+  return dutyPosition.trim().toUpperCase();
+}

@@ -3,6 +3,7 @@ export * from './deadline';
 export * from './duration';
 export * from './editHistory';
 export * from './flight';
+export * from './flightFilter';
 export * from './minimumRule';
 export * from './openingTotal';
 export * from './profile';

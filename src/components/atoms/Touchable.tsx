@@ -1,0 +1,26 @@
+import {opacity} from '@theme/tokens';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role and press feedback. */
+export function Touchable({
+  role = 'button',
+  style,
+  ...pressableProps
+}: TouchableProps) {
+  return (
+    <Pressable
+      role={role}
+      style={({pressed}) => [style, pressed && {opacity: opacity.pressed}]}
+      {...pressableProps}
+    />
+  );
+}

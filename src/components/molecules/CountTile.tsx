@@ -1,0 +1,71 @@
+import type {IconDefinition} from '@components/atoms/Icon';
+import {IconTile} from '@components/atoms/IconTile';
+import {Row} from '@components/atoms/Stack';
+import {Text} from '@components/atoms/Text';
+import {TONE_ICONS} from '@components/atoms/toneIcons';
+import {Touchable} from '@components/atoms/Touchable';
+import type {Tone} from '@theme/colors';
+import {createThemedStyles} from '@theme/theme';
+import {radius, shadow, spacing} from '@theme/tokens';
+import {useTranslation} from 'react-i18next';
+
+interface CountTileProps {
+  count: number;
+  label: string;
+  tone: Tone;
+  icon?: IconDefinition;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress(): void;
+}
+
+/** A count that filters the list below it. Three share a `Row`. */
+export function CountTile({
+  count,
+  label,
+  tone,
+  icon = TONE_ICONS[tone],
+  role,
+  isSelected,
+  onPress,
+}: CountTileProps) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const countText = t('common.number', {value: count});
+  return (
+    <Touchable
+      role={role}
+      aria-label={`${countText} ${label}`}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.tile, isSelected && styles.selected]}>
+      <Row justify="space-between" isWrapping>
+        <Text variant={count < 1000 ? 'figure' : 'subheading'}>
+          {countText}
+        </Text>
+        <IconTile icon={icon} tone={tone} size={28} />
+      </Row>
+      <Text
+        variant="caption"
+        isSecondary
+        numberOfLines={1}
+        adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  tile: {
+    flex: 1,
+    justifyContent: 'space-between',
+    padding: spacing.sm + 2,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+    boxShadow: shadow.card,
+  },
+  selected: {borderColor: colors.primary},
+}));

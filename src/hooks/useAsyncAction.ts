@@ -1,0 +1,47 @@
+import {useShowToast} from '@components/organisms/Toast';
+import {StorageError} from '@db/StorageError';
+import {t} from '@i18n/i18n';
+import {useRef, useState} from 'react';
+
+export function describeSaveError(error: unknown): string {
+  const isTooLarge =
+    error instanceof StorageError && error.code === 'valueTooLarge';
+  return t(isTooLarge ? 'common.monthTooLarge' : 'common.saveFailed');
+}
+
+export interface AsyncAction<Parameters extends unknown[] = []> {
+  /** Resolves to true when the action succeeded. Never rejects. */
+  run(...parameters: Parameters): Promise<boolean>;
+  isBusy: boolean;
+}
+
+/** Wraps a button's action: a call during a run is ignored, and a rejection shows an error toast. */
+export function useAsyncAction<Parameters extends unknown[]>(
+  action: (...parameters: Parameters) => Promise<unknown>,
+  describeError: (error: unknown) => string = describeSaveError,
+): AsyncAction<Parameters> {
+  const showToast = useShowToast();
+  const [isBusy, setIsBusy] = useState(false);
+  // A double tap can arrive before the render that sets `isBusy`.
+  const isRunningRef = useRef(false);
+
+  async function run(...parameters: Parameters) {
+    if (isRunningRef.current) {
+      return false;
+    }
+    isRunningRef.current = true;
+    setIsBusy(true);
+    try {
+      await action(...parameters);
+      return true;
+    } catch (error) {
+      showToast(describeError(error), 'error');
+      return false;
+    } finally {
+      isRunningRef.current = false;
+      setIsBusy(false);
+    }
+  }
+
+  return {run, isBusy};
+}

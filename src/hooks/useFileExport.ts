@@ -1,0 +1,40 @@
+import {t} from '@i18n/i18n';
+import {useAsyncAction, type AsyncAction} from './useAsyncAction';
+import {useRuntime} from './useRuntime';
+import {waitForNextFrame} from './waitForNextFrame';
+
+const MIME_TYPES = {
+  csv: 'text/csv',
+  json: 'application/json',
+  pdf: 'application/pdf',
+} as const;
+
+export type ExportFormat = keyof typeof MIME_TYPES;
+
+export interface ExportFile {
+  /** Without an extension. Any run of characters other than ASCII letters and digits becomes a hyphen. */
+  baseName: string;
+  format: ExportFormat;
+  /** HTML for a PDF, otherwise the file's text. */
+  content: string;
+}
+
+/** Returns an action that builds a file, writes it and opens the share sheet. */
+export function useFileExport<Parameters extends unknown[]>(
+  buildFile: (...parameters: Parameters) => ExportFile | Promise<ExportFile>,
+): AsyncAction<Parameters> {
+  const {fileWriter, pdfRenderer, shareSheet} = useRuntime().services;
+
+  async function exportFile(...parameters: Parameters) {
+    await waitForNextFrame();
+    const {baseName, format, content} = await buildFile(...parameters);
+    const fileName = `${baseName.replace(/[^A-Za-z0-9]+/g, '-')}.${format}`;
+    const uri =
+      format === 'pdf'
+        ? await pdfRenderer.renderPdf(fileName, content)
+        : await fileWriter.writeTextFile(fileName, content);
+    await shareSheet.shareFile({uri, fileName, mimeType: MIME_TYPES[format]});
+  }
+
+  return useAsyncAction(exportFile, () => t('common.exportFailed'));
+}

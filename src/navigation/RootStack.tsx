@@ -1,0 +1,67 @@
+import {useLogbook} from '@hooks/useLogbook';
+import {ProfileContext} from '@hooks/useProfile';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useColors} from '@theme/theme';
+import {useMemo} from 'react';
+import {MainTabs} from './MainTabs';
+import {accountRoutes} from './routes/accountRoutes';
+import {currencyRoutes} from './routes/currencyRoutes';
+import {flightRoutes} from './routes/flightRoutes';
+import {importRoutes} from './routes/importRoutes';
+import {onboardingRoutes} from './routes/onboardingRoutes';
+import {planningRoutes} from './routes/planningRoutes';
+import {reportRoutes} from './routes/reportRoutes';
+import type {RouteTable} from './routes/routeTable';
+import {settingsRoutes} from './routes/settingsRoutes';
+import {signInRoutes} from './routes/signInRoutes';
+import {unitRoutes} from './routes/unitRoutes';
+import type {StackParams} from './types';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const logbookRoutes = {
+  Tabs: MainTabs,
+  ...flightRoutes,
+  ...currencyRoutes,
+  ...importRoutes,
+  ...reportRoutes,
+  ...planningRoutes,
+  ...unitRoutes,
+  ...accountRoutes,
+  ...settingsRoutes,
+};
+
+function renderScreens(routes: Partial<RouteTable<StackParams>>) {
+  return Object.entries(routes).map(([name, component]) => (
+    <Stack.Screen
+      key={name}
+      name={name as keyof StackParams}
+      component={component}
+    />
+  ));
+}
+
+/** Shows onboarding until the logbook has a profile. */
+export function RootStack() {
+  const profile = useLogbook(state => state.profile);
+  const {background} = useColors();
+  const theme = useMemo(
+    () => ({...DefaultTheme, colors: {...DefaultTheme.colors, background}}),
+    [background],
+  );
+
+  return (
+    <ProfileContext value={profile}>
+      <NavigationContainer theme={theme}>
+        <Stack.Navigator screenOptions={{headerShown: false}}>
+          {renderScreens(profile ? logbookRoutes : onboardingRoutes)}
+          {/* A changed navigationKey closes these screens when a profile arrives or is erased. */}
+          <Stack.Group navigationKey={profile ? 'logbook' : 'onboarding'}>
+            {renderScreens(signInRoutes)}
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ProfileContext>
+  );
+}

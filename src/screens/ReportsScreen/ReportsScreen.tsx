@@ -1,0 +1,12 @@
+import {ScreenHeader} from '@components/molecules/ScreenHeader';
+import {ScrollScreen} from '@components/templates/ScrollScreen';
+import {useTranslation} from 'react-i18next';
+
+export function ReportsScreen() {
+  const {t} = useTranslation();
+  return (
+    <ScrollScreen header={<ScreenHeader title={t('common.tabs.Reports')} />}>
+      {null}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,12 @@
+import {ScreenHeader} from '@components/molecules/ScreenHeader';
+import {ScrollScreen} from '@components/templates/ScrollScreen';
+import {useTranslation} from 'react-i18next';
+
+export function SettingsScreen() {
+  const {t} = useTranslation();
+  return (
+    <ScrollScreen header={<ScreenHeader title={t('common.tabs.Settings')} />}>
+      {null}
+    </ScrollScreen>
+  );
+}
