@@ -10,6 +10,7 @@ import type {
 } from '@bladetime/core';
 import type {Documents} from '@db/documents';
 import type {StoredEntry} from '@db/storedRecord';
+import type {KeyValueStorage} from '@services/types';
 import {Logbook} from '@store/Logbook';
 import {createManualClock} from '../services/manualClock';
 import {createMemoryStorage} from '../services/memoryStorage';
@@ -49,6 +50,15 @@ export function seedLogbook(
     ],
     documents: seed.documents,
   }));
+}
+
+export async function seedStorage(
+  storage: KeyValueStorage,
+  seed: LogbookSeed,
+): Promise<void> {
+  const logbook = new Logbook({storage, clock: createManualClock()});
+  await logbook.load();
+  await seedLogbook(logbook, seed);
 }
 
 export async function createTestLogbook(seed: LogbookSeed = {}) {
