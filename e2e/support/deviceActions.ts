@@ -1,0 +1,84 @@
+import {expect, type Locator, type Page} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
+import type {DeviceState} from '../../dev/services/deviceState';
+
+export function getButton(
+  scope: Page | Locator,
+  name: string | RegExp,
+): Locator {
+  return scope.getByRole('button', {name, exact: true});
+}
+
+/** Unlike `getByText`, ignores the screens that are mounted under the current one. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page
+    .getByText(text, {exact: true})
+    .and(page.locator(':visible:not([aria-hidden="true"] *)'));
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', {name}).click();
+}
+
+export function setDeviceState(
+  page: Page,
+  changes: Partial<DeviceState>,
+): Promise<void> {
+  return page.evaluate(
+    state => window.deviceControls.deviceStore.setState(state),
+    changes,
+  );
+}
+
+export function getDeviceState(page: Page): Promise<DeviceState> {
+  return page.evaluate(() => window.deviceControls.deviceStore.getState());
+}
+
+/** Sends the app to the background and brings it back at local time `now`. */
+export async function resumeAppAt(page: Page, now: string): Promise<void> {
+  await setDeviceState(page, {isForeground: false});
+  await setDeviceState(page, {
+    isForeground: true,
+    clockOffsetMs: new Date(now).getTime() - Date.now(),
+  });
+}
+
+export async function restartApp(page: Page): Promise<void> {
+  await page.reload();
+  await page.waitForFunction(() => Boolean(window.deviceControls));
+}
+
+/** Clicks `button` and answers the file picker that it opens. */
+export async function chooseFile(
+  button: Locator,
+  name: string,
+  content: string | Buffer,
+): Promise<void> {
+  const fileChooser = button.page().waitForEvent('filechooser');
+  await button.click();
+  await (
+    await fileChooser
+  ).setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
+}
+
+/** Accepts the share sheet and returns the file that it offered. */
+export async function saveSharedFile(
+  page: Page,
+): Promise<{fileName: string; content: Buffer}> {
+  const saveButton = getButton(
+    page.getByRole('dialog', {name: 'Share sheet'}),
+    'Save file',
+  );
+  await expect(saveButton).toBeVisible({timeout: 60_000});
+  const downloadEvent = page.waitForEvent('download');
+  await saveButton.click();
+  const download = await downloadEvent;
+  return {
+    fileName: download.suggestedFilename(),
+    content: await readFile(await download.path()),
+  };
+}
