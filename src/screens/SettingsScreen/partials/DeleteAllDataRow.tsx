@@ -1,0 +1,3 @@
+export function DeleteAllDataRow() {
+  return null;
+}
