@@ -1,1 +1,2 @@
-export {};
+export {buildFlightCsvRows} from './csv/flightCsv';
+export {formatCsv} from './csv/formatCsv';
