@@ -1,1 +1,1 @@
-export {};
+export {formatBackup, type Backup} from './backupFormat';
