@@ -1,5 +1,9 @@
 import {z} from 'zod';
-import {calendarDateSchema, type CalendarDate} from '../calendar';
+import {
+  addCalendarDays,
+  calendarDateSchema,
+  type CalendarDate,
+} from '../calendar';
 import {recordIdSchema} from '../records';
 
 /** In order of increasing severity. */
@@ -26,6 +30,13 @@ export type StatusDates = Pick<
   CurrencyStatus,
   'amberStartDate' | 'redStartDate'
 >;
+export type StatusAmounts = Pick<
+  CurrencyStatus,
+  'completedAmount' | 'requiredAmount'
+>;
+export type RuleEvaluation = StatusDates &
+  StatusAmounts &
+  Pick<CurrencyStatus, 'dueDate'>;
 
 /** Returns the color on `date`, today or later, if nothing more is flown. */
 export function getStatusOnDate(
@@ -47,4 +58,30 @@ export function getWorstStatus(
       statuses.includes(status),
     ) ?? null
   );
+}
+
+/** Returns the amount still to fly; 0 when the requirement is met. */
+export function getShortfall({
+  completedAmount,
+  requiredAmount,
+}: StatusAmounts): number {
+  return Math.max(requiredAmount - completedAmount, 0);
+}
+
+/** Returns the status dates of an item that is current through `dueDate`. */
+export function deriveStatusDates(
+  dueDate: CalendarDate,
+  amberDays: number,
+): StatusDates {
+  return {
+    amberStartDate: addCalendarDays(dueDate, -amberDays),
+    redStartDate: addCalendarDays(dueDate, 1),
+  };
+}
+
+/** Returns the last day before red. For a met period this is the end of the next one, not `dueDate`. */
+export function getLastCurrentDate({
+  redStartDate,
+}: StatusDates): CalendarDate | null {
+  return redStartDate === null ? null : addCalendarDays(redStartDate, -1);
 }

@@ -1,0 +1,99 @@
+import {
+  getPeriod,
+  shiftPeriod,
+  type CalendarDate,
+  type DateRange,
+} from '../calendar';
+import type {Draft, PeriodOverride, PeriodRule} from '../records';
+import {listFlightCredits, sumCredits} from './flightCredit';
+import {
+  deriveStatusDates,
+  getShortfall,
+  type RuleEvaluation,
+  type StatusAmounts,
+} from './status';
+import type {CurrencyContext, CurrencyFlight} from './types';
+
+/** The last 45 days of a period, the due date included. */
+const PERIOD_AMBER_DAYS = 44;
+
+export interface PeriodResult extends StatusAmounts {
+  period: DateRange;
+  override: PeriodOverride | null;
+}
+
+/** Returns what was flown in `period`, through `today`, against that period's requirement. */
+export function computePeriodResult(
+  rule: Draft<PeriodRule>,
+  flights: readonly CurrencyFlight[],
+  period: DateRange,
+  today: CalendarDate,
+): PeriodResult {
+  const override =
+    rule.periodOverrides.find(
+      ({periodStart}) => periodStart === period.start,
+    ) ?? null;
+  const credits = listFlightCredits(rule, flights, {
+    start: period.start,
+    end: period.end < today ? period.end : today,
+  });
+  return {
+    period,
+    override,
+    completedAmount: sumCredits(rule, credits),
+    requiredAmount: override?.requiredAmount ?? rule.requiredAmount,
+  };
+}
+
+/** Returns null when the previous period ended before the rule's `effectiveDate`. */
+export function computePreviousPeriodResult(
+  rule: Draft<PeriodRule>,
+  flights: readonly CurrencyFlight[],
+  {today, periodStartMonth}: CurrencyContext,
+): PeriodResult | null {
+  const period = shiftPeriod(
+    getPeriod(today, periodStartMonth, rule.kind),
+    -1,
+    rule.kind,
+  );
+  return period.end < rule.effectiveDate
+    ? null
+    : computePeriodResult(rule, flights, period, today);
+}
+
+/** Returns the amount by which the previous period ended short, or 0. */
+export function computeMissedAmount(
+  rule: Draft<PeriodRule>,
+  flights: readonly CurrencyFlight[],
+  context: CurrencyContext,
+): number {
+  const result = computePreviousPeriodResult(rule, flights, context);
+  return result ? getShortfall(result) : 0;
+}
+
+export function evaluatePeriodRule(
+  rule: Draft<PeriodRule>,
+  flights: readonly CurrencyFlight[],
+  context: CurrencyContext,
+): RuleEvaluation {
+  const period = getPeriod(context.today, context.periodStartMonth, rule.kind);
+  const {completedAmount, requiredAmount} = computePeriodResult(
+    rule,
+    flights,
+    period,
+    context.today,
+  );
+  const progress = {dueDate: period.end, completedAmount, requiredAmount};
+
+  if (completedAmount >= requiredAmount) {
+    const nextPeriod = shiftPeriod(period, 1, rule.kind);
+    return {
+      ...progress,
+      ...deriveStatusDates(nextPeriod.end, PERIOD_AMBER_DAYS),
+    };
+  }
+  if (computeMissedAmount(rule, flights, context) > 0) {
+    return {...progress, amberStartDate: null, redStartDate: period.start};
+  }
+  return {...progress, ...deriveStatusDates(period.end, PERIOD_AMBER_DAYS)};
+}

@@ -1,0 +1,55 @@
+import {
+  formatHours,
+  type MeasurementUnit,
+  type MinimumRule,
+  type StatusAmounts,
+} from '@bladetime/core';
+import {t} from '@i18n/i18n';
+
+/** Satisfied by a rule, an unsaved rule, and a snapshot item that is not a deadline. */
+type Requirement = Pick<
+  MinimumRule,
+  'kind' | 'measurementUnit' | 'requiredAmount'
+> & {windowDays?: number | null};
+
+/** Returns "1.5" or "2". */
+export function formatAmountValue(
+  amount: number,
+  measurementUnit: MeasurementUnit,
+): string {
+  return measurementUnit === 'hours' ? formatHours(amount) : String(amount);
+}
+
+/** Returns "1.5 h" or "2 flights". */
+export function formatAmount(
+  amount: number,
+  measurementUnit: MeasurementUnit,
+): string {
+  return measurementUnit === 'hours'
+    ? t('currency.amount.hours', {hours: formatHours(amount)})
+    : t('currency.amount.events', {count: amount});
+}
+
+/** Returns "39.6 of 48.0 h" or "1 of 2 flights". */
+export function formatProgress(
+  {completedAmount, requiredAmount}: StatusAmounts,
+  measurementUnit: MeasurementUnit,
+): string {
+  return t('currency.amount.progress', {
+    completed: formatAmountValue(completedAmount, measurementUnit),
+    required: formatAmount(requiredAmount, measurementUnit),
+  });
+}
+
+/** Returns "1.0 h in 60 days", "1 flight in 60 days" or "48.0 h each period". */
+export function formatRequirement({
+  kind,
+  measurementUnit,
+  requiredAmount,
+  windowDays,
+}: Requirement): string {
+  const amount = formatAmount(requiredAmount, measurementUnit);
+  return kind === 'currency'
+    ? t('currency.requirement.currency', {amount, count: windowDays ?? 0})
+    : t(`currency.requirement.${kind}`, {amount});
+}

@@ -1,0 +1,184 @@
+import {
+  addCalendarMonths,
+  computePeriodPace,
+  countDaysBetween,
+  formatDate,
+  getLastCurrentDate,
+  getMonthRange,
+  getShortfall,
+  getStatusOnDate,
+  PERIOD_MONTH_COUNTS,
+  type CalendarDate,
+  type PeriodKind,
+  type PeriodPace,
+  type SnapshotItem,
+  type StatusColor,
+} from '@bladetime/core';
+import {t} from '@i18n/i18n';
+import {formatAmount, formatAmountValue, formatProgress} from './ruleMappers';
+
+const MAX_DAYS_WITHOUT_YEAR = 184;
+
+/** A readiness item, or a snapshot item, which has no `missedAmount`. */
+export type DisplayItem = SnapshotItem & {missedAmount?: number};
+
+export interface ItemStatusView {
+  status: StatusColor;
+  /** "20 days", "Met", "Lapsed" */
+  badgeLabel: string;
+  /** "Due 28 Jan 2027", "39.6 of 48.0 h · ends 31 Jan" */
+  description: string;
+  /** Present while a period in progress is short. */
+  progress?: {fraction: number; markerFraction: number; note: string};
+}
+
+type ItemTexts = Omit<ItemStatusView, 'status'>;
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinTextParts(
+  parts: readonly (string | null | undefined)[],
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns "28 Jan", with the year when `date` is more than six months from `today`. */
+export function formatCompactDate(
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  const dayCount = Math.abs(countDaysBetween(today, date));
+  return formatDate(
+    date,
+    dayCount > MAX_DAYS_WITHOUT_YEAR ? 'full' : 'dayMonth',
+  );
+}
+
+/** Returns "UH-60M NVG", or only the name of a deadline. */
+export function formatItemName({airframeName, name}: SnapshotItem): string {
+  return airframeName === null ? name : `${airframeName} ${name}`;
+}
+
+function formatDaysRemaining(
+  dueDate: CalendarDate,
+  date: CalendarDate,
+): string {
+  return t('currency.badge.days', {count: countDaysBetween(date, dueDate)});
+}
+
+function mapDueDateTexts(item: DisplayItem, date: CalendarDate): ItemTexts {
+  const dueDate = getLastCurrentDate(item);
+  if (dueDate === null) {
+    return {
+      badgeLabel: t('currency.badge.neverMet'),
+      description: t('currency.item.neverMet'),
+    };
+  }
+  return dueDate < date
+    ? {
+        badgeLabel: t('common.status.red'),
+        description: t('currency.item.wasDue', {date: formatDate(dueDate)}),
+      }
+    : {
+        badgeLabel: formatDaysRemaining(dueDate, date),
+        description: t('currency.item.due', {date: formatDate(dueDate)}),
+      };
+}
+
+function mapMissedTexts({
+  missedAmount,
+  measurementUnit,
+}: DisplayItem): ItemTexts {
+  return {
+    badgeLabel: t('currency.badge.missed'),
+    description: missedAmount
+      ? t('currency.item.missedBy', {
+          amount:
+            measurementUnit === 'hours'
+              ? formatAmountValue(missedAmount, measurementUnit)
+              : formatAmount(missedAmount, measurementUnit),
+        })
+      : t('currency.item.missed'),
+  };
+}
+
+/** Returns "2.5 h a week to go", or the whole shortfall when a weekly rate says nothing more. */
+function formatRemainingAmount(item: DisplayItem, pace: PeriodPace): string {
+  const shortfall = getShortfall(item);
+  return item.measurementUnit === 'hours' && pace.weeklyAmount < shortfall
+    ? t('currency.pace.weekly', {
+        amount: formatAmount(pace.weeklyAmount, 'hours'),
+      })
+    : t('currency.pace.remaining', {
+        amount: formatAmount(shortfall, item.measurementUnit),
+      });
+}
+
+function mapPeriodTexts(
+  item: DisplayItem & {kind: PeriodKind; dueDate: CalendarDate},
+  date: CalendarDate,
+): ItemTexts {
+  const endText = t('currency.item.ends', {
+    date: formatCompactDate(item.dueDate, date),
+  });
+  if (item.requiredAmount === 0) {
+    return {
+      badgeLabel: t('currency.badge.waived'),
+      description: joinTextParts([t('currency.item.waived'), endText]),
+    };
+  }
+  const progressText = formatProgress(item, item.measurementUnit);
+  const description = joinTextParts([progressText, endText]);
+  if (getShortfall(item) === 0) {
+    return {badgeLabel: t('currency.badge.met'), description};
+  }
+
+  const monthCount = PERIOD_MONTH_COUNTS[item.kind];
+  const period = getMonthRange(
+    addCalendarMonths(item.dueDate, 1 - monthCount),
+    monthCount,
+  );
+  const pace = computePeriodPace(item, period, date);
+  const paceText = t(
+    pace.isOnPace ? 'currency.pace.on' : 'currency.pace.behind',
+  );
+  const buildProgress = (notePrefix?: string) => ({
+    fraction: item.completedAmount / item.requiredAmount,
+    markerFraction: pace.elapsedFraction,
+    note: joinTextParts([notePrefix, formatRemainingAmount(item, pace)]),
+  });
+  switch (item.status) {
+    case 'green':
+      return {badgeLabel: paceText, description, progress: buildProgress()};
+    case 'amber':
+      return {
+        badgeLabel: formatDaysRemaining(item.dueDate, date),
+        description,
+        progress: buildProgress(paceText),
+      };
+    case 'red':
+      return {...mapMissedTexts(item), progress: buildProgress(progressText)};
+  }
+}
+
+function mapItemTexts(item: DisplayItem, date: CalendarDate): ItemTexts {
+  const {kind, dueDate} = item;
+  if (kind === 'currency' || kind === 'deadline' || dueDate === null) {
+    return mapDueDateTexts(item, date);
+  }
+  if (date <= dueDate) {
+    return mapPeriodTexts({...item, kind, dueDate}, date);
+  }
+  // The item's amounts belong to a period that has ended by `date`, so only its dates apply.
+  return item.status === 'red'
+    ? mapMissedTexts({...item, missedAmount: undefined})
+    : mapDueDateTexts(item, date);
+}
+
+/** Describes `item` on `date`: the day it was computed, or a later one if nothing more is flown. */
+export function mapItemStatus(
+  item: DisplayItem,
+  date: CalendarDate,
+): ItemStatusView {
+  const status = getStatusOnDate(item, date);
+  return {status, ...mapItemTexts({...item, status}, date)};
+}
