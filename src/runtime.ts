@@ -1,28 +1,48 @@
 import type {Services, Unsubscribe} from '@services/types';
 import {Logbook} from '@store/Logbook';
 import {createTodayStore, trackToday, type TodayStore} from '@store/todayStore';
+import {AccountSession} from '@sync/AccountSession';
+import {SyncEngine} from '@sync/SyncEngine';
+import {createSyncStore, type SyncStore} from '@sync/syncStore';
+import {startSyncTriggers} from '@sync/syncTriggers';
 
 /** The app's long-lived objects. They need no React, so tests and benchmarks use them directly. */
 export interface Runtime {
   services: Services;
   logbook: Logbook;
   todayStore: TodayStore;
+  syncStore: SyncStore;
+  session: AccountSession;
+  syncEngine: SyncEngine;
 }
 
 export function createRuntime(services: Services): Runtime {
+  const logbook = new Logbook(services);
+  const syncStore = createSyncStore();
+  const session = new AccountSession(services, logbook, syncStore);
   return {
     services,
-    logbook: new Logbook(services),
+    logbook,
     todayStore: createTodayStore(services),
+    syncStore,
+    session,
+    syncEngine: new SyncEngine(session, logbook, syncStore),
   };
 }
 
 /** Loads the logbook and starts the timers and subscriptions. Returns a function that stops them. */
-export function startRuntime({
-  services,
-  logbook,
-  todayStore,
-}: Runtime): Unsubscribe {
+export function startRuntime(runtime: Runtime): Unsubscribe {
+  const {services, logbook, todayStore, session} = runtime;
+  const subscriptions = [
+    trackToday(todayStore, services),
+    startSyncTriggers(runtime),
+    // A subscription, because the recovery screen can load the logbook again.
+    logbook.store.subscribe(({status}, previousState) => {
+      if (status === 'ready' && previousState.status !== 'ready') {
+        void session.restoreSession();
+      }
+    }),
+  ];
   void logbook.load();
-  return trackToday(todayStore, services);
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

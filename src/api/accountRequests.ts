@@ -1,0 +1,72 @@
+import {
+  sessionSchema,
+  sessionWithRecoveryCodeSchema,
+  type ChangePasswordRequest,
+  type DeleteAccountRequest,
+  type LoginRequest,
+  type RecoverRequest,
+  type RegisterRequest,
+  type Session,
+} from '@bladetime/core';
+import {z} from 'zod';
+import type {ApiRequest} from './apiClient';
+
+/** A request that returns a token for the account of `body.email`. */
+export interface SignInRequest extends ApiRequest<
+  Session & {recoveryCode?: string}
+> {
+  body: {email: string};
+}
+
+export function buildLoginRequest(body: LoginRequest): SignInRequest {
+  return {
+    method: 'POST',
+    path: '/auth/login',
+    body,
+    responseSchema: sessionSchema,
+  };
+}
+
+export function buildRegisterRequest(body: RegisterRequest): SignInRequest {
+  return {
+    method: 'POST',
+    path: '/auth/register',
+    body,
+    responseSchema: sessionWithRecoveryCodeSchema,
+  };
+}
+
+export function buildRecoverRequest(body: RecoverRequest): SignInRequest {
+  return {
+    method: 'POST',
+    path: '/auth/recover',
+    body,
+    responseSchema: sessionWithRecoveryCodeSchema,
+  };
+}
+
+export function buildLogoutRequest(): ApiRequest<unknown> {
+  return {method: 'POST', path: '/auth/logout', responseSchema: z.unknown()};
+}
+
+export function buildChangePasswordRequest(
+  body: ChangePasswordRequest,
+): ApiRequest<unknown> {
+  return {
+    method: 'PUT',
+    path: '/account/password',
+    body,
+    responseSchema: z.unknown(),
+  };
+}
+
+export function buildDeleteAccountRequest(
+  body: DeleteAccountRequest,
+): ApiRequest<unknown> {
+  return {
+    method: 'DELETE',
+    path: '/account',
+    body,
+    responseSchema: z.unknown(),
+  };
+}

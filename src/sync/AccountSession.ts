@@ -1,0 +1,196 @@
+import {
+  buildDeleteAccountRequest,
+  type SignInRequest,
+} from '@api/accountRequests';
+import {createApiClient, type ApiClient} from '@api/apiClient';
+import {ApiError} from '@api/ApiError';
+import {parseServerUrl} from '@api/serverUrl';
+import {emailSchema} from '@bladetime/core';
+import type {Services} from '@services/types';
+import type {Logbook} from '@store/Logbook';
+import {createTaskQueue} from '@store/taskQueue';
+import {Connection} from './Connection';
+import {resetSyncStates} from './syncEntries';
+import type {SyncStore} from './syncStore';
+
+type SessionServices = Pick<Services, 'keychain' | 'fileWriter' | 'server'>;
+
+export class AccountMismatchError extends Error {
+  override readonly name = 'AccountMismatchError';
+}
+
+/** Signs the device in and out. Changes run one at a time, so the token always matches the account. */
+export class AccountSession {
+  private readonly services: SessionServices;
+  private readonly logbook: Logbook;
+  private readonly syncStore: SyncStore;
+  private readonly apiClient: ApiClient;
+  private readonly enqueueTask = createTaskQueue();
+  private connection: Connection | null = null;
+
+  constructor(
+    services: SessionServices,
+    logbook: Logbook,
+    syncStore: SyncStore,
+  ) {
+    this.services = services;
+    this.logbook = logbook;
+    this.syncStore = syncStore;
+    this.apiClient = createApiClient(() => syncStore.getState().isOnline);
+  }
+
+  /** Throws an `ApiError` with the code `signedOut` when there is no session. */
+  getConnection(): Connection {
+    if (!this.connection) {
+      throw new ApiError('signedOut', 'The device is not signed in');
+    }
+    return this.connection;
+  }
+
+  /** Resumes the stored session of a loaded logbook. Never rejects: a failure leaves it signed out. */
+  restoreSession(): Promise<void> {
+    return this.enqueueTask(async () => {
+      const {account} = this.logbook.getState();
+      const token = await this.services.keychain.getToken();
+      if (account && token) {
+        this.openConnection(this.validateServerUrl(account.serverUrl), token);
+      } else {
+        // The iOS keychain outlasts an uninstall, so a token can exist without its account.
+        await this.endSession();
+      }
+    }).catch(() => this.syncStore.setState({sessionStatus: 'signedOut'}));
+  }
+
+  /**
+   * Rejects with `AccountMismatchError`, before any request, when the logbook belongs to another
+   * account. With `canEraseLogbook` it is erased instead, once the server accepts the credentials.
+   */
+  signIn(
+    address: string,
+    request: SignInRequest,
+    {canEraseLogbook = false} = {},
+  ): Promise<void> {
+    return this.enqueueTask(async () => {
+      const serverUrl = this.validateServerUrl(address);
+      const email = emailSchema.parse(request.body.email);
+      const {account} = this.logbook.getState();
+      const isOtherAccount = account !== null && account.email !== email;
+      if (isOtherAccount && !canEraseLogbook) {
+        throw new AccountMismatchError(
+          'email must match the account of the logbook',
+        );
+      }
+
+      const {token, userId, recoveryCode} = await this.apiClient.sendRequest(
+        {serverUrl},
+        request,
+      );
+      if (recoveryCode) {
+        // The server returns a code once, so it is shown even if a write below fails.
+        this.syncStore.setState({recoveryCode});
+      }
+
+      // In this order, an interruption never leaves a token beside another server's address.
+      await this.endSession();
+      if (isOtherAccount) {
+        await this.eraseLogbook();
+      }
+      await this.logbook.commitTransaction(({storedRecords}) => ({
+        entries: resetSyncStates(storedRecords, 'pending'),
+        documents: {
+          account: {userId, email, serverUrl, cursor: 0, lastSyncedAt: null},
+        },
+      }));
+      await this.services.keychain.setToken(token);
+      this.openConnection(serverUrl, token);
+    });
+  }
+
+  /** Keeps the logbook, which remembers its account. */
+  signOut(): Promise<void> {
+    return this.enqueueTask(() => {
+      this.connection?.revokeToken();
+      return this.endSession();
+    });
+  }
+
+  /** Erases this device and signs out. The account keeps what was synced. */
+  deleteAllData(): Promise<void> {
+    return this.enqueueTask(async () => {
+      this.connection?.revokeToken();
+      await this.closeConnection('signedOut');
+      await this.eraseLogbook();
+    });
+  }
+
+  async deleteAccount(
+    password: string,
+    {shouldKeepLogbook}: {shouldKeepLogbook: boolean},
+  ): Promise<void> {
+    await this.getConnection().sendRequest(
+      buildDeleteAccountRequest({password}),
+    );
+    await this.enqueueTask(async () => {
+      await this.closeConnection('signedOut');
+      if (shouldKeepLogbook) {
+        await this.logbook.commitTransaction(({storedRecords}) => ({
+          entries: resetSyncStates(storedRecords, 'local'),
+          documents: {account: null, unit: null},
+        }));
+      } else {
+        await this.eraseLogbook();
+      }
+    });
+  }
+
+  private validateServerUrl(address: string): string {
+    const serverUrl = parseServerUrl(
+      address,
+      this.services.server.isHttpAllowed,
+    );
+    if (serverUrl === null) {
+      throw new RangeError(`address must be an https URL, received ${address}`);
+    }
+    return serverUrl;
+  }
+
+  private openConnection(serverUrl: string, token: string): void {
+    const connection: Connection = new Connection({
+      apiClient: this.apiClient,
+      logbook: this.logbook,
+      serverUrl,
+      token,
+      onUnauthorized: () =>
+        this.enqueueTask(async () => {
+          if (this.connection === connection) {
+            await this.endSession('expired');
+          }
+        }),
+    });
+    this.connection = connection;
+    this.syncStore.setState({sessionStatus: 'signedIn', syncError: null});
+  }
+
+  private async closeConnection(
+    sessionStatus: 'signedOut' | 'expired',
+  ): Promise<void> {
+    this.connection?.close();
+    this.connection = null;
+    this.syncStore.setState({sessionStatus});
+    await this.services.keychain.deleteToken();
+  }
+
+  private async endSession(
+    sessionStatus: 'signedOut' | 'expired' = 'signedOut',
+  ): Promise<void> {
+    await this.closeConnection(sessionStatus);
+    await this.logbook.commitTransaction(({unit}) =>
+      unit ? {documents: {unit: null}} : {},
+    );
+  }
+
+  private async eraseLogbook(): Promise<void> {
+    await this.logbook.eraseAll();
+    await this.services.fileWriter.deleteTemporaryFiles();
+  }
+}
