@@ -2,6 +2,7 @@ export * from './backup';
 export * from './calendar';
 export * from './collections';
 export * from './currency';
+export * from './flights';
 export * from './import';
 export * from './planning';
 export * from './protocol';

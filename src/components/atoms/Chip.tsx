@@ -18,13 +18,25 @@ interface ChipProps {
   isAction?: boolean;
   /** Adds a chevron, for a chip that opens a sheet or picker. */
   isDropdown?: boolean;
+  /** Outlines the chip in the link color, for a suggested action. */
+  isHighlighted?: boolean;
+  /** Shares the width of the enclosing row. */
+  isFlexible?: boolean;
+  /** Shows only `icon`, and keeps `label` for screen readers. */
+  isLabelHidden?: boolean;
   isDisabled?: boolean;
   tone?: Tone;
   icon?: IconDefinition;
   accessibilityLabel?: string;
+  accessibilityHint?: string;
 }
 
-function useChipColorNames({isSelected, isAction, tone}: ChipProps): {
+function useChipColorNames({
+  isSelected,
+  isAction,
+  isHighlighted,
+  tone,
+}: ChipProps): {
   fill: ColorName;
   content: ColorName;
 } {
@@ -34,7 +46,7 @@ function useChipColorNames({isSelected, isAction, tone}: ChipProps): {
   }
   return tone
     ? {fill: `${tone}Background`, content: `${tone}Text`}
-    : {fill: control, content: isAction ? link : text};
+    : {fill: control, content: isAction || isHighlighted ? link : text};
 }
 
 export function Chip(props: ChipProps) {
@@ -44,9 +56,13 @@ export function Chip(props: ChipProps) {
     role = 'button',
     isSelected = false,
     isDropdown,
+    isHighlighted,
+    isFlexible,
+    isLabelHidden,
     isDisabled,
     icon,
     accessibilityLabel = label,
+    accessibilityHint,
   } = props;
   const colors = useColors();
   const {fill, content} = useChipColorNames(props);
@@ -54,15 +70,28 @@ export function Chip(props: ChipProps) {
     <Touchable
       role={role}
       aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.touchTarget, isDisabled && styles.disabled]}>
-      <View style={[styles.pill, {backgroundColor: colors[fill]}]}>
+      style={[
+        styles.touchTarget,
+        isFlexible && styles.flexible,
+        isDisabled && styles.disabled,
+      ]}>
+      <View
+        style={[
+          styles.pill,
+          {backgroundColor: colors[fill], borderColor: colors[content]},
+          isHighlighted && styles.highlightedPill,
+          isFlexible && styles.flexiblePill,
+        ]}>
         {icon && <Icon icon={icon} color={content} size={14} />}
-        <Text variant="label" color={content} style={styles.label}>
-          {label}
-        </Text>
+        {!isLabelHidden && (
+          <Text variant="label" color={content} style={styles.label}>
+            {label}
+          </Text>
+        )}
         {isDropdown && <Icon icon={faChevronDown} color={content} size={12} />}
       </View>
     </Touchable>
@@ -85,6 +114,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm - 2,
   },
+  highlightedPill: {borderWidth: 1.5},
+  flexible: {flexGrow: 1},
+  flexiblePill: {paddingHorizontal: spacing.xs},
   label: {flexShrink: 1},
   disabled: {opacity: opacity.disabled},
 });

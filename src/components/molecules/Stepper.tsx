@@ -1,8 +1,11 @@
 import {FieldError} from '@components/atoms/FieldError';
+import {Icon} from '@components/atoms/Icon';
 import {IconButton} from '@components/atoms/IconButton';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
+import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import {faChevronUp} from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {size, spacing} from '@theme/tokens';
@@ -46,7 +49,11 @@ export function Stepper({
     styles.label,
     {flexBasis: MIN_LABEL_WIDTH * useWindowDimensions().fontScale},
   ];
-  const labelText = <Text variant="rowTitle">{label}</Text>;
+  const labelText = (
+    <Text variant="rowTitle" style={styles.labelText}>
+      {label}
+    </Text>
+  );
   const changeBy = (delta: number) =>
     onChange(Math.min(Math.max(value + delta, min), max));
 
@@ -59,7 +66,14 @@ export function Stepper({
             aria-expanded={labelAction.isExpanded}
             onPress={() => labelAction.onPress()}
             style={labelStyle}>
-            {labelText}
+            <Row gap="sm">
+              {labelText}
+              <Icon
+                icon={labelAction.isExpanded ? faChevronUp : faChevronDown}
+                color="textSecondary"
+                size={11}
+              />
+            </Row>
           </Touchable>
         ) : (
           <View style={labelStyle}>{labelText}</View>
@@ -100,4 +114,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingRight: spacing.xs,
   },
+  labelText: {flexShrink: 1},
 });

@@ -1,4 +1,5 @@
-import type {RuleCategory} from '@bladetime/core';
+import type {FlightFilter, RuleCategory} from '@bladetime/core';
+import {FlightEditorScreen} from '@screens/FlightEditorScreen/FlightEditorScreen';
 import type {RouteTable} from './routeTable';
 
 export type FlightParams = {
@@ -13,4 +14,12 @@ export type FlightParams = {
     | undefined;
 };
 
-export const flightRoutes: Partial<RouteTable<FlightParams>> = {};
+export interface FlightListParams {
+  filter: FlightFilter;
+  /** The flight to scroll into view. */
+  savedFlightId?: string;
+}
+
+export const flightRoutes: RouteTable<FlightParams> = {
+  FlightEditor: FlightEditorScreen,
+};

@@ -1,0 +1,3 @@
+export * from './monthGroups';
+export * from './search';
+export * from './suggestions';

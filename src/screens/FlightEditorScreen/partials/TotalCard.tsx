@@ -1,0 +1,53 @@
+import {formatHours, getTotalTenths} from '@bladetime/core';
+import {Divider} from '@components/atoms/Divider';
+import {FieldError} from '@components/atoms/FieldError';
+import {Hours} from '@components/atoms/Hours';
+import {Column, Row} from '@components/atoms/Stack';
+import {Text} from '@components/atoms/Text';
+import {SummaryCard} from '@components/molecules/SummaryCard';
+import type {FlightFormControl} from '@hooks/flights/flightForm';
+import {useFormState, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AirframeField} from './AirframeField';
+import {DateField} from './DateField';
+
+interface TotalCardProps {
+  control: FlightFormControl;
+  hasDateShortcut: boolean;
+}
+
+export function TotalCard({control, hasDateShortcut}: TotalCardProps) {
+  const {errors} = useFormState({control});
+  return (
+    <SummaryCard hasWatermark={false}>
+      <Row justify="space-between" isWrapping>
+        <LiveTotal control={control} />
+        <DateField control={control} hasShortcut={hasDateShortcut} />
+      </Row>
+      <FieldError message={errors.date?.message} />
+      <FieldError message={errors.durationTenths?.root?.message} />
+      <Divider />
+      <AirframeField control={control} />
+    </SummaryCard>
+  );
+}
+
+function LiveTotal({control}: {control: FlightFormControl}) {
+  const {t} = useTranslation();
+  const duration = useWatch({control, name: 'durationTenths'});
+  return (
+    <Column accessible aria-live="polite">
+      <Text variant="overline" color="accent">
+        {t('common.category.total')}
+      </Text>
+      <Hours tenths={getTotalTenths(duration)} variant="hero" />
+      <Text variant="caption" isSecondary>
+        {duration.simulator > 0
+          ? t('flights.editor.hoursWithSimulator', {
+              hours: formatHours(duration.simulator),
+            })
+          : t('flights.editor.hours')}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  formatDate,
+  formatHours,
+  getTotalTenths,
+  type Flight,
+  type FlightFilter,
+  type FlightMonth,
+} from '@bladetime/core';
+import {t} from '@i18n/i18n';
+import {listDurationLabels} from '@screens/shared/durationMappers';
+
+/** A month's header, or one of its flights. */
+export type FlightListItem = FlightMonth | Flight;
+
+export function isFlightItem(item: FlightListItem | undefined): item is Flight {
+  return item !== undefined && 'id' in item;
+}
+
+export function toListItems(months: readonly FlightMonth[]): FlightListItem[] {
+  return months.flatMap(month => [month, ...month.flights]);
+}
+
+function joinParts(
+  parts: readonly (string | false)[],
+  separator = ' · ',
+): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+export function formatMonthSubtotal({
+  flights,
+  totalTenths,
+  simulatorTenths,
+}: FlightMonth): string {
+  return joinParts([
+    t('flights.list.entryCount', {count: flights.length}),
+    totalTenths > 0 &&
+      t('flights.list.hours', {hours: formatHours(totalTenths)}),
+    simulatorTenths > 0 &&
+      t('flights.list.simulatorHours', {hours: formatHours(simulatorTenths)}),
+  ]);
+}
+
+export function toFlightRowContent(flight: Flight, airframeName: string) {
+  const {durationTenths} = flight;
+  const totalTenths = getTotalTenths(durationTenths);
+  const isSimulatorOnly = totalTenths === 0;
+  const titleParts = [airframeName, flight.mission];
+  const detailParts = [
+    flight.dutyPosition,
+    ...listDurationLabels(durationTenths),
+  ];
+  return {
+    title: joinParts(titleParts),
+    detail: joinParts(detailParts),
+    tenths: isSimulatorOnly ? durationTenths.simulator : totalTenths,
+    isSimulatorOnly,
+    accessibilityLabel: joinParts(
+      [
+        formatDate(flight.date),
+        ...titleParts,
+        ...detailParts,
+        !isSimulatorOnly &&
+          t('flights.list.totalHours', {hours: formatHours(totalTenths)}),
+        ...flight.tags,
+      ],
+      ', ',
+    ),
+  };
+}
+
+/** Returns the criteria of `filter` that have no picker in the list. */
+export function listRemovableCriteria({
+  tag,
+  dutyPosition,
+  category,
+}: FlightFilter) {
+  const criteria: {key: keyof FlightFilter; label: string}[] = [];
+  if (category !== undefined) {
+    criteria.push({key: 'category', label: t(`common.category.${category}`)});
+  }
+  if (dutyPosition !== undefined) {
+    criteria.push({
+      key: 'dutyPosition',
+      label: dutyPosition || t('flights.list.noDutyPosition'),
+    });
+  }
+  if (tag !== undefined) {
+    criteria.push({key: 'tag', label: tag});
+  }
+  return criteria;
+}

@@ -1,0 +1,127 @@
+import {formatDate, type Flight, type FlightMonth} from '@bladetime/core';
+import {ListCardSlice} from '@components/molecules/ListCardSlice';
+import {SectionHeader} from '@components/molecules/SectionHeader';
+import {useContentPadding} from '@components/templates/ScreenFrame';
+import {useRefreshControl} from '@hooks/useRefreshControl';
+import type {FlightListParams} from '@navigation/routes/flightRoutes';
+import {DeleteFlightDialog} from '@screens/shared/DeleteFlightDialog';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import {spacing} from '@theme/tokens';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  formatMonthSubtotal,
+  isFlightItem,
+  toListItems,
+  type FlightListItem,
+} from '../mappers';
+import {SwipeableFlightRow} from './SwipeableFlightRow';
+
+// The default anchors the first visible row, which would hide a flight inserted above it.
+const NO_SCROLL_ANCHOR = {disabled: true};
+
+interface MonthListProps {
+  months: readonly FlightMonth[];
+  /** Each new `filter` scrolls to `savedFlightId`, or to the top. */
+  routeParams: FlightListParams | undefined;
+  header: ReactElement | null;
+  emptyState: ReactElement;
+}
+
+const getItemKey = (item: FlightListItem) =>
+  isFlightItem(item) ? item.id : item.startDate;
+const getItemType = (item: FlightListItem) =>
+  isFlightItem(item) ? 'flight' : 'month';
+
+export function MonthList({
+  months,
+  routeParams,
+  header,
+  emptyState,
+}: MonthListProps) {
+  const contentPadding = useContentPadding({hasFooter: false});
+  const refreshControl = useRefreshControl();
+  const listRef = useRef<FlashListRef<FlightListItem>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [flightToDelete, setFlightToDelete] = useState<Flight | null>(null);
+  const items = useMemo(() => toListItems(months), [months]);
+
+  const scrollToFlight = useEffectEvent((flightId: string | undefined) => {
+    const index = items.findIndex(item => getItemKey(item) === flightId);
+    if (index === -1) {
+      listRef.current?.scrollToTop();
+    } else {
+      void listRef.current?.scrollToIndex({index, viewPosition: 0.4});
+    }
+  });
+
+  // A tab press copies the params but keeps `filter`, so it leaves the scroll position alone.
+  const {filter, savedFlightId} = routeParams ?? {};
+  useEffect(() => {
+    if (isLoaded && filter) {
+      scrollToFlight(savedFlightId);
+    }
+  }, [isLoaded, filter, savedFlightId]);
+
+  const renderItem = useCallback(
+    ({item, index}: ListRenderItemInfo<FlightListItem>) =>
+      isFlightItem(item) ? (
+        <ListCardSlice
+          isFirst={!isFlightItem(items[index - 1])}
+          isLast={!isFlightItem(items[index + 1])}
+          isPadded={false}>
+          <SwipeableFlightRow flight={item} onDelete={setFlightToDelete} />
+        </ListCardSlice>
+      ) : (
+        <View style={styles.monthHeader}>
+          <SectionHeader
+            title={formatDate(item.startDate, 'monthYear')}
+            detail={formatMonthSubtotal(item)}
+          />
+        </View>
+      ),
+    [items],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.content, contentPadding]}
+        onLoad={() => setIsLoaded(true)}
+      />
+      <DeleteFlightDialog
+        flight={flightToDelete}
+        onDeleted={() => setFlightToDelete(null)}
+        onCancel={() => setFlightToDelete(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1},
+  monthHeader: {paddingTop: spacing.md, paddingBottom: spacing.sm},
+});
