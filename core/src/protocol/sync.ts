@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {
+  flightSchema,
   hasEqualContent,
   includesAllEdits,
   recordChangeSchema,
@@ -9,6 +10,7 @@ import {cursorSchema} from './cursor';
 import {membershipSchema} from './unit';
 
 export const MAX_SYNC_BATCH_SIZE = 1000;
+export const MAX_PUSH_BODY_BYTES = 8 * 1024 * 1024;
 
 /** Each change is validated separately, so that an invalid record blocks no other. */
 export const pushRequestSchema = z.object({
@@ -49,6 +51,16 @@ export const pushResponseSchema = z.object({
   cursor: cursorSchema,
 });
 
+export const pageQuerySchema = z.object({
+  since: z.coerce.number().int().min(0).default(0),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_SYNC_BATCH_SIZE)
+    .default(MAX_SYNC_BATCH_SIZE),
+});
+
 export const pullResponseSchema = z.object({
   changes: z.array(recordChangeSchema),
   cursor: cursorSchema,
@@ -57,6 +69,18 @@ export const pullResponseSchema = z.object({
   membership: membershipSchema.nullable(),
 });
 
+export const flightQuerySchema = pageQuerySchema.extend({
+  userId: z.string().optional(),
+});
+
+export const flightPageSchema = z.object({
+  flights: z.array(flightSchema),
+  cursor: cursorSchema,
+  hasMore: z.boolean(),
+});
+
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+export type FlightPage = z.infer<typeof flightPageSchema>;
 export type PushResult = z.infer<typeof pushResultSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;

@@ -24,6 +24,9 @@ const rosterIdentityFields = {
   rank: rankSchema.optional(),
 };
 
+export const unitParamsSchema = z.object({unitId: z.string()});
+export const memberParamsSchema = unitParamsSchema.extend({userId: z.string()});
+
 export const createUnitRequestSchema = z.object({
   name: createTextSchema(MAX_UNIT_NAME_LENGTH).trim().min(1),
   ...rosterIdentityFields,
