@@ -5,7 +5,9 @@ import {useAppColorScheme} from '@hooks/useAppColorScheme';
 import {useLogbook} from '@hooks/useLogbook';
 import {RuntimeContext, useRuntime} from '@hooks/useRuntime';
 import {RootStack} from '@navigation/RootStack';
+import {ConflictSheet} from '@screens/ConflictSheet/ConflictSheet';
 import {LoadingScreen} from '@screens/LoadingScreen/LoadingScreen';
+import {RecoveryCodeScreen} from '@screens/RecoveryCodeScreen/RecoveryCodeScreen';
 import {RecoveryScreen} from '@screens/RecoveryScreen/RecoveryScreen';
 import type {Services} from '@services/types';
 import {ColorSchemeContext} from '@theme/theme';
@@ -54,7 +56,13 @@ function LogbookLoader() {
     case 'loading':
       return <LoadingScreen />;
     case 'ready':
-      return <RootStack />;
+      return (
+        <>
+          <RootStack />
+          <ConflictSheet />
+          <RecoveryCodeScreen />
+        </>
+      );
     default:
       return <RecoveryScreen cause={status} onRetry={() => logbook.load()} />;
   }

@@ -1,4 +1,8 @@
-import {mergeEditIds, type DraftChange} from '@bladetime/core';
+import {
+  mergeEditIds,
+  type DraftChange,
+  type LogbookRecord,
+} from '@bladetime/core';
 import type {Logbook} from '@store/Logbook';
 import type {ConflictEntry} from './syncEntries';
 
@@ -12,13 +16,23 @@ export function getNewerSide({stored}: ConflictEntry): ConflictSide {
     : 'server';
 }
 
+export function getConflictVersion(
+  {stored}: ConflictEntry,
+  side: ConflictSide,
+): LogbookRecord {
+  return side === 'local' ? stored.record : stored.serverRecord;
+}
+
 function buildChosenDraft(
-  {type, stored}: ConflictEntry,
+  conflict: ConflictEntry,
   side: ConflictSide,
 ): DraftChange {
-  const chosenRecord = side === 'local' ? stored.record : stored.serverRecord;
+  const {type, stored} = conflict;
   const editIds = mergeEditIds(stored.record, stored.serverRecord);
-  return {type, record: {...chosenRecord, editIds}} as DraftChange;
+  return {
+    type,
+    record: {...getConflictVersion(conflict, side), editIds},
+  } as DraftChange;
 }
 
 /**

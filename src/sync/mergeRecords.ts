@@ -6,18 +6,18 @@ import {
 } from '@bladetime/core';
 import type {StoredRecord} from '@db/storedRecord';
 
-/**
- * Keeps both versions, except that the account's profile replaces one that shares no edit with it.
- * Such a profile was set up before this logbook's first sync, however often that was interrupted.
- */
+/** Keeps both versions for the user to choose from, unless there is nothing to choose. */
 export function mergeDivergedRecord(
   localRecord: LogbookRecord,
   {type, record: serverRecord}: RecordChange,
 ): StoredRecord {
+  // The account's profile wins at a logbook's first sign-in. The two then share no edit, which
+  // stays true however often that first sync is interrupted.
   const isUnrelatedProfile =
     type === 'profile' &&
     !localRecord.editIds.some(editId => serverRecord.editIds.includes(editId));
-  return isUnrelatedProfile
+  const areBothDeleted = localRecord.deleted && serverRecord.deleted;
+  return isUnrelatedProfile || areBothDeleted
     ? {record: serverRecord, syncState: 'synced'}
     : {record: localRecord, syncState: 'conflict', serverRecord};
 }

@@ -1,14 +1,18 @@
 import {parseResponse} from '@api/apiClient';
 import {ApiError} from '@api/ApiError';
 import {buildPushRequest} from '@api/syncRequests';
-import {recordChangeSchema, type PushResult} from '@bladetime/core';
+import {
+  MAX_PUSH_BODY_BYTES,
+  recordChangeSchema,
+  type PushResult,
+} from '@bladetime/core';
 import type {StoredEntry, StoredRecord} from '@db/storedRecord';
 import {mergeDivergedRecord} from './mergeRecords';
 import type {SyncContext} from './syncContext';
 import {selectUnsyncedEntries} from './syncEntries';
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a batch under the body limit.
-const MAX_BATCH_JSON_LENGTH = 1_000_000;
+const MAX_BATCH_JSON_LENGTH = MAX_PUSH_BODY_BYTES / 3;
 
 function splitIntoBatches(
   entries: readonly StoredEntry[],

@@ -1,7 +1,17 @@
+import {AccountScreen} from '@screens/AccountScreen/AccountScreen';
+import {ChangePasswordScreen} from '@screens/ChangePasswordScreen/ChangePasswordScreen';
+import {DeleteAccountScreen} from '@screens/DeleteAccountScreen/DeleteAccountScreen';
 import type {RouteTable} from './routeTable';
 
 export type AccountParams = {
   Account: undefined;
+  ChangePassword: undefined;
+  /** The initial position of the screen's switch. */
+  DeleteAccount: {shouldKeepLogbook: boolean};
 };
 
-export const accountRoutes: Partial<RouteTable<AccountParams>> = {};
+export const accountRoutes: RouteTable<AccountParams> = {
+  Account: AccountScreen,
+  ChangePassword: ChangePasswordScreen,
+  DeleteAccount: DeleteAccountScreen,
+};

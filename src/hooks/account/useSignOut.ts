@@ -1,0 +1,13 @@
+import {useShowToast} from '@components/organisms/Toast';
+import {useAsyncAction, type AsyncAction} from '@hooks/useAsyncAction';
+import {useRuntime} from '@hooks/useRuntime';
+import {t} from '@i18n/i18n';
+
+export function useSignOut(): AsyncAction {
+  const {session} = useRuntime();
+  const showToast = useShowToast();
+  return useAsyncAction(async () => {
+    await session.signOut();
+    showToast(t('account.signOut.success'));
+  });
+}

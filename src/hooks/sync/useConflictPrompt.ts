@@ -1,0 +1,66 @@
+import {getRecordKey} from '@bladetime/core';
+import {useHasOpenModal} from '@components/organisms/modalStack';
+import {useShowToast} from '@components/organisms/Toast';
+import {useAsyncAction} from '@hooks/useAsyncAction';
+import {useLogbook} from '@hooks/useLogbook';
+import {useRuntime} from '@hooks/useRuntime';
+import {t} from '@i18n/i18n';
+import {resolveConflicts, type ConflictSide} from '@sync/conflictActions';
+import {selectUnsyncedEntries, type ConflictEntry} from '@sync/syncEntries';
+import {useState} from 'react';
+import {useSyncStore} from './useSyncStore';
+
+/** The next conflict appears under the same buttons, so a double tap would decide it unseen. */
+const DOUBLE_TAP_WINDOW_MS = 400;
+
+function getConflictKey({type, stored}: ConflictEntry): string {
+  return getRecordKey(type, stored.record.id);
+}
+
+/** Offers each conflict that was not postponed, one at a time. */
+export function useConflictPrompt() {
+  const {logbook, syncStore} = useRuntime();
+  const showToast = useShowToast();
+  const {conflicts} = useLogbook(selectUnsyncedEntries);
+  const postponedKeys = useSyncStore(state => state.postponedConflictKeys);
+  const hasOpenModal = useHasOpenModal();
+  const [isVisible, setIsVisible] = useState(false);
+  const [shouldApplyToAll, setShouldApplyToAll] = useState(false);
+
+  const openConflicts = conflicts.filter(
+    entry => !postponedKeys.has(getConflictKey(entry)),
+  );
+  const [conflict] = openConflicts;
+
+  // iOS cannot present a modal beside another, so the prompt waits until none is open.
+  if (conflict && !isVisible && !hasOpenModal) {
+    setIsVisible(true);
+    setShouldApplyToAll(false);
+  } else if (!conflict && isVisible) {
+    setIsVisible(false);
+  }
+
+  const keepVersion = useAsyncAction(async (side: ConflictSide) => {
+    const chosenConflicts = shouldApplyToAll
+      ? openConflicts
+      : openConflicts.slice(0, 1);
+    await resolveConflicts(logbook, chosenConflicts, side);
+    showToast(t('account.conflict.success', {count: chosenConflicts.length}));
+    await new Promise<void>(resolve =>
+      setTimeout(resolve, DOUBLE_TAP_WINDOW_MS),
+    );
+  });
+
+  return {
+    isVisible,
+    conflict,
+    conflictCount: openConflicts.length,
+    shouldApplyToAll,
+    setShouldApplyToAll,
+    keepVersion,
+    postponeConflicts: () =>
+      syncStore.setState({
+        postponedConflictKeys: new Set(conflicts.map(getConflictKey)),
+      }),
+  };
+}

@@ -1,0 +1,85 @@
+import {Button} from '@components/atoms/Button';
+import {FieldError} from '@components/atoms/FieldError';
+import {Callout} from '@components/molecules/Callout';
+import {ListCard} from '@components/molecules/ListCard';
+import {ListRow} from '@components/molecules/ListRow';
+import {SwitchRow} from '@components/molecules/SwitchRow';
+import {Dialog} from '@components/organisms/Dialog';
+import {faFileExport} from '@fortawesome/free-solid-svg-icons/faFileExport';
+import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import {faUserXmark} from '@fortawesome/free-solid-svg-icons/faUserXmark';
+import {useDeleteAccount} from '@hooks/account/useDeleteAccount';
+import {useBackupExport} from '@hooks/backup/useBackupExport';
+import {PasswordField} from '@screens/shared/account/PasswordField';
+import {SignedInScreen} from '@screens/shared/account/SignedInScreen';
+import {useTranslation} from 'react-i18next';
+
+export function DeleteAccountScreen() {
+  const {t} = useTranslation();
+  const exportBackup = useBackupExport();
+  const {
+    form,
+    submit,
+    requestError,
+    shouldKeepLogbook,
+    setShouldKeepLogbook,
+    isConfirming,
+    requestConfirmation,
+    cancelConfirmation,
+  } = useDeleteAccount();
+  const title = t('account.deleteAccount.title');
+  const logbookOutcome = t(
+    `account.deleteAccount.${shouldKeepLogbook ? 'logbookKept' : 'logbookErased'}`,
+  );
+
+  return (
+    <SignedInScreen
+      title={title}
+      footer={
+        <>
+          <FieldError message={requestError} />
+          <Button
+            variant="danger"
+            label={title}
+            isBusy={submit.isBusy}
+            onPress={requestConfirmation}
+          />
+        </>
+      }>
+      <Callout tone="red" message={t('account.deleteAccount.warning')} />
+      <ListCard>
+        <SwitchRow
+          icon={faMobileScreen}
+          title={t('account.deleteAccount.keepLogbook')}
+          subtitle={logbookOutcome}
+          isOn={shouldKeepLogbook}
+          isDisabled={submit.isBusy}
+          onChange={setShouldKeepLogbook}
+        />
+        <ListRow
+          icon={faFileExport}
+          title={t('account.exportBackup')}
+          disabled={exportBackup.isBusy}
+          onPress={exportBackup.run}
+        />
+      </ListCard>
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('account.fields.password')}
+        onSubmitEditing={requestConfirmation}
+      />
+      <Dialog
+        isVisible={isConfirming}
+        tone="red"
+        icon={faUserXmark}
+        title={t('account.deleteAccount.confirmTitle')}
+        message={logbookOutcome}
+        actions={[
+          {label: t('account.deleteAccount.confirm'), onPress: submit.run},
+        ]}
+        onCancel={cancelConfirmation}
+      />
+    </SignedInScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import {Dialog, type DialogProps} from '@components/organisms/Dialog';
+import {useBackupExport} from '@hooks/backup/useBackupExport';
+import {useTranslation} from 'react-i18next';
+import {UnsyncedWarning} from './UnsyncedWarning';
+
+/** Confirms erasing this phone's logbook, with a warning of unsynced changes and an offer of a backup. */
+export function EraseLogbookDialog({
+  actions = [],
+  ...dialogProps
+}: DialogProps) {
+  const {t} = useTranslation();
+  const exportBackup = useBackupExport();
+  return (
+    <Dialog
+      tone="red"
+      actions={[
+        {
+          label: t('account.exportBackup'),
+          variant: 'secondary',
+          isBusy: exportBackup.isBusy,
+          onPress: exportBackup.run,
+        },
+        ...actions.map(action => ({
+          ...action,
+          isDisabled: exportBackup.isBusy,
+        })),
+      ]}
+      {...dialogProps}>
+      <UnsyncedWarning />
+    </Dialog>
+  );
+}

@@ -1,0 +1,99 @@
+import {Button} from '@components/atoms/Button';
+import {FieldError} from '@components/atoms/FieldError';
+import {Column} from '@components/atoms/Stack';
+import {Text} from '@components/atoms/Text';
+import {ScreenHeader} from '@components/molecules/ScreenHeader';
+import {SummaryCard} from '@components/molecules/SummaryCard';
+import {ScrollScreen} from '@components/templates/ScrollScreen';
+import {faRightLeft} from '@fortawesome/free-solid-svg-icons/faRightLeft';
+import {
+  useSignInForm,
+  type SignInMode,
+  type SignInValues,
+} from '@hooks/account/useSignInForm';
+import {useLogbook} from '@hooks/useLogbook';
+import {useStackNavigation} from '@navigation/navigationHooks';
+import {useIsCompact} from '@theme/useIsCompact';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CredentialFields} from './CredentialFields';
+import {EraseLogbookDialog} from './EraseLogbookDialog';
+import {ServerField} from './ServerField';
+
+interface SignInFormProps {
+  mode: SignInMode;
+  initialValues?: Partial<SignInValues>;
+  /** Shown above the fields. */
+  modeControl?: ReactNode;
+}
+
+/** The screen that signs in, creates an account or resets a password. */
+export function SignInForm({
+  mode,
+  initialValues,
+  modeControl,
+}: SignInFormProps) {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const logbookEmail = useLogbook(state => state.account?.email);
+  const {form, submit, requestError, isSwitchPending, cancelSwitch} =
+    useSignInForm(mode, initialValues);
+  const title = t(`account.form.${mode}.title`);
+
+  function openForgotPassword() {
+    const {email, serverUrl} = form.getValues();
+    navigation.navigate('ForgotPassword', {email, serverUrl});
+  }
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={title} onBack={navigation.goBack} />}
+      footer={
+        <>
+          <FieldError message={requestError} />
+          <Button label={title} isBusy={submit.isBusy} onPress={submit.run} />
+        </>
+      }>
+      <SignInIntro mode={mode} />
+      {modeControl}
+      <CredentialFields mode={mode} form={form} onSubmit={submit.run} />
+      {mode === 'login' && (
+        <Button
+          variant="link"
+          label={t('account.form.forgotPassword')}
+          onPress={openForgotPassword}
+        />
+      )}
+      <ServerField control={form.control} />
+      <EraseLogbookDialog
+        isVisible={isSwitchPending}
+        icon={faRightLeft}
+        title={t('account.switch.title')}
+        message={t('account.switch.message', {email: logbookEmail})}
+        actions={[
+          {
+            label: t('account.switch.confirm'),
+            onPress: () => submit.run({canEraseLogbook: true}),
+          },
+        ]}
+        onCancel={cancelSwitch}
+      />
+    </ScrollScreen>
+  );
+}
+
+/** On a small screen the card would push the fields out of view. */
+function SignInIntro({mode}: {mode: SignInMode}) {
+  const {t} = useTranslation();
+  const message = <Text isSecondary>{t(`account.form.${mode}.message`)}</Text>;
+  return useIsCompact() ? (
+    message
+  ) : (
+    <SummaryCard>
+      <Column gap="xs">
+        <Text variant="heading">{t(`account.form.${mode}.heading`)}</Text>
+        {message}
+      </Column>
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,63 @@
+import {Button} from '@components/atoms/Button';
+import {Text} from '@components/atoms/Text';
+import {Callout} from '@components/molecules/Callout';
+import {Sheet} from '@components/organisms/Sheet';
+import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import {useOpenSignIn} from '@hooks/account/useOpenSignIn';
+import {useSyncSummary} from '@hooks/sync/useSyncSummary';
+import {useToday} from '@hooks/useToday';
+import {useTranslation} from 'react-i18next';
+import {BlockedEntryList} from './BlockedEntryList';
+import {mapSyncSummary} from './syncMappers';
+import {SyncProgressView} from './SyncProgressView';
+
+interface SyncSheetProps {
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function SyncSheet({isVisible, onClose}: SyncSheetProps) {
+  const {t} = useTranslation();
+  const summary = useSyncSummary();
+  const openSignIn = useOpenSignIn();
+  const {icon, tone, title, message, lastSync} = mapSyncSummary(
+    summary,
+    useToday(),
+  );
+
+  const footer = summary.isSignedIn ? (
+    <Button
+      label={t('account.sync.syncNow')}
+      icon={faArrowsRotate}
+      isBusy={summary.isSyncing}
+      isDisabled={!summary.isOnline}
+      onPress={summary.syncNow}
+    />
+  ) : (
+    <Button
+      label={t('account.signInOrCreate')}
+      onPress={() => {
+        onClose();
+        openSignIn();
+      }}
+    />
+  );
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      icon={icon}
+      tone={tone}
+      title={title}
+      subtitle={lastSync}
+      footer={footer}
+      onClose={onClose}>
+      <Text isSecondary>{message}</Text>
+      {summary.status === 'needsAttention' && (
+        <BlockedEntryList onLeave={onClose} />
+      )}
+      {summary.problem && <Callout message={summary.problem} />}
+      <SyncProgressView />
+    </Sheet>
+  );
+}

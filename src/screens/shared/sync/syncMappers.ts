@@ -1,0 +1,74 @@
+import {
+  countDaysBetween,
+  formatDate,
+  toCalendarDate,
+  type CalendarDate,
+} from '@bladetime/core';
+import type {IconDefinition} from '@components/atoms/Icon';
+import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import {faCloudArrowUp} from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
+import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import {faUserLock} from '@fortawesome/free-solid-svg-icons/faUserLock';
+import type {SyncSummary} from '@hooks/sync/useSyncSummary';
+import {t} from '@i18n/i18n';
+import type {SyncStatus} from '@sync/syncStatus';
+import type {SyncProgress} from '@sync/syncStore';
+import type {Tone} from '@theme/colors';
+import {format} from 'date-fns/format';
+
+// Green is left to currency: "Synced" must not read as "current".
+const STATUS_STYLES: Record<SyncStatus, {icon: IconDefinition; tone: Tone}> = {
+  localOnly: {icon: faMobileScreen, tone: 'neutral'},
+  expired: {icon: faUserLock, tone: 'amber'},
+  needsAttention: {icon: faCircleExclamation, tone: 'amber'},
+  syncing: {icon: faArrowsRotate, tone: 'info'},
+  pending: {icon: faCloudArrowUp, tone: 'neutral'},
+  offline: {icon: faLinkSlash, tone: 'neutral'},
+  failed: {icon: faCircleExclamation, tone: 'neutral'},
+  synced: {icon: faCheck, tone: 'neutral'},
+};
+
+/** Formats an ISO 8601 `timestamp` in local time, as `Today 08:12`. */
+export function formatTimestamp(
+  timestamp: string,
+  today: CalendarDate,
+): string {
+  const instant = new Date(timestamp);
+  const date = toCalendarDate(instant);
+  const time = format(instant, 'HH:mm');
+  switch (countDaysBetween(date, today)) {
+    case 0:
+      return t('account.timestamp.today', {time});
+    case 1:
+      return t('account.timestamp.yesterday', {time});
+    default:
+      return t('account.timestamp.date', {date: formatDate(date), time});
+  }
+}
+
+export function mapSyncSummary(
+  {status, pendingCount, isSignedIn, lastSyncedAt}: SyncSummary,
+  today: CalendarDate,
+) {
+  const title = t(`account.sync.${status}.title`, {count: pendingCount});
+  const lastSync = lastSyncedAt
+    ? t('account.sync.lastSync', {
+        timestamp: formatTimestamp(lastSyncedAt, today),
+      })
+    : t('account.sync.neverSynced');
+  return {
+    ...STATUS_STYLES[status],
+    title,
+    label: t(`account.sync.${status}.label`, {count: pendingCount}),
+    message: t(`account.sync.${status}.message`),
+    accessibilityLabel: t('account.sync.indicatorLabel', {status: title}),
+    lastSync: isSignedIn ? lastSync : undefined,
+  };
+}
+
+export function formatSyncProgress(progress: SyncProgress): string {
+  return t(`account.sync.${progress.phase}Progress`, progress);
+}
