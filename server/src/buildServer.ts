@@ -50,6 +50,7 @@ const authenticatedRoutes: RoutePlugin = async (server, dependencies) => {
   server.register(unitAdministrationRoutes, dependencies);
 };
 
+/** Closing the server closes `repositories`. */
 export function buildServer({
   repositories,
   passwordHasher = argon2PasswordHasher,
@@ -79,6 +80,7 @@ export function buildServer({
   server.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  server.addHook('onClose', () => repositories.close());
 
   server.register(helmet);
   server.register(swagger, {

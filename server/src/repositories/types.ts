@@ -151,4 +151,5 @@ export interface Repositories {
     userId: string,
     task: (transaction: UserTransaction) => Promise<Result>,
   ): Promise<Result>;
+  close(): Promise<void>;
 }
