@@ -17,6 +17,7 @@ export function createMemoryRepositories(): Repositories {
   return {
     attempts: createAttemptRepository(tables),
     checkHealth: async () => {},
+    close: async () => {},
     async findAccountByEmail(email) {
       const userId = tables.userIdsByEmail.get(email);
       return userId === undefined ? undefined : tables.accountsById.get(userId);

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {Root} from 'react-dom/client';
+import {TEST_LOGINS} from '../../testLogins';
 import {PhoneFrame} from './PhoneFrame';
 import './frame.css';
 
@@ -13,6 +14,14 @@ function Workbench() {
           onClick={() => setHasSecondDevice(!hasSecondDevice)}>
           {hasSecondDevice ? 'Close second device' : 'Open second device'}
         </button>
+        <strong>Test logins</strong>
+        {Object.values(TEST_LOGINS).map(({email, password}) => (
+          <p key={email}>
+            {email}
+            <br />
+            <code>{password}</code>
+          </p>
+        ))}
       </PhoneFrame>
       {hasSecondDevice && <PhoneFrame deviceNumber={2} />}
     </main>
