@@ -9,5 +9,6 @@ export * from './openingTotal';
 export * from './profile';
 export * from './recordChange';
 export * from './recordFields';
+export * from './starterRules';
 export * from './tags';
 export * from './validateFlight';
