@@ -16,6 +16,7 @@ import type {RouteTable} from './routes/routeTable';
 import {settingsRoutes} from './routes/settingsRoutes';
 import {signInRoutes} from './routes/signInRoutes';
 import {unitRoutes} from './routes/unitRoutes';
+import {unlockRoutes} from './routes/unlockRoutes';
 import type {StackParams} from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -58,7 +59,7 @@ export function RootStack() {
           {renderScreens(profile ? logbookRoutes : onboardingRoutes)}
           {/* A changed navigationKey closes these screens when a profile arrives or is erased. */}
           <Stack.Group navigationKey={profile ? 'logbook' : 'onboarding'}>
-            {renderScreens(signInRoutes)}
+            {renderScreens({...signInRoutes, ...unlockRoutes})}
           </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>

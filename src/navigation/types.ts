@@ -11,6 +11,7 @@ import type {ReportParams} from './routes/reportRoutes';
 import type {SettingsParams} from './routes/settingsRoutes';
 import type {SignInParams} from './routes/signInRoutes';
 import type {UnitParams} from './routes/unitRoutes';
+import type {UnlockParams} from './routes/unlockRoutes';
 
 export type TabParams = {
   Dashboard: undefined;
@@ -31,6 +32,7 @@ export type StackParams = {
   ReportParams &
   SettingsParams &
   SignInParams &
-  UnitParams;
+  UnitParams &
+  UnlockParams;
 
 export type StackNavigation = NativeStackNavigationProp<StackParams>;

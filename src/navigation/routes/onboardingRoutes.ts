@@ -1,3 +1,4 @@
+import {SetupScreen} from '@screens/SetupScreen/SetupScreen';
 import {WelcomeScreen} from '@screens/WelcomeScreen/WelcomeScreen';
 import type {RouteTable} from './routeTable';
 
@@ -6,6 +7,7 @@ export type OnboardingParams = {
   Setup: undefined;
 };
 
-export const onboardingRoutes: Partial<RouteTable<OnboardingParams>> = {
+export const onboardingRoutes: RouteTable<OnboardingParams> = {
   Welcome: WelcomeScreen,
+  Setup: SetupScreen,
 };

@@ -1,12 +1,77 @@
-import {ScreenHeader} from '@components/molecules/ScreenHeader';
-import {ScrollScreen} from '@components/templates/ScrollScreen';
+import {Button} from '@components/atoms/Button';
+import {Logo} from '@components/atoms/Logo';
+import {Column} from '@components/atoms/Stack';
+import {Text} from '@components/atoms/Text';
+import {useBottomPadding} from '@components/organisms/useBottomPadding';
+import {useUnlockGate} from '@hooks/useUnlockGate';
+import {useStackNavigation} from '@navigation/navigationHooks';
+import {useIsFocused} from '@react-navigation/native';
+import {RestoreBackupButton} from '@screens/shared/RestoreBackupButton';
+import {LayerContext} from '@theme/layer';
+import {createThemedStyles} from '@theme/theme';
+import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StatusBar, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Introduction} from './partials/Introduction';
+
+const WATERMARK_SIZE = 620;
 
 export function WelcomeScreen() {
+  const styles = useStyles();
   const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const runWhenUnlocked = useUnlockGate();
+  const isFocused = useIsFocused();
+  const paddingTop = useSafeAreaInsets().top;
+  const paddingBottom = useBottomPadding();
+
   return (
-    <ScrollScreen header={<ScreenHeader title={t('common.appName')} />}>
-      {null}
-    </ScrollScreen>
+    <LayerContext value="primaryContainer">
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <View style={[styles.screen, {paddingTop, paddingBottom}]}>
+        <View style={styles.watermark}>
+          <Logo size={WATERMARK_SIZE} color="onPrimaryContainer" />
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}>
+          <Introduction />
+        </ScrollView>
+        <Column gap="sm" style={styles.actions}>
+          <Button
+            label={t('onboarding.welcome.useOffline')}
+            onPress={() => navigation.navigate('Setup')}
+          />
+          <Button
+            variant="secondary"
+            label={t('onboarding.welcome.signIn')}
+            onPress={() => runWhenUnlocked(() => navigation.navigate('SignIn'))}
+          />
+          <Column>
+            <RestoreBackupButton />
+            <Text variant="caption" isSecondary isCentered>
+              {t('onboarding.welcome.terms')}
+            </Text>
+          </Column>
+        </Column>
+      </View>
+    </LayerContext>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  screen: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.primaryContainer,
+  },
+  watermark: {position: 'absolute', top: -210, right: -240, opacity: 0.06},
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.md,
+  },
+  actions: {paddingHorizontal: spacing.xxl},
+}));
