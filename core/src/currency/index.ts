@@ -1,11 +1,13 @@
+export * from './airframeGroups';
 export * from './computeCurrencyStatus';
+export * from './countedFlights';
+export type {FlightCredit} from './flightCredit';
 export * from './flightEffects';
+export * from './hourTotals';
+export * from './nextStep';
+export * from './periodOverrides';
 export * from './periodPace';
-export {
-  computePeriodResult,
-  computePreviousPeriodResult,
-  type PeriodResult,
-} from './periodStatus';
+export {computePeriodResult, type PeriodResult} from './periodStatus';
 export * from './readinessItems';
 export * from './status';
 export * from './types';

@@ -45,30 +45,20 @@ export function computePeriodResult(
   };
 }
 
-/** Returns null when the previous period ended before the rule's `effectiveDate`. */
-export function computePreviousPeriodResult(
+/** Returns the previous period's shortfall; 0 when that period ended before `effectiveDate`. */
+export function computeMissedAmount(
   rule: Draft<PeriodRule>,
   flights: readonly CurrencyFlight[],
   {today, periodStartMonth}: CurrencyContext,
-): PeriodResult | null {
+): number {
   const period = shiftPeriod(
     getPeriod(today, periodStartMonth, rule.kind),
     -1,
     rule.kind,
   );
   return period.end < rule.effectiveDate
-    ? null
-    : computePeriodResult(rule, flights, period, today);
-}
-
-/** Returns the amount by which the previous period ended short, or 0. */
-export function computeMissedAmount(
-  rule: Draft<PeriodRule>,
-  flights: readonly CurrencyFlight[],
-  context: CurrencyContext,
-): number {
-  const result = computePreviousPeriodResult(rule, flights, context);
-  return result ? getShortfall(result) : 0;
+    ? 0
+    : getShortfall(computePeriodResult(rule, flights, period, today));
 }
 
 export function evaluatePeriodRule(

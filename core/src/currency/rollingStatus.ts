@@ -21,9 +21,9 @@ export function getRollingWindow(
  * Returns the latest date whose window meets the requirement. That window starts on the date of a
  * flight, so the search slides a window back one flight at a time.
  */
-function findDueDate(
+export function findDueDate(
   rule: Draft<RollingRule>,
-  credits: readonly FlightCredit[],
+  credits: readonly FlightCredit<{date: CalendarDate}>[],
 ): CalendarDate | null {
   // A date-only string parses as UTC, where every day has the same length.
   const entries = credits

@@ -1,12 +1,67 @@
+import {EmptyState} from '@components/molecules/EmptyState';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
+import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {useDashboard} from '@hooks/currency/useDashboard';
+import {useRefreshControl} from '@hooks/useRefreshControl';
+import {useStackNavigation} from '@navigation/navigationHooks';
+import {SyncIndicator} from '@screens/shared/SyncIndicator';
 import {useTranslation} from 'react-i18next';
+import {AirframeCard} from './partials/AirframeCard';
+import {InactiveAirframesCard} from './partials/InactiveAirframesCard';
+import {ReadinessCard} from './partials/ReadinessCard';
 
 export function DashboardScreen() {
   const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const refreshControl = useRefreshControl();
+  const {
+    today,
+    items,
+    totals,
+    activeGroups,
+    inactiveGroups,
+    hasAirframes,
+    needsFirstFlight,
+  } = useDashboard();
+
   return (
-    <ScrollScreen header={<ScreenHeader title={t('common.tabs.Dashboard')} />}>
-      {null}
+    <ScrollScreen
+      header={
+        <ScreenHeader title={t('common.tabs.Dashboard')}>
+          <SyncIndicator />
+        </ScreenHeader>
+      }
+      refreshControl={refreshControl}>
+      {(hasAirframes || items.length > 0) && (
+        <ReadinessCard
+          items={items}
+          totals={totals}
+          today={today}
+          needsFirstFlight={needsFirstFlight}
+        />
+      )}
+      {activeGroups.map(group => (
+        <AirframeCard key={group.airframeId} group={group} today={today} />
+      ))}
+      {inactiveGroups.length > 0 && (
+        <InactiveAirframesCard groups={inactiveGroups} today={today} />
+      )}
+      {!hasAirframes && (
+        <EmptyState
+          icon={faHelicopter}
+          title={t('currency.empty.title')}
+          message={t('currency.empty.message')}
+          actions={[
+            {
+              label: t('currency.empty.addAirframe'),
+              icon: faPlus,
+              onPress: () => navigation.navigate('AddAirframe'),
+            },
+          ]}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -1,5 +1,6 @@
 import {
   formatHours,
+  getShortfall,
   type MeasurementUnit,
   type MinimumRule,
   type StatusAmounts,
@@ -38,6 +39,16 @@ export function formatProgress(
   return t('currency.amount.progress', {
     completed: formatAmountValue(completedAmount, measurementUnit),
     required: formatAmount(requiredAmount, measurementUnit),
+  });
+}
+
+/** Returns "2.0 h short" or "1 flight short". */
+export function formatShortfall(
+  amounts: StatusAmounts,
+  measurementUnit: MeasurementUnit,
+): string {
+  return t('currency.amount.short', {
+    amount: formatAmount(getShortfall(amounts), measurementUnit),
   });
 }
 

@@ -15,7 +15,12 @@ import {
   type StatusColor,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
-import {formatAmount, formatAmountValue, formatProgress} from './ruleMappers';
+import {
+  formatAmount,
+  formatAmountValue,
+  formatProgress,
+  formatShortfall,
+} from './ruleMappers';
 
 const MAX_DAYS_WITHOUT_YEAR = 184;
 
@@ -56,6 +61,14 @@ export function formatCompactDate(
 /** Returns "UH-60M NVG", or only the name of a deadline. */
 export function formatItemName({airframeName, name}: SnapshotItem): string {
   return airframeName === null ? name : `${airframeName} ${name}`;
+}
+
+/** Returns "Was due 29 Dec · 1.0 h short". */
+export function formatLapse(item: SnapshotItem, dueDateText: string): string {
+  return joinTextParts([
+    t('currency.item.wasDue', {date: dueDateText}),
+    formatShortfall(item, item.measurementUnit),
+  ]);
 }
 
 function formatDaysRemaining(

@@ -1,0 +1,80 @@
+import {
+  computeProratedAmount,
+  PERIOD_MONTH_COUNTS,
+  periodOverrideSchema,
+  type PeriodResult,
+  type PeriodRule,
+} from '@bladetime/core';
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {OverrideValues} from '@store/periodOverrideActions';
+import {useController, useForm} from 'react-hook-form';
+import {z} from 'zod';
+import {useSavePeriodOverride} from './useSavePeriodOverride';
+
+function createFormSchema(periodMonthCount: number) {
+  return periodOverrideSchema
+    .omit({periodStart: true})
+    .extend({monthCount: z.int().min(0).max(periodMonthCount)});
+}
+
+/** The month count is not stored. Returns the one that yields `amount`, or the whole period. */
+function inferMonthCount(rule: PeriodRule, amount: number): number {
+  const periodMonthCount = PERIOD_MONTH_COUNTS[rule.kind];
+  const monthCount = Math.floor(
+    (amount * periodMonthCount) / rule.requiredAmount,
+  );
+  return computeProratedAmount(rule, monthCount) === amount
+    ? Math.min(monthCount, periodMonthCount)
+    : periodMonthCount;
+}
+
+export function usePeriodOverrideForm(
+  rule: PeriodRule,
+  result: PeriodResult,
+  onSaved: () => void,
+) {
+  const periodMonthCount = PERIOD_MONTH_COUNTS[rule.kind];
+  const saveAction = useSavePeriodOverride(rule.id, result.period.start);
+  const {control, formState, handleSubmit} = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(createFormSchema(periodMonthCount)),
+    defaultValues: {
+      monthCount: inferMonthCount(rule, result.requiredAmount),
+      requiredAmount: result.requiredAmount,
+      note: result.override?.note ?? '',
+    },
+  });
+  const monthCount = useController({control, name: 'monthCount'});
+  const requiredAmount = useController({control, name: 'requiredAmount'});
+  const note = useController({control, name: 'note'});
+
+  function changeMonthCount(value: number) {
+    monthCount.field.onChange(value);
+    if (value <= periodMonthCount) {
+      requiredAmount.field.onChange(computeProratedAmount(rule, value));
+    }
+  }
+
+  async function saveValues(values: OverrideValues | null) {
+    if (await saveAction.run(values)) {
+      onSaved();
+    }
+  }
+
+  return {
+    periodMonthCount,
+    monthCount,
+    requiredAmount,
+    note,
+    isDirty: formState.isDirty,
+    isBusy: saveAction.isBusy,
+    changeMonthCount,
+    saveOverride: handleSubmit(values =>
+      saveValues({
+        requiredAmount: values.requiredAmount,
+        note: values.note.trim(),
+      }),
+    ),
+    removeOverride: () => saveValues(null),
+  };
+}

@@ -1,0 +1,116 @@
+import {Button} from '@components/atoms/Button';
+import {Chip} from '@components/atoms/Chip';
+import {EmptyState} from '@components/molecules/EmptyState';
+import {ListCard} from '@components/molecules/ListCard';
+import {ListCardSlice} from '@components/molecules/ListCardSlice';
+import {ListRow} from '@components/molecules/ListRow';
+import {ScreenHeader} from '@components/molecules/ScreenHeader';
+import {
+  ScreenFrame,
+  useContentPadding,
+} from '@components/templates/ScreenFrame';
+import {ScrollScreen} from '@components/templates/ScrollScreen';
+import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
+import {useCurrencyDetail} from '@hooks/currency/useCurrencyDetail';
+import {useRouteParams, useStackNavigation} from '@navigation/navigationHooks';
+import {joinTextParts} from '@screens/shared/statusMappers';
+import {FlashList} from '@shopify/flash-list';
+import {useTranslation} from 'react-i18next';
+import {CreditRow} from './partials/CreditRow';
+import {DetailOverview} from './partials/DetailOverview';
+
+function DeletedRuleScreen({onBack}: {onBack(): void}) {
+  const {t} = useTranslation();
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader title={t('currency.detail.title')} onBack={onBack} />
+      }>
+      <EmptyState
+        icon={faSliders}
+        title={t('currency.deleted.title')}
+        message={t('currency.deleted.message')}
+        actions={[{label: t('common.done'), onPress: onBack}]}
+      />
+    </ScrollScreen>
+  );
+}
+
+export function CurrencyDetailScreen() {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const {ruleId} = useRouteParams<'CurrencyDetail'>();
+  const detail = useCurrencyDetail(ruleId);
+  const contentPadding = useContentPadding({hasFooter: true});
+
+  if (!detail) {
+    return <DeletedRuleScreen onBack={navigation.goBack} />;
+  }
+  const {item, credits} = detail;
+  const {airframeId, category, tag} = detail.rule;
+
+  return (
+    <ScreenFrame
+      header={
+        <ScreenHeader
+          title={joinTextParts([item.name, item.airframeName])}
+          onBack={navigation.goBack}>
+          <Chip
+            isAction
+            label={t('currency.detail.minimums')}
+            onPress={() => navigation.navigate('Minimums', {airframeId})}
+          />
+        </ScreenHeader>
+      }
+      footer={
+        <Button
+          label={t(`currency.logFlight.${category}`)}
+          icon={faPlus}
+          onPress={() =>
+            navigation.navigate('FlightEditor', {
+              airframeId,
+              category,
+              tag: tag ?? undefined,
+            })
+          }
+        />
+      }>
+      <FlashList
+        data={credits}
+        keyExtractor={credit => credit.flight.id}
+        contentContainerStyle={contentPadding}
+        showsVerticalScrollIndicator={false}
+        maintainVisibleContentPosition={{disabled: true}}
+        // The override sheet is a descendant, so this list would otherwise consume its first tap.
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<DetailOverview detail={detail} />}
+        ListEmptyComponent={
+          <ListCard>
+            <ListRow
+              icon={faHelicopter}
+              title={t('currency.flights.emptyTitle')}
+              subtitle={t('currency.flights.emptyMessage')}
+            />
+          </ListCard>
+        }
+        renderItem={({item: credit, index}) => (
+          <ListCardSlice
+            isFirst={index === 0}
+            isLast={index === credits.length - 1}>
+            <CreditRow
+              credit={credit}
+              detail={detail}
+              onPress={() =>
+                navigation.navigate('FlightEditor', {
+                  flightId: credit.flight.id,
+                })
+              }
+            />
+          </ListCardSlice>
+        )}
+      />
+    </ScreenFrame>
+  );
+}

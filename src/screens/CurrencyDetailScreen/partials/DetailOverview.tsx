@@ -1,0 +1,57 @@
+import {Column} from '@components/atoms/Stack';
+import {Text} from '@components/atoms/Text';
+import {Callout} from '@components/molecules/Callout';
+import {SectionHeader} from '@components/molecules/SectionHeader';
+import {faLightbulb} from '@fortawesome/free-solid-svg-icons/faLightbulb';
+import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
+import {formatCompactDate} from '@screens/shared/statusMappers';
+import {spacing} from '@theme/tokens';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {formatNextStep, formatRuleScope} from '../guidanceMappers';
+import {MissedPeriodCard} from './MissedPeriodCard';
+import {PeriodList} from './PeriodList';
+import {StatusCard} from './StatusCard';
+
+/** Everything above the flights that count. */
+export function DetailOverview({detail}: {detail: CurrencyDetail}) {
+  const {t} = useTranslation();
+  const {rule, item, range, periodHistory, today} = detail;
+  const [, previousResult] = periodHistory;
+  const nextStep = formatNextStep(detail);
+  return (
+    <Column gap="cardGap" style={styles.overview}>
+      <StatusCard detail={detail} />
+      {nextStep !== null && (
+        <Callout
+          tone={item.status === 'green' ? 'info' : item.status}
+          icon={faLightbulb}
+          message={nextStep}
+        />
+      )}
+      {item.missedAmount > 0 && previousResult && (
+        <MissedPeriodCard rule={rule} result={previousResult} />
+      )}
+      {rule.kind !== 'currency' && (
+        <PeriodList rule={rule} results={periodHistory} today={today} />
+      )}
+      <Column gap="xs">
+        <SectionHeader
+          title={t('currency.flights.title')}
+          detail={t('common.dateRange.range', {
+            start: formatCompactDate(range.start, today),
+            end: formatCompactDate(range.end, today),
+          })}
+        />
+        <Text variant="caption" isSecondary style={styles.scope}>
+          {formatRuleScope(detail)}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: {paddingBottom: spacing.cardGap},
+  scope: {paddingHorizontal: spacing.xs},
+});

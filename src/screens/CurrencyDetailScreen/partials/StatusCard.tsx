@@ -1,0 +1,64 @@
+import {Divider} from '@components/atoms/Divider';
+import {ProgressBar} from '@components/atoms/ProgressBar';
+import {Column, Row} from '@components/atoms/Stack';
+import {StatusBadge} from '@components/atoms/StatusBadge';
+import {Text} from '@components/atoms/Text';
+import {StatRow} from '@components/molecules/StatRow';
+import {SummaryCard} from '@components/molecules/SummaryCard';
+import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
+import {formatRequirement} from '@screens/shared/ruleMappers';
+import {mapItemStatus} from '@screens/shared/statusMappers';
+import {useIsCompact} from '@theme/useIsCompact';
+import {useTranslation} from 'react-i18next';
+import {mapHeadline, mapStats, mapTimeline} from '../mappers';
+import {Timeline} from './Timeline';
+
+export function StatusCard({detail}: {detail: CurrencyDetail}) {
+  const {t} = useTranslation();
+  const headlineVariant = useIsCompact() ? 'figure' : 'display';
+  const {rule, item, today} = detail;
+  const {status, badgeLabel, progress} = mapItemStatus(item, today);
+  const headline = mapHeadline(detail);
+  const timeline = mapTimeline(detail);
+  // The headline already has the day count, so the badge has the status word instead.
+  const isDayCountBadge =
+    status === 'amber' || (status === 'green' && rule.kind === 'currency');
+
+  return (
+    <SummaryCard>
+      <Column accessible gap="xs">
+        <Row gap="sm">
+          <Column isFlexible>
+            <Text variant="overline" color="accent">
+              {formatRequirement(rule)}
+            </Text>
+          </Column>
+          <StatusBadge
+            tone={status}
+            label={isDayCountBadge ? t(`common.status.${status}`) : badgeLabel}
+          />
+        </Row>
+        <Text variant={headlineVariant}>{headline.title}</Text>
+        <Text variant="caption" isSecondary>
+          {headline.subtitle}
+        </Text>
+      </Column>
+      {timeline && <Timeline timeline={timeline} today={today} />}
+      {progress && (
+        <Column gap="sm">
+          <ProgressBar
+            label={item.name}
+            tone={status}
+            fraction={progress.fraction}
+            markerFraction={progress.markerFraction}
+          />
+          <Text variant="caption" isSecondary>
+            {progress.note}
+          </Text>
+        </Column>
+      )}
+      <Divider />
+      <StatRow stats={mapStats(detail)} />
+    </SummaryCard>
+  );
+}

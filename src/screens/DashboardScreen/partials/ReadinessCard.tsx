@@ -1,0 +1,66 @@
+import type {CalendarDate, HourTotals, ReadinessItem} from '@bladetime/core';
+import {Button} from '@components/atoms/Button';
+import {Divider} from '@components/atoms/Divider';
+import {Column} from '@components/atoms/Stack';
+import {Text} from '@components/atoms/Text';
+import {StatRow} from '@components/molecules/StatRow';
+import {SummaryCard} from '@components/molecules/SummaryCard';
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {useStackNavigation} from '@navigation/navigationHooks';
+import {useIsCompact} from '@theme/useIsCompact';
+import {useTranslation} from 'react-i18next';
+import {formatReadinessHeadline, formatReadinessSummary} from '../mappers';
+
+interface ReadinessCardProps {
+  items: readonly ReadinessItem[];
+  totals: HourTotals;
+  today: CalendarDate;
+  needsFirstFlight: boolean;
+}
+
+export function ReadinessCard({
+  items,
+  totals,
+  today,
+  needsFirstFlight,
+}: ReadinessCardProps) {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const headlineVariant = useIsCompact() ? 'figure' : 'display';
+  return (
+    <SummaryCard>
+      <Column accessible gap="xs">
+        <Text variant="overline" color="accent">
+          {t('currency.readiness.title')}
+        </Text>
+        <Text variant={headlineVariant}>{formatReadinessHeadline(items)}</Text>
+        <Text variant="caption" isSecondary>
+          {needsFirstFlight
+            ? t('currency.readiness.firstFlightSummary')
+            : formatReadinessSummary(items, today)}
+        </Text>
+      </Column>
+      {needsFirstFlight && (
+        <Button
+          label={t('currency.readiness.logRecentFlight')}
+          icon={faPlus}
+          onPress={() => navigation.navigate('FlightEditor')}
+        />
+      )}
+      <Divider />
+      <StatRow
+        stats={[
+          {
+            label: t('common.dateRange.thisPeriod'),
+            tenths: totals.periodTenths,
+          },
+          {
+            label: t('common.dateRange.last30Days'),
+            tenths: totals.last30DaysTenths,
+          },
+          {label: t('currency.readiness.career'), tenths: totals.careerTenths},
+        ]}
+      />
+    </SummaryCard>
+  );
+}
