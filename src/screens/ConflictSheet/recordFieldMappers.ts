@@ -15,6 +15,7 @@ import {
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import type accountStrings from '@i18n/locales/en/account.json';
+import {formatAmount} from '@screens/shared/ruleMappers';
 
 /** A label and its value, which is empty when the field is not set. */
 type Field = [label: string, value: string];
@@ -65,21 +66,12 @@ function mapFlightFields(
   ];
 }
 
-function formatRuleAmount(
-  {measurementUnit}: MinimumRule,
-  amount: number,
-): string {
-  return measurementUnit === 'hours'
-    ? t('account.record.hours', {hours: formatHours(amount)})
-    : t('account.record.flights', {count: amount});
-}
-
 function formatOverrides(rule: PeriodRule): string {
   return rule.periodOverrides
     .flatMap(({periodStart, requiredAmount, note}) => [
       t('account.record.override', {
         date: formatDate(periodStart),
-        amount: formatRuleAmount(rule, requiredAmount),
+        amount: formatAmount(requiredAmount, rule.measurementUnit),
       }),
       note,
     ])
@@ -95,7 +87,7 @@ function mapRuleFields(
     name: rule.name,
     airframe: getAirframeName(airframeNames, rule.airframeId),
     category: t(`common.category.${rule.category}`),
-    required: formatRuleAmount(rule, rule.requiredAmount),
+    required: formatAmount(rule.requiredAmount, rule.measurementUnit),
     minEventTime:
       rule.measurementUnit === 'events' ? formatHours(rule.minEventTenths) : '',
     ...(rule.kind === 'currency'
