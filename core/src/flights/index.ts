@@ -1,3 +1,4 @@
+export * from './effectFlights';
 export * from './monthGroups';
 export * from './search';
 export * from './suggestions';

@@ -18,6 +18,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DetailFields} from './DetailFields';
 import {DurationFields} from './DurationFields';
+import {EffectSummary} from './EffectSummary';
 import {TotalCard} from './TotalCard';
 
 interface FlightFormProps {
@@ -86,6 +87,7 @@ export function FlightForm({entry, onAddAnother}: FlightFormProps) {
       }
       footer={
         <>
+          <EffectSummary control={control} openedFlight={entry.openedFlight} />
           <ButtonRow
             buttons={isEdit ? [saveButton] : [addAnotherButton, saveButton]}
           />

@@ -1,0 +1,42 @@
+import {
+  computeFlightEffects,
+  getFlightDateLimits,
+  selectEffectFlights,
+  validateFlight,
+  type Draft,
+  type Flight,
+  type FlightEffect,
+} from '@bladetime/core';
+import {useLogbook} from '@hooks/useLogbook';
+import {useProfile} from '@hooks/useProfile';
+import {useToday} from '@hooks/useToday';
+import {useMemo} from 'react';
+import {useWatch} from 'react-hook-form';
+import {applyFormValues, type FlightFormControl} from './flightForm';
+
+/** Currency ignores these fields, so blanking them spares a recomputation on their keystrokes. */
+const BLANK_TEXT = {tail: '', mission: '', remarks: ''};
+
+/** Returns what saving the form would do to currency; null while its date or hours are invalid. */
+export function useFlightEffects(
+  control: FlightFormControl,
+  openedFlight: Draft<Flight>,
+): FlightEffect[] | null {
+  const allFlights = useLogbook(state => state.flights);
+  const rules = useLogbook(state => state.rules);
+  const today = useToday();
+  const {periodStartMonth} = useProfile();
+  const flights = useMemo(
+    () => selectEffectFlights(allFlights, rules, {today, periodStartMonth}),
+    [allFlights, rules, today, periodStartMonth],
+  );
+  const flight = useWatch({
+    control,
+    compute: values =>
+      applyFormValues(openedFlight, {...values, ...BLANK_TEXT}),
+  });
+
+  return validateFlight(flight, getFlightDateLimits(today)).length === 0
+    ? computeFlightEffects({flight, flights, rules}, {today, periodStartMonth})
+    : null;
+}
