@@ -1,0 +1,23 @@
+import {buildFlight} from '../../../dev/testing/builders';
+import {groupFlightsByMonth} from './monthGroups';
+
+it('separates the same month of different years', () => {
+  const months = groupFlightsByMonth([
+    buildFlight({date: '2027-01-07'}),
+    buildFlight({date: '2026-01-07'}),
+  ]);
+
+  expect(months.map(month => month.startDate)).toEqual([
+    '2027-01-01',
+    '2026-01-01',
+  ]);
+});
+
+it('excludes overlays and simulator time from the subtotal', () => {
+  const months = groupFlightsByMonth([
+    buildFlight({durationTenths: {day: 23, hood: 8, combat: 23}}),
+    buildFlight({durationTenths: {nvg: 15, simulator: 20}}),
+  ]);
+
+  expect(months).toMatchObject([{totalTenths: 38, simulatorTenths: 20}]);
+});
