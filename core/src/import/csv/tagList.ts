@@ -1,5 +1,3 @@
-import {normalizeTags} from '../../records';
-
 const RESERVED_CHARACTER = /[,;"]/;
 const QUOTED_OR_PLAIN_TAG = /\s*"((?:[^"]|"")*)"(?=\s*(?:[,;]|$))|[^,;]+/g;
 
@@ -12,11 +10,12 @@ export function formatTagList(tags: readonly string[]): string {
     .join('; ');
 }
 
-/** Splits a cell at commas and semicolons outside quotes. */
+/** Splits a cell at commas and semicolons outside quotes. The tags are not normalized. */
 export function parseTagList(cell: string): string[] {
-  return normalizeTags(
-    [...cell.matchAll(QUOTED_OR_PLAIN_TAG)].map(
-      ([plainTag, quotedTag]) => quotedTag?.replace(/""/g, '"') ?? plainTag,
-    ),
+  if (!RESERVED_CHARACTER.test(cell)) {
+    return cell === '' ? [] : [cell];
+  }
+  return [...cell.matchAll(QUOTED_OR_PLAIN_TAG)].map(
+    ([plainTag, quotedTag]) => quotedTag?.replace(/""/g, '"') ?? plainTag,
   );
 }

@@ -1,0 +1,13 @@
+export type ImportFileErrorCode =
+  'tooLarge' | 'tooManyRows' | 'notText' | 'noRows';
+
+/** The whole file is refused. Screens translate `code`. */
+export class ImportFileError extends Error {
+  readonly code: ImportFileErrorCode;
+
+  constructor(code: ImportFileErrorCode, message: string) {
+    super(message);
+    this.name = 'ImportFileError';
+    this.code = code;
+  }
+}

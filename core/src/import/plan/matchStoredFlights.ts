@@ -1,0 +1,153 @@
+import {groupByKey} from '../../collections';
+import {
+  sumDurations,
+  TIME_CATEGORIES,
+  type DurationTenths,
+  type Flight,
+} from '../../records';
+import {
+  computeImportHash,
+  type ImportCandidate,
+  type ImportedFlight,
+} from '../rows/importCandidate';
+import type {FlightIds} from './deriveFlightIds';
+
+export type DuplicateReason = 'sameId' | 'sameHash' | 'sameDaySum';
+
+/** A date and airframe for which the file and the logbook have different hours. */
+export interface DayConflict extends Pick<Flight, 'date' | 'airframeId'> {
+  /** Changes with `storedFlights`, so that a choice never applies to a flight that the user did not see. */
+  key: string;
+  candidates: readonly ImportCandidate[];
+  storedFlights: readonly Flight[];
+}
+
+export interface ImportMatches {
+  duplicates: ReadonlyMap<ImportCandidate, DuplicateReason>;
+  conflicts: readonly DayConflict[];
+}
+
+/** Each step moves candidates into `duplicates` and removes the flights that they matched. */
+interface MatchState {
+  candidates: readonly ImportCandidate[];
+  duplicates: Map<ImportCandidate, DuplicateReason>;
+  unmatchedFlightsById: Map<string, Flight>;
+}
+
+export function getDayKey({date, airframeId}: ImportedFlight): string {
+  return `${date}|${airframeId}`;
+}
+
+function hasEqualHours(left: DurationTenths, right: DurationTenths): boolean {
+  return TIME_CATEGORIES.every(category => left[category] === right[category]);
+}
+
+function matchById(state: MatchState, flightIds: FlightIds): void {
+  flightIds.forEach((id, candidate) => {
+    if (state.unmatchedFlightsById.delete(id)) {
+      state.duplicates.set(candidate, 'sameId');
+    }
+  });
+}
+
+function matchByHash({
+  candidates,
+  duplicates,
+  unmatchedFlightsById,
+}: MatchState): void {
+  const candidatesByHash = groupByKey(
+    candidates.filter(candidate => !duplicates.has(candidate)),
+    candidate => candidate.importHash,
+  );
+
+  function cancelCandidates(
+    getHash: (flight: Flight) => string | null,
+    {requiresEqualHours}: {requiresEqualHours: boolean},
+  ) {
+    for (const flight of unmatchedFlightsById.values()) {
+      const group = candidatesByHash.get(getHash(flight) ?? '') ?? [];
+      const match = group.find(
+        candidate =>
+          !requiresEqualHours ||
+          hasEqualHours(candidate.flight.durationTenths, flight.durationTenths),
+      );
+      if (match) {
+        group.splice(group.indexOf(match), 1);
+        duplicates.set(match, 'sameHash');
+        unmatchedFlightsById.delete(flight.id);
+      }
+    }
+  }
+
+  cancelCandidates(computeImportHash, {requiresEqualHours: true});
+  cancelCandidates(computeImportHash, {requiresEqualHours: false});
+  // An imported flight that was edited since still matches the row that it came from.
+  cancelCandidates(flight => flight.importHash, {requiresEqualHours: false});
+}
+
+function matchByDay({
+  candidates,
+  duplicates,
+  unmatchedFlightsById,
+}: MatchState): DayConflict[] {
+  const flights = [...unmatchedFlightsById.values()];
+  const flightsByDay = groupByKey(flights, getDayKey);
+  const dates = new Set(flights.map(flight => flight.date));
+  const candidatesByDay = groupByKey(
+    candidates.filter(
+      candidate =>
+        dates.has(candidate.flight.date) && !duplicates.has(candidate),
+    ),
+    candidate => getDayKey(candidate.flight),
+  );
+
+  const conflicts: DayConflict[] = [];
+  for (const [dayKey, dayCandidates] of candidatesByDay) {
+    const storedFlights = flightsByDay.get(dayKey);
+    if (!storedFlights?.[0]) {
+      continue;
+    }
+    const fileSum = sumDurations(dayCandidates.map(({flight}) => flight));
+    if (hasEqualHours(fileSum, sumDurations(storedFlights))) {
+      dayCandidates.forEach(candidate =>
+        duplicates.set(candidate, 'sameDaySum'),
+      );
+    } else {
+      const {date, airframeId} = storedFlights[0];
+      const key = storedFlights
+        .map(({id, updatedAt}) => `${id}@${updatedAt}`)
+        .sort()
+        .join();
+      conflicts.push({
+        key,
+        date,
+        airframeId,
+        candidates: dayCandidates,
+        storedFlights,
+      });
+    }
+  }
+  return conflicts;
+}
+
+/**
+ * Compares candidates with live flights: by id, then by hash, then by each day's sums. A stored
+ * flight matches once, and candidates are never compared with each other.
+ */
+export function matchStoredFlights(
+  candidates: readonly ImportCandidate[],
+  flightIds: FlightIds,
+  storedFlights: readonly Flight[],
+): ImportMatches {
+  const state: MatchState = {
+    candidates,
+    duplicates: new Map(),
+    unmatchedFlightsById: new Map(
+      storedFlights.map(flight => [flight.id, flight]),
+    ),
+  };
+  matchById(state, flightIds);
+  matchByHash(state);
+  const conflicts = matchByDay(state);
+  return {duplicates: state.duplicates, conflicts};
+}

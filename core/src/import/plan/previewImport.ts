@@ -1,0 +1,40 @@
+import type {CalendarDate} from '../../calendar';
+import type {Flight} from '../../records';
+import type {ImportTable} from '../file/readImportTable';
+import type {ImportOptions} from '../importOptions';
+import {parseImportRows, type ParsedImport} from '../rows/parseImportRows';
+import {runSubtask, type Task} from '../task';
+import {deriveFlightIds} from './deriveFlightIds';
+import {matchStoredFlights, type ImportMatches} from './matchStoredFlights';
+
+export interface ImportPreview extends ParsedImport, ImportMatches {}
+
+/** Parses every row of `table` and compares the flights with the logbook's live flights. */
+export function* previewImport(
+  table: ImportTable,
+  options: ImportOptions,
+  {today, flights}: {today: CalendarDate; flights: readonly Flight[]},
+): Task<ImportPreview> {
+  const parsedImport = yield* runSubtask(
+    parseImportRows(table, options, today),
+    0,
+    0.7,
+  );
+  const {candidates} = parsedImport;
+
+  // Deriving an id is slow, and only a row whose hash a flight carries can have that flight's id.
+  const storedHashes = new Set(flights.map(flight => flight.importHash));
+  const knownCandidates = candidates.filter(candidate =>
+    storedHashes.has(candidate.importHash),
+  );
+  const flightIds = yield* runSubtask(
+    deriveFlightIds(knownCandidates),
+    0.7,
+    0.95,
+  );
+  yield 0.95;
+  return {
+    ...parsedImport,
+    ...matchStoredFlights(candidates, flightIds, flights),
+  };
+}

@@ -1,0 +1,57 @@
+import {
+  BASE_CONDITIONS,
+  CONDITIONS,
+  createDuration,
+  getInstrumentTenths,
+  type Condition,
+} from '../../records';
+import type {FlightSegment} from './importCandidate';
+
+/** Most specific first: a session logged as both day and hood was flown under the hood. */
+const CONDITIONS_BY_PRECEDENCE: readonly Condition[] = [
+  'nvg',
+  'nvs',
+  'hood',
+  'actualInstrument',
+  'nightUnaided',
+  'day',
+];
+
+/** Drops the aircraft time of `segment`. A condition is kept only when it covers the whole session. */
+export function keepSimulatorTime(segment: FlightSegment): FlightSegment {
+  const {durationTenths, simulatorCondition} = segment;
+  const {simulator} = durationTenths;
+  return {
+    ...segment,
+    durationTenths: createDuration({simulator}),
+    simulatorCondition:
+      simulatorCondition ??
+      CONDITIONS_BY_PRECEDENCE.find(
+        condition => durationTenths[condition] === simulator,
+      ) ??
+      null,
+  };
+}
+
+/** Converts aircraft time to one simulator session per condition, with the same sum. */
+export function convertToSimulatorSegments({
+  dutyPosition,
+  durationTenths,
+  tags,
+}: FlightSegment): FlightSegment[] {
+  const tenthsByCondition = {...durationTenths};
+  let overlayTenths = getInstrumentTenths(durationTenths);
+  for (const condition of BASE_CONDITIONS) {
+    const overlapTenths = Math.min(overlayTenths, durationTenths[condition]);
+    tenthsByCondition[condition] -= overlapTenths;
+    overlayTenths -= overlapTenths;
+  }
+  return CONDITIONS.filter(condition => tenthsByCondition[condition] > 0).map(
+    condition => ({
+      dutyPosition,
+      durationTenths: createDuration({simulator: tenthsByCondition[condition]}),
+      simulatorCondition: condition,
+      tags,
+    }),
+  );
+}

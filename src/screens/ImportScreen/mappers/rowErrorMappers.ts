@@ -1,0 +1,64 @@
+import {
+  formatDate,
+  formatHours,
+  MAX_FLIGHT_AGE_YEARS,
+  MAX_FLIGHT_TENTHS,
+  MAX_TAG_COUNT,
+  type RejectedRow,
+  type RowErrorReason,
+} from '@bladetime/core';
+import {t} from '@i18n/i18n';
+
+const MAX_CELL_LENGTH = 40;
+const MAX_ROW_TEXT_LENGTH = 160;
+
+/** A cell can be as long as the file. */
+export function truncateText(
+  text: string,
+  maxLength = MAX_CELL_LENGTH,
+): string {
+  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+}
+
+export function formatRowText({cells}: RejectedRow): string {
+  const values = cells.map(cell => cell.trim()).filter(Boolean);
+  return truncateText(values.join(', '), MAX_ROW_TEXT_LENGTH);
+}
+
+export function describeRowError(reason: RowErrorReason): string {
+  switch (reason.code) {
+    case 'dateInFuture':
+    case 'dateTooOld':
+      return t(`import.rowError.${reason.code}`, {
+        date: formatDate(reason.date),
+        years: MAX_FLIGHT_AGE_YEARS,
+      });
+    case 'durationOutOfRange':
+      return t('import.rowError.durationOutOfRange', {
+        category: t(`common.category.${reason.category}`),
+        hours: formatHours(reason.tenths),
+        max: formatHours(MAX_FLIGHT_TENTHS),
+      });
+    case 'totalMismatch':
+    case 'instrumentExceedsTotal':
+    case 'combatExceedsTotal':
+      return t(`import.rowError.${reason.code}`, {
+        hours: formatHours(reason.tenths),
+        total: formatHours(reason.totalTenths),
+      });
+    case 'textTooLong':
+      return t(`import.rowError.textTooLong.${reason.field}`, {
+        length: reason.length,
+        maxLength: reason.maxLength,
+      });
+    case 'tooManyTags':
+      return t('import.rowError.tooManyTags', {
+        tagCount: reason.tagCount,
+        max: MAX_TAG_COUNT,
+      });
+    default:
+      return 'text' in reason
+        ? t(`import.rowError.${reason.code}`, {text: truncateText(reason.text)})
+        : t(`import.rowError.${reason.code}`);
+  }
+}
