@@ -15,6 +15,8 @@ export interface ImportOptions {
   simulatorAirframes: Readonly<Record<string, string>>;
   /** Whose rows to import when the file names several people. */
   person: string | null;
+  /** The names are not the aviator's own, so every row is imported. */
+  includesEveryPerson: boolean;
 }
 
 export function createImportOptions(table: ImportTable): ImportOptions {
@@ -25,5 +27,6 @@ export function createImportOptions(table: ImportTable): ImportOptions {
     defaultAirframe: null,
     simulatorAirframes: {},
     person: null,
+    includesEveryPerson: false,
   };
 }

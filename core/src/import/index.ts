@@ -23,3 +23,5 @@ export type {ImportCandidate, ImportedFlight} from './rows/importCandidate';
 export type {ParsedImport, RejectedRow} from './rows/parseImportRows';
 export type {RowErrorReason} from './rows/RowError';
 export {completeTask, type Task} from './task';
+export type {AmbiguousDate} from './values/detectDateOrder';
+export type {DateOrder} from './values/parseDate';

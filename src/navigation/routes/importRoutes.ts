@@ -1,7 +1,8 @@
+import {ImportScreen} from '@screens/ImportScreen/ImportScreen';
 import type {RouteTable} from './routeTable';
 
 export type ImportParams = {
   Import: undefined;
 };
 
-export const importRoutes: Partial<RouteTable<ImportParams>> = {};
+export const importRoutes: RouteTable<ImportParams> = {Import: ImportScreen};

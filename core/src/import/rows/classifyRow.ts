@@ -42,7 +42,7 @@ export function classifyRow(
       return kind;
     }
   }
-  if (people.length === 0) {
+  if (people.length === 0 || options.includesEveryPerson) {
     return 'flight';
   }
   const personKey = getPersonKey(readCell(cells, columns.person));

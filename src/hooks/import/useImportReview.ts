@@ -1,0 +1,97 @@
+import {
+  createImportOptions,
+  DEFAULT_IMPORT_DECISIONS,
+  deriveFlightIds,
+  planImport,
+  summarizeCandidates,
+  type ImportDecisions,
+  type ImportOptions,
+  type ImportPlan,
+  type ImportPreview,
+  type ImportTotals,
+} from '@bladetime/core';
+import {commitImport, type ImportResult} from '@store/importActions';
+import {useMemo, useState} from 'react';
+import {useAsyncAction} from '../useAsyncAction';
+import {useDiscardGuard} from '../useDiscardGuard';
+import {useRuntime} from '../useRuntime';
+import {waitForNextFrame} from '../waitForNextFrame';
+import {runInTimeSlices} from './runInTimeSlices';
+import {useImportDecisions} from './useImportDecisions';
+import type {ImportFile} from './useImportFile';
+import {useImportPreview} from './useImportPreview';
+
+export interface PlannedImport {
+  preview: ImportPreview;
+  plan: ImportPlan;
+  totals: ImportTotals;
+}
+
+function buildPlannedImport(
+  preview: ImportPreview,
+  decisions: ImportDecisions,
+): PlannedImport {
+  const plan = planImport(preview.candidates, preview, decisions);
+  return {preview, plan, totals: summarizeCandidates(plan.addedCandidates)};
+}
+
+/** The state of one file from its preview to its confirmation. */
+export function useImportReview(
+  file: ImportFile,
+  onImported: (result: ImportResult) => void,
+) {
+  const {logbook} = useRuntime();
+  const [initialOptions] = useState(() => createImportOptions(file.table));
+  const [options, setOptions] = useState(initialOptions);
+  const [saveFraction, setSaveFraction] = useState(0);
+  const {decisions, toggleDuplicate, resolveConflicts} = useImportDecisions();
+  const {preview, mappingError, checkFraction} = useImportPreview(
+    file.table,
+    options,
+  );
+  const plannedImport = useMemo(
+    () => preview && buildPlannedImport(preview, decisions),
+    [preview, decisions],
+  );
+
+  const confirmAction = useAsyncAction(async (parsedImport: ImportPreview) => {
+    const flightIds = await runInTimeSlices(
+      deriveFlightIds(parsedImport.candidates),
+      setSaveFraction,
+    );
+    setSaveFraction(1);
+    await waitForNextFrame();
+    const {sourceType} = options;
+    onImported(
+      await commitImport(logbook, {
+        fileName: file.name,
+        sourceType,
+        parsedImport,
+        flightIds,
+        decisions,
+      }),
+    );
+  });
+
+  const hasAnswers =
+    options !== initialOptions || decisions !== DEFAULT_IMPORT_DECISIONS;
+  const {dialogProps} = useDiscardGuard(hasAnswers && !confirmAction.isBusy);
+
+  return {
+    file,
+    options,
+    decisions,
+    mappingError,
+    plannedImport,
+    checkFraction,
+    saveFraction: confirmAction.isBusy ? saveFraction : null,
+    discardDialogProps: dialogProps,
+    updateOptions: (changes: Partial<ImportOptions>) =>
+      setOptions(current => ({...current, ...changes})),
+    toggleDuplicate,
+    resolveConflicts,
+    confirmImport: () => preview && confirmAction.run(preview),
+  };
+}
+
+export type ImportReview = ReturnType<typeof useImportReview>;

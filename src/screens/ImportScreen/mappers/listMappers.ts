@@ -1,0 +1,114 @@
+import type {
+  DayConflict,
+  DuplicateReason,
+  ImportCandidate,
+  ImportPreview,
+  RejectedRow,
+} from '@bladetime/core';
+import type {PlannedImport} from '@hooks/import/useImportReview';
+
+/** A collapsed section is short enough to leave the totals under it within reach. */
+const COLLAPSED_ITEM_COUNT = 3;
+
+export type RowFilter = 'ready' | 'duplicates' | 'errors';
+export type ListSection = RowFilter | 'conflicts';
+
+export interface SlicePosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export type PreviewItem =
+  | {type: 'ready'; candidate: ImportCandidate; position: SlicePosition}
+  | {
+      type: 'duplicate';
+      candidate: ImportCandidate;
+      reason: DuplicateReason;
+      position: SlicePosition;
+    }
+  | {type: 'error'; row: RejectedRow; position: SlicePosition}
+  | {type: 'conflictHeader'; conflicts: readonly DayConflict[]}
+  | {type: 'conflict'; conflict: DayConflict}
+  | {type: 'duplicateHint'}
+  | {type: 'showAll'; section: ListSection; count: number};
+
+export function getSlicePosition(index: number, count: number): SlicePosition {
+  return {isFirst: index === 0, isLast: index === count - 1};
+}
+
+/** Opens on the rows that need attention most. */
+export function getInitialFilter(preview: ImportPreview): RowFilter {
+  const {candidates, conflicts, duplicates, rejectedRows} = preview;
+  if (conflicts.length > 0) {
+    return 'duplicates';
+  }
+  if (rejectedRows.length > 0) {
+    return 'errors';
+  }
+  return duplicates.size > 0 && duplicates.size === candidates.length
+    ? 'duplicates'
+    : 'ready';
+}
+
+export function buildPreviewItems(
+  {preview, plan}: PlannedImport,
+  filter: RowFilter,
+  expandedSections: readonly ListSection[],
+): PreviewItem[] {
+  function buildSection<Value>(
+    section: ListSection,
+    values: readonly Value[],
+    toItem: (value: Value, position: SlicePosition) => PreviewItem,
+    header?: PreviewItem,
+  ): PreviewItem[] {
+    const count = values.length;
+    const isCollapsed =
+      count > COLLAPSED_ITEM_COUNT + 1 && !expandedSections.includes(section);
+    const visibleValues = isCollapsed
+      ? values.slice(0, COLLAPSED_ITEM_COUNT)
+      : values;
+    return [
+      ...(header && count > 0 ? [header] : []),
+      ...visibleValues.map((value, index) =>
+        toItem(value, getSlicePosition(index, visibleValues.length)),
+      ),
+      ...(isCollapsed ? [{type: 'showAll', section, count} as const] : []),
+    ];
+  }
+
+  const {conflicts, duplicates, rejectedRows} = preview;
+  switch (filter) {
+    case 'ready':
+      return buildSection(
+        'ready',
+        plan.addedCandidates,
+        (candidate, position) => ({type: 'ready', candidate, position}),
+      );
+    case 'errors':
+      return buildSection('errors', rejectedRows, (row, position) => ({
+        type: 'error',
+        row,
+        position,
+      }));
+    case 'duplicates':
+      return [
+        ...buildSection(
+          'conflicts',
+          conflicts,
+          conflict => ({type: 'conflict', conflict}),
+          {type: 'conflictHeader', conflicts},
+        ),
+        ...buildSection(
+          'duplicates',
+          [...duplicates].sort(([left], [right]) => left.line - right.line),
+          ([candidate, reason], position) => ({
+            type: 'duplicate',
+            candidate,
+            reason,
+            position,
+          }),
+          {type: 'duplicateHint'},
+        ),
+      ];
+  }
+}

@@ -1,0 +1,104 @@
+import {Card} from '@components/atoms/Card';
+import {Column} from '@components/atoms/Stack';
+import {Text} from '@components/atoms/Text';
+import {Callout} from '@components/molecules/Callout';
+import {useContentPadding} from '@components/templates/ScreenFrame';
+import {faScaleUnbalanced} from '@fortawesome/free-solid-svg-icons/faScaleUnbalanced';
+import type {ImportReview, PlannedImport} from '@hooks/import/useImportReview';
+import {FlashList} from '@shopify/flash-list';
+import {spacing} from '@theme/tokens';
+import {useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  buildPreviewItems,
+  getInitialFilter,
+  type ListSection,
+  type RowFilter,
+} from '../mappers/listMappers';
+import {PreviewListItem} from './PreviewListItem';
+import {PreviewTotals} from './PreviewTotals';
+import {QuestionsCard} from './QuestionsCard';
+import {RowFilterTiles} from './RowFilterTiles';
+
+interface PreviewListProps {
+  review: ImportReview;
+  plannedImport: PlannedImport;
+  fileCard: ReactNode;
+}
+
+export function PreviewList({
+  review,
+  plannedImport,
+  fileCard,
+}: PreviewListProps) {
+  const {t} = useTranslation();
+  const contentPadding = useContentPadding({hasFooter: true});
+  const [chosenFilter, setChosenFilter] = useState<RowFilter>();
+  const [expandedSections, setExpandedSections] = useState<ListSection[]>([]);
+  const filter = chosenFilter ?? getInitialFilter(plannedImport.preview);
+  const conflictCount = plannedImport.preview.conflicts.length;
+  const items = useMemo(
+    () => buildPreviewItems(plannedImport, filter, expandedSections),
+    [plannedImport, filter, expandedSections],
+  );
+
+  function selectFilter(nextFilter: RowFilter) {
+    setChosenFilter(nextFilter);
+    setExpandedSections([]);
+  }
+
+  return (
+    <FlashList
+      data={items}
+      getItemType={item => item.type}
+      renderItem={({item}) => (
+        <PreviewListItem
+          item={item}
+          review={review}
+          onExpand={section =>
+            setExpandedSections([...expandedSections, section])
+          }
+        />
+      )}
+      ListHeaderComponent={
+        <Column gap="cardGap" style={styles.header}>
+          {fileCard}
+          <QuestionsCard review={review} plannedImport={plannedImport} />
+          <RowFilterTiles
+            plannedImport={plannedImport}
+            value={filter}
+            onChange={selectFilter}
+          />
+          {conflictCount > 0 && filter !== 'duplicates' && (
+            <Callout
+              tone="amber"
+              icon={faScaleUnbalanced}
+              message={t('import.conflict.title', {count: conflictCount})}
+              action={{
+                label: t('import.conflict.compare'),
+                onPress: () => selectFilter('duplicates'),
+              }}
+            />
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <Card>
+          <Text isSecondary isCentered>
+            {t(`import.preview.empty.${filter}`)}
+          </Text>
+        </Card>
+      }
+      ListFooterComponent={
+        <PreviewTotals review={review} plannedImport={plannedImport} />
+      }
+      maintainVisibleContentPosition={{disabled: true}}
+      // Taps inside a question's sheet pass through this list's responder.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentPadding}
+    />
+  );
+}
+
+const styles = StyleSheet.create({header: {paddingBottom: spacing.cardGap}});
