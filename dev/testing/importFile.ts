@@ -12,7 +12,9 @@ import {
   type ImportPreview,
 } from '@bladetime/core';
 import {commitImport, type ImportResult} from '@store/importActions';
-import type {Logbook} from '@store/Logbook';
+import {Logbook} from '@store/Logbook';
+import {createManualClock} from '../services/manualClock';
+import {createMemoryStorage} from '../services/memoryStorage';
 
 export interface ImportAnswers extends Partial<ImportOptions> {
   /** Defaults to the date of the logbook's clock. */
@@ -79,4 +81,22 @@ export function importFile(
   answers?: ImportAnswers,
 ): Promise<ImportResult> {
   return confirmFile(logbook, previewFile(logbook, content, answers));
+}
+
+/** Previews `lines` against an empty logbook on 8 Jan 2027. */
+export function previewLines(
+  lines: readonly string[],
+  answers?: ImportAnswers,
+) {
+  const logbook = new Logbook({
+    storage: createMemoryStorage(),
+    clock: createManualClock(),
+  });
+  const {options, preview} = previewFile(logbook, lines.join('\n'), answers);
+  return {
+    ...preview,
+    options,
+    flights: preview.candidates.map(({flight}) => flight),
+    errors: preview.rejectedRows.map(({line, reason}) => ({line, ...reason})),
+  };
 }

@@ -1,3 +1,4 @@
+import type {ImportField} from '../columns/columnAliases';
 import {findHeaderField} from '../columns/columnMapping';
 import {hasText} from '../csv/parseCsvLines';
 import {parseDate} from '../values/parseDate';
@@ -27,16 +28,22 @@ function splitLine(line: string, delimiter: string): string[] {
     .map(cell => cell.trim());
 }
 
-/** Returns 0 unless one of the cells is a date header and none is a date, as in `Date:, 8 Jan 2027`. */
-export function countHeaderFields(cells: readonly string[]): number {
+/** Returns 0 when a cell is a date, as in the title `Date:, 8 Jan 2027`, or `requiredField` is absent. */
+export function countHeaderFields(
+  cells: readonly string[],
+  requiredField: ImportField,
+): number {
   const fields = new Set(cells.map(findHeaderField));
   fields.delete(undefined);
   const isHeader =
-    cells.length > 1 && fields.has('date') && !cells.some(parseDate);
+    cells.length > 1 && fields.has(requiredField) && !cells.some(parseDate);
   return isHeader ? fields.size : 0;
 }
 
-function locateKnownHeader(lines: readonly string[]): TableLocation | null {
+function locateKnownHeader(
+  lines: readonly string[],
+  requiredField: ImportField,
+): TableLocation | null {
   let location: TableLocation | null = null;
   let maxFieldCount = 0;
   let endIndex = lines.length;
@@ -45,6 +52,7 @@ function locateKnownHeader(lines: readonly string[]): TableLocation | null {
     for (const delimiter of DELIMITERS) {
       const fieldCount = countHeaderFields(
         splitLine(lines[lineIndex] ?? '', delimiter),
+        requiredField,
       );
       if (fieldCount > maxFieldCount) {
         maxFieldCount = fieldCount;
@@ -91,5 +99,9 @@ function locateFirstFlight(lines: readonly string[]): TableLocation | null {
 /** Finds the flight table and its delimiter, below any titles. */
 export function locateTable(lines: readonly string[]): TableLocation | null {
   const firstLines = lines.slice(0, MAX_PREAMBLE_LINE_COUNT);
-  return locateKnownHeader(firstLines) ?? locateFirstFlight(firstLines);
+  return (
+    locateKnownHeader(firstLines, 'date') ??
+    locateFirstFlight(firstLines) ??
+    locateKnownHeader(firstLines, 'airframe')
+  );
 }

@@ -1,6 +1,6 @@
 import {deriveAirframeId, formatAirframeName} from '../../records';
 import type {ImportOptions} from '../importOptions';
-import {parseSeatTag} from '../values/armySymbols';
+import {parseSeatTags} from '../values/armySymbols';
 import {RowError} from './RowError';
 
 const SEAT_SUFFIX = /\((FS|BS)\)$/i;
@@ -11,7 +11,7 @@ export interface RowAirframe {
   name: string;
   /** The row names a simulator, and `name` is the airframe that it credits. */
   isSimulator: boolean;
-  seatTag: string | undefined;
+  seatTags: string[];
 }
 
 /** Resolves the model cells of one file, and collects the questions that they raise. */
@@ -53,7 +53,7 @@ export class AirframeResolver {
       id: deriveAirframeId(name),
       name: formatAirframeName(name),
       isSimulator,
-      seatTag: parseSeatTag(seatMatch?.[1] ?? ''),
+      seatTags: parseSeatTags(seatMatch?.[1] ?? ''),
     };
   }
 

@@ -24,7 +24,7 @@ function classifyUndatedRow(
   if (isRepeatedHeader) {
     return 'repeatedHeader';
   }
-  if (countHeaderFields(cells) > 1) {
+  if (countHeaderFields(cells, 'date') > 1) {
     return 'differentHeader';
   }
   return cells.some(cell => /total/i.test(cell)) ? 'subtotal' : 'flight';

@@ -4,6 +4,7 @@ import {readCell} from '../columns/columnLayout';
 import {hasText, type CsvRow} from '../csv/parseCsvLines';
 import {parseTagList} from '../csv/tagList';
 import {parseMissionSymbol} from '../values/armySymbols';
+import {parseTail} from '../values/parseTail';
 import {assertValidCandidate} from './assertValidCandidate';
 import {
   computeImportHash,
@@ -64,9 +65,10 @@ export function parseImportRow(
     options.sourceType === 'otherLogbook'
       ? undefined
       : parseMissionSymbol(missionText);
-  const rowTags = [airframe.seatTag, missionSymbol?.tag]
-    .filter(tag => tag !== undefined)
-    .concat(parseTagList(readText(cells, columns.tags, context)));
+  const rowTags = airframe.seatTags.concat(
+    missionSymbol?.tag ?? [],
+    parseTagList(readText(cells, columns.tags, context)),
+  );
 
   const readSegments =
     context.conditionGroups.length > 0
@@ -85,7 +87,7 @@ export function parseImportRow(
     const flight: ImportedFlight = {
       date,
       airframeId: airframe.id,
-      tail: tail || null,
+      tail: (context.isVerbatim ? tail : parseTail(tail)) || null,
       mission: missionSymbol?.mission ?? missionText,
       dutyPosition: segment.dutyPosition,
       durationTenths,

@@ -4,7 +4,7 @@ import {
   type DurationTenths,
 } from '../../records';
 import {readCell} from '../columns/columnLayout';
-import {parseConditionSymbol} from '../values/armySymbols';
+import {parseConditionSymbol, parseSeatTags} from '../values/armySymbols';
 import type {FlightSegment} from './importCandidate';
 import {readText} from './readText';
 import {
@@ -85,7 +85,7 @@ export function readCategoryColumns(
       durationTenths.simulator > 0
         ? readSimulatorCondition(cells, context)
         : null,
-    tags: [],
+    tags: parseSeatTags(readCell(cells, columns.seat)),
     addsInstrumentToDay: false,
   };
   if (

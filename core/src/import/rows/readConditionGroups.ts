@@ -4,7 +4,7 @@ import {
   type Condition,
 } from '../../records';
 import {readCell, type ColumnIndexes} from '../columns/columnLayout';
-import {parseConditionSymbol, parseSeatTag} from '../values/armySymbols';
+import {parseConditionSymbol, parseSeatTags} from '../values/armySymbols';
 import type {FlightSegment} from './importCandidate';
 import type {RowContext} from './rowContext';
 import {RowError} from './RowError';
@@ -36,9 +36,7 @@ function readConditionEntry(
       text ? {code: 'conditionInvalid', text} : {code: 'conditionMissing'},
     );
   }
-  const seat = readCell(cells, group.seat);
-  const seatTag = seat && parseSeatTag(seat);
-  const tags = seatTag ? [seatTag] : [];
+  const tags = parseSeatTags(readCell(cells, group.seat));
   return {
     dutyPosition: readCell(cells, group.dutyPosition),
     condition: symbol.condition,

@@ -32,8 +32,14 @@ const MISSION_SYMBOLS = new Map<string, MissionSymbol>([
   ['D', {mission: 'Imminent danger', tag: 'Imminent danger'}],
 ]);
 
-const FRONT_SEAT = /^(?:f|fs|front|front seat)$/i;
-const BACK_SEAT = /^(?:b|bs|back|back seat)$/i;
+const SEAT_SYMBOLS = new Map<string, string>([
+  ...['F', 'FS', 'FRONT', 'FRONT SEAT'].map(
+    symbol => [symbol, SEAT_TAGS.front] as const,
+  ),
+  ...['B', 'BS', 'BACK', 'BACK SEAT'].map(
+    symbol => [symbol, SEAT_TAGS.back] as const,
+  ),
+]);
 
 export function parseConditionSymbol(
   text: string,
@@ -48,9 +54,8 @@ export function parseMissionSymbol(text: string): MissionSymbol | undefined {
   return MISSION_SYMBOLS.get(text.toUpperCase());
 }
 
-export function parseSeatTag(text: string): string | undefined {
-  if (FRONT_SEAT.test(text)) {
-    return SEAT_TAGS.front;
-  }
-  return BACK_SEAT.test(text) ? SEAT_TAGS.back : undefined;
+/** Returns the seat's tag, or none for a seat such as L or R. */
+export function parseSeatTags(text: string): string[] {
+  const tag = SEAT_SYMBOLS.get(text.toUpperCase());
+  return tag ? [tag] : [];
 }

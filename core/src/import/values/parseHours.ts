@@ -4,7 +4,8 @@ export interface ParsedHours {
 }
 
 const BLANK_HOURS = /^(?:[-\u2010-\u2015]*|n\/?a)$/i;
-const DECIMAL_HOURS = /^(\d+[.,]?\d*|[.,]\d+)\s*(?:h|hrs?|hours?)?$/i;
+const DECIMAL_HOURS =
+  /^((?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]0?\d)?)\s*(?:h|hrs?|hours?)?$/i;
 /** `1:30`, `1:30:00`, `1+30` and `1h 30m`. */
 const HOURS_AND_MINUTES =
   /^(\d*)(?:[:+]|\s?h\s?)([0-5]\d)(?::([0-5]\d)|\s?m|\s?min)?$/i;

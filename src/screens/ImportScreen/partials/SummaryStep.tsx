@@ -1,4 +1,3 @@
-import {Button} from '@components/atoms/Button';
 import {Card} from '@components/atoms/Card';
 import {IconTile} from '@components/atoms/IconTile';
 import {Column} from '@components/atoms/Stack';
@@ -44,17 +43,12 @@ export function SummaryStep({result, onDone}: SummaryStepProps) {
         <ScreenHeader title={t('import.title')} onBack={navigation.goBack} />
       }
       footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t('common.done')}
-            onPress={onDone}
-          />
-          <Button
-            label={t('import.summary.viewFlights')}
-            onPress={openFlights}
-          />
-        </ButtonRow>
+        <ButtonRow
+          buttons={[
+            {variant: 'secondary', label: t('common.done'), onPress: onDone},
+            {label: t('import.summary.viewFlights'), onPress: openFlights},
+          ]}
+        />
       }>
       <FlashList
         data={rejectedRows}
