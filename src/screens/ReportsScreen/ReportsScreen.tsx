@@ -1,12 +1,64 @@
+import {Text} from '@components/atoms/Text';
+import {EmptyState} from '@components/molecules/EmptyState';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
+import {faChartPie} from '@fortawesome/free-solid-svg-icons/faChartPie';
+import {useReport} from '@hooks/reports/useReport';
+import {useRefreshControl} from '@hooks/useRefreshControl';
+import {useStackNavigation} from '@navigation/navigationHooks';
 import {useTranslation} from 'react-i18next';
+import {ExportChip} from './partials/ExportChip';
+import {ReportControls} from './partials/ReportControls';
+import {SemiannualCards} from './partials/SemiannualCards';
+import {SummaryCards} from './partials/SummaryCards';
 
 export function ReportsScreen() {
   const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const refreshControl = useRefreshControl();
+  const {report, selection, updateSelection, isLogbookEmpty} = useReport();
   return (
-    <ScrollScreen header={<ScreenHeader title={t('common.tabs.Reports')} />}>
-      {null}
+    <ScrollScreen
+      refreshControl={refreshControl}
+      header={
+        <ScreenHeader title={t('common.tabs.Reports')}>
+          {!isLogbookEmpty && <ExportChip report={report} />}
+        </ScreenHeader>
+      }>
+      {isLogbookEmpty ? (
+        <EmptyState
+          icon={faChartPie}
+          title={t('reports.empty.title')}
+          message={t('reports.empty.message')}
+          actions={[
+            {
+              label: t('common.newFlight'),
+              onPress: () => navigation.navigate('FlightEditor'),
+            },
+            {
+              label: t('reports.empty.import'),
+              onPress: () => navigation.navigate('Import'),
+            },
+          ]}
+        />
+      ) : (
+        <>
+          <ReportControls selection={selection} onChange={updateSelection} />
+          {report.kind === 'summary' ? (
+            <SummaryCards
+              report={report}
+              onClearFilter={() =>
+                updateSelection({dateRange: null, airframeId: null})
+              }
+            />
+          ) : (
+            <SemiannualCards report={report} />
+          )}
+          <Text variant="caption" isSecondary isCentered>
+            {t('reports.disclaimer')}
+          </Text>
+        </>
+      )}
     </ScrollScreen>
   );
 }

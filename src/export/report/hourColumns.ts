@@ -1,0 +1,57 @@
+import {
+  formatHours,
+  getTotalTenths,
+  TIME_CATEGORIES,
+  type DurationTenths,
+} from '@bladetime/core';
+import {t} from '@i18n/i18n';
+import type {LabeledValue} from '../pdf/renderPdfHtml';
+import type {TableColumn} from '../table';
+
+const HOUR_CATEGORIES = ['total', ...TIME_CATEGORIES] as const;
+/** Fits "45,000.0" in bold. */
+const NUMERIC_COLUMN_WIDTH_PX = 52;
+const CHARACTER_WIDTH_PX = 6;
+const FITTED_COLUMN_PADDING_PX = 11;
+
+function getCategoryTenths(
+  duration: DurationTenths,
+  category: (typeof HOUR_CATEGORIES)[number],
+): number {
+  return category === 'total' ? getTotalTenths(duration) : duration[category];
+}
+
+export function buildNumericColumn(label: string): TableColumn {
+  return {label, widthPx: NUMERIC_COLUMN_WIDTH_PX, isNumeric: true};
+}
+
+export function buildHourColumns(): TableColumn[] {
+  return HOUR_CATEGORIES.map(category =>
+    buildNumericColumn(t(`common.categoryShort.${category}`)),
+  );
+}
+
+/** Returns the tenths of each column of `buildHourColumns`. */
+export function listColumnTenths(duration: DurationTenths): number[] {
+  return HOUR_CATEGORIES.map(category => getCategoryTenths(duration, category));
+}
+
+export function listHourFigures(duration: DurationTenths): LabeledValue[] {
+  return HOUR_CATEGORIES.map(category => ({
+    label: t(`common.categoryShort.${category}`),
+    value: formatHours(getCategoryTenths(duration, category)),
+  }));
+}
+
+/** Sizes each column for its label and its total, which leaves a text column the most space. */
+export function buildFittedHourColumns(totals: DurationTenths): TableColumn[] {
+  return listHourFigures(totals).map(({label, value}) => {
+    const characterCount = Math.max(
+      label.length,
+      value.replace(',', '').length,
+    );
+    const widthPx =
+      characterCount * CHARACTER_WIDTH_PX + FITTED_COLUMN_PADDING_PX;
+    return {label, widthPx, isNumeric: true};
+  });
+}

@@ -1,0 +1,82 @@
+import {
+  computeSemiannualReport,
+  computeSummaryReport,
+  getPeriod,
+  shiftPeriod,
+  type DateRange,
+  type Report,
+} from '@bladetime/core';
+import {useLogbook} from '@hooks/useLogbook';
+import {useProfile} from '@hooks/useProfile';
+import {useToday} from '@hooks/useToday';
+import {useMemo, useState} from 'react';
+
+export interface ReportSelection {
+  kind: Report['kind'];
+  /** The summary's dates. null is all dates. */
+  dateRange: DateRange | null;
+  /** The summary's airframe. null is all airframes. */
+  airframeId: string | null;
+  /** The semiannual period: 0 is the current one, −1 the previous one. */
+  periodOffset: number;
+}
+
+/** Returns the selected report, which the screen, the PDF and the CSV all read. */
+export function useReport() {
+  const today = useToday();
+  const {periodStartMonth} = useProfile();
+  const flights = useLogbook(state => state.flights);
+  const rules = useLogbook(state => state.rules);
+  const openingTotals = useLogbook(state => state.openingTotals);
+  const airframeNames = useLogbook(state => state.airframeNames);
+  // Only the user's choices are state, so the default dates follow the current period.
+  const [choices, setChoices] = useState<Partial<ReportSelection>>({});
+
+  const currentPeriod = useMemo(
+    () => getPeriod(today, periodStartMonth),
+    [today, periodStartMonth],
+  );
+  const selection: ReportSelection = {
+    kind: 'summary',
+    dateRange: currentPeriod,
+    airframeId: null,
+    periodOffset: 0,
+    ...choices,
+  };
+  const {kind, dateRange, airframeId, periodOffset} = selection;
+
+  const report = useMemo(
+    (): Report =>
+      kind === 'summary'
+        ? computeSummaryReport(
+            {flights, openingTotals},
+            {...(dateRange && {dateRange}), ...(airframeId && {airframeId})},
+          )
+        : computeSemiannualReport(
+            {flights, rules, airframeNames},
+            shiftPeriod(currentPeriod, periodOffset),
+            {today, periodStartMonth},
+          ),
+    [
+      kind,
+      dateRange,
+      airframeId,
+      periodOffset,
+      currentPeriod,
+      flights,
+      openingTotals,
+      rules,
+      airframeNames,
+      today,
+      periodStartMonth,
+    ],
+  );
+
+  return {
+    report,
+    selection,
+    updateSelection: (changes: Partial<ReportSelection>) =>
+      setChoices(previous => ({...previous, ...changes})),
+    isLogbookEmpty: flights.length === 0 && openingTotals.length === 0,
+  };
+}

@@ -1,0 +1,109 @@
+import {
+  getAirframeName,
+  getTotalTenths,
+  sumDurations,
+  type FlightFilter,
+  type ReportGroup,
+} from '@bladetime/core';
+import {Button} from '@components/atoms/Button';
+import {Hours} from '@components/atoms/Hours';
+import {ProgressBar} from '@components/atoms/ProgressBar';
+import {Column, Row} from '@components/atoms/Stack';
+import {Text} from '@components/atoms/Text';
+import {Touchable} from '@components/atoms/Touchable';
+import {useLogbook} from '@hooks/useLogbook';
+import {spacing} from '@theme/tokens';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatDutyPosition} from '../../../export/report/reportText';
+import {describeTotals, formatHoursLabel} from '../mappers';
+import {ReportCard} from './ReportCard';
+
+const INITIAL_ROW_COUNT = 6;
+const ROW_COUNT_STEP = 20;
+
+interface BreakdownCardProps {
+  /** The `FlightFilter` field that each group's key is a value of. */
+  criterion: 'airframeId' | 'dutyPosition' | 'tag';
+  groups: readonly ReportGroup[];
+  note?: string;
+  onSelect(criteria: FlightFilter): void;
+}
+
+export function BreakdownCard({
+  criterion,
+  groups,
+  note,
+  onSelect,
+}: BreakdownCardProps) {
+  const {t} = useTranslation();
+  const airframeNames = useLogbook(state => state.airframeNames);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  if (groups.length === 0) {
+    return null;
+  }
+  const formatKey = {
+    airframeId: (key: string) => getAirframeName(airframeNames, key),
+    dutyPosition: formatDutyPosition,
+    tag: (key: string) => key,
+  }[criterion];
+  const sumTenths = getTotalTenths(sumDurations(groups));
+  const nextRowCount = Math.min(groups.length - rowCount, ROW_COUNT_STEP);
+
+  return (
+    <ReportCard title={t(`reports.sections.${criterion}`)} note={note}>
+      {groups.slice(0, rowCount).map(group => (
+        <BreakdownRow
+          key={group.key}
+          label={formatKey(group.key)}
+          group={group}
+          sumTenths={sumTenths}
+          onPress={() => onSelect({[criterion]: group.key})}
+        />
+      ))}
+      {nextRowCount > 0 && (
+        <Button
+          variant="link"
+          label={t('reports.showMore', {count: nextRowCount})}
+          onPress={() => setRowCount(rowCount + nextRowCount)}
+        />
+      )}
+    </ReportCard>
+  );
+}
+
+interface BreakdownRowProps {
+  label: string;
+  group: ReportGroup;
+  sumTenths: number;
+  onPress(): void;
+}
+
+function BreakdownRow({label, group, sumTenths, onPress}: BreakdownRowProps) {
+  const tenths = getTotalTenths(group.durationTenths);
+  const description = describeTotals(group);
+  return (
+    <Touchable
+      aria-label={`${formatHoursLabel(label, tenths)}, ${description}`}
+      onPress={onPress}
+      style={styles.row}>
+      <Row gap="md">
+        <Column isFlexible>
+          <Text variant="rowTitle">{label}</Text>
+          <Text variant="caption" isSecondary>
+            {description}
+          </Text>
+        </Column>
+        <Hours tenths={tenths} />
+      </Row>
+      <View aria-hidden>
+        <ProgressBar label={label} fraction={tenths / Math.max(sumTenths, 1)} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {gap: spacing.xs, paddingVertical: spacing.xs},
+});

@@ -1,0 +1,73 @@
+import type {SummaryReport} from '@bladetime/core';
+import {EmptyState} from '@components/molecules/EmptyState';
+import {StackedBarChart} from '@components/organisms/StackedBarChart';
+import {faFilter} from '@fortawesome/free-solid-svg-icons/faFilter';
+import {useOpenFlights} from '@hooks/reports/useOpenFlights';
+import {useTranslation} from 'react-i18next';
+import {mapIntervalBar} from '../mappers';
+import {BreakdownCard} from './BreakdownCard';
+import {CareerCard} from './CareerCard';
+import {CategoryCard} from './CategoryCard';
+import {ReportCard} from './ReportCard';
+
+interface SummaryCardsProps {
+  report: SummaryReport;
+  onClearFilter(): void;
+}
+
+export function SummaryCards({report, onClearFilter}: SummaryCardsProps) {
+  const {t} = useTranslation();
+  const {filter, career, totals, timeline} = report;
+  const openFlights = useOpenFlights(filter);
+  const careerCard = career && (
+    <CareerCard career={career} airframeId={filter.airframeId} />
+  );
+
+  if (totals.flightCount === 0) {
+    return career?.openingTotals.length ? (
+      careerCard
+    ) : (
+      <EmptyState
+        icon={faFilter}
+        title={t('reports.noMatches.title')}
+        message={t('reports.noMatches.message')}
+        actions={[
+          {label: t('reports.noMatches.showAll'), onPress: onClearFilter},
+        ]}
+      />
+    );
+  }
+  return (
+    <>
+      {careerCard}
+      <CategoryCard
+        duration={totals.durationTenths}
+        onSelect={category => openFlights({category})}
+      />
+      <ReportCard title={t(`reports.sections.${timeline.unit}`)}>
+        <StackedBarChart
+          bars={timeline.intervals.map(interval => ({
+            ...mapIntervalBar(interval, timeline),
+            onPress: () => openFlights({dateRange: interval.dateRange}),
+          }))}
+        />
+      </ReportCard>
+      <BreakdownCard
+        criterion="airframeId"
+        groups={report.byAirframe}
+        onSelect={openFlights}
+      />
+      <BreakdownCard
+        criterion="dutyPosition"
+        groups={report.byDutyPosition}
+        onSelect={openFlights}
+      />
+      <BreakdownCard
+        criterion="tag"
+        groups={report.byTag}
+        note={t('reports.notes.tag')}
+        onSelect={openFlights}
+      />
+    </>
+  );
+}
