@@ -1,1 +1,2 @@
-export {formatBackup, type Backup} from './backupFormat';
+export * from './backupFormat';
+export * from './planRestore';

@@ -1,8 +1,11 @@
+import {Icon} from '@components/atoms/Icon';
+import {Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
+import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {useColors} from '@theme/theme';
 import {radius, size, spacing} from '@theme/tokens';
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {ChartSegment} from './chartSegment';
 
@@ -25,49 +28,72 @@ function sumSegments({segments}: Bar): number {
   return segments.reduce((sum, segment) => sum + segment.value, 0);
 }
 
+interface StackedBarChartProps {
+  bars: readonly Bar[];
+  /** Shown under the chart when it scrolls. */
+  overflowHint: string;
+}
+
 /** Bars that do not fit scroll sideways, starting at the last one. */
-export function StackedBarChart({bars}: {bars: readonly Bar[]}) {
-  const colors = useColors();
+export function StackedBarChart({bars, overflowHint}: StackedBarChartProps) {
   const scrollRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
   const maxValue = Math.max(1, ...bars.map(sumSegments));
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      persistentScrollbar
-      style={styles.scroll}
-      contentContainerStyle={styles.content}
-      onContentSizeChange={() =>
-        scrollRef.current?.scrollToEnd({animated: false})
-      }>
-      {bars.map(bar => (
-        <Touchable
-          key={bar.accessibilityLabel}
-          aria-label={bar.accessibilityLabel}
-          onPress={bar.onPress}
-          style={styles.column}>
-          <Text variant="captionBold">{bar.valueLabel}</Text>
-          <View
-            style={[
-              styles.bar,
-              {
-                height: (sumSegments(bar) / maxValue) * MAX_BAR_HEIGHT,
-                backgroundColor: colors.surfaceVariant,
-              },
-            ]}>
-            {bar.segments.map(({value, color}) => (
-              <View
-                key={color}
-                style={{flexGrow: value, backgroundColor: colors[color]}}
-              />
-            ))}
-          </View>
-          <Text variant="caption" isSecondary isCentered>
-            {bar.axisLabel}
+    <>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+        onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={width => {
+          setContentWidth(width);
+          scrollRef.current?.scrollToEnd({animated: false});
+        }}>
+        {bars.map(bar => (
+          <BarColumn
+            key={bar.accessibilityLabel}
+            bar={bar}
+            maxValue={maxValue}
+          />
+        ))}
+      </ScrollView>
+      {contentWidth - viewportWidth > spacing.xs && (
+        <Row gap="xs">
+          <Icon icon={faChevronLeft} color="textSecondary" size={10} />
+          <Text variant="footnote" isSecondary>
+            {overflowHint}
           </Text>
-        </Touchable>
-      ))}
-    </ScrollView>
+        </Row>
+      )}
+    </>
+  );
+}
+
+function BarColumn({bar, maxValue}: {bar: Bar; maxValue: number}) {
+  const colors = useColors();
+  const height = (sumSegments(bar) / maxValue) * MAX_BAR_HEIGHT;
+  return (
+    <Touchable
+      aria-label={bar.accessibilityLabel}
+      onPress={bar.onPress}
+      style={styles.column}>
+      <Text variant="captionBold">{bar.valueLabel}</Text>
+      <View
+        style={[styles.bar, {height, backgroundColor: colors.surfaceVariant}]}>
+        {bar.segments.map(({value, color}) => (
+          <View
+            key={color}
+            style={{flexGrow: value, backgroundColor: colors[color]}}
+          />
+        ))}
+      </View>
+      <Text variant="caption" isSecondary isCentered>
+        {bar.axisLabel}
+      </Text>
+    </Touchable>
   );
 }
 

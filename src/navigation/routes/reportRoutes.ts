@@ -1,7 +1,10 @@
+import {ExportAllScreen} from '@screens/ExportAllScreen/ExportAllScreen';
 import type {RouteTable} from './routeTable';
 
 export type ReportParams = {
   ExportAll: undefined;
 };
 
-export const reportRoutes: Partial<RouteTable<ReportParams>> = {};
+export const reportRoutes: RouteTable<ReportParams> = {
+  ExportAll: ExportAllScreen,
+};

@@ -1,9 +1,9 @@
 import {
   getAirframeName,
   getTotalTenths,
-  sumDurations,
   type FlightFilter,
   type ReportGroup,
+  type ReportTotals,
 } from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
 import {Hours} from '@components/atoms/Hours';
@@ -27,6 +27,8 @@ interface BreakdownCardProps {
   /** The `FlightFilter` field that each group's key is a value of. */
   criterion: 'airframeId' | 'dutyPosition' | 'tag';
   groups: readonly ReportGroup[];
+  /** Each bar shows its group's share of these. */
+  totals: ReportTotals;
   note?: string;
   onSelect(criteria: FlightFilter): void;
 }
@@ -34,6 +36,7 @@ interface BreakdownCardProps {
 export function BreakdownCard({
   criterion,
   groups,
+  totals,
   note,
   onSelect,
 }: BreakdownCardProps) {
@@ -48,7 +51,7 @@ export function BreakdownCard({
     dutyPosition: formatDutyPosition,
     tag: (key: string) => key,
   }[criterion];
-  const sumTenths = getTotalTenths(sumDurations(groups));
+  const totalTenths = getTotalTenths(totals.durationTenths);
   const nextRowCount = Math.min(groups.length - rowCount, ROW_COUNT_STEP);
 
   return (
@@ -58,7 +61,7 @@ export function BreakdownCard({
           key={group.key}
           label={formatKey(group.key)}
           group={group}
-          sumTenths={sumTenths}
+          totalTenths={totalTenths}
           onPress={() => onSelect({[criterion]: group.key})}
         />
       ))}
@@ -76,11 +79,11 @@ export function BreakdownCard({
 interface BreakdownRowProps {
   label: string;
   group: ReportGroup;
-  sumTenths: number;
+  totalTenths: number;
   onPress(): void;
 }
 
-function BreakdownRow({label, group, sumTenths, onPress}: BreakdownRowProps) {
+function BreakdownRow({label, group, totalTenths, onPress}: BreakdownRowProps) {
   const tenths = getTotalTenths(group.durationTenths);
   const description = describeTotals(group);
   return (
@@ -98,7 +101,10 @@ function BreakdownRow({label, group, sumTenths, onPress}: BreakdownRowProps) {
         <Hours tenths={tenths} />
       </Row>
       <View aria-hidden>
-        <ProgressBar label={label} fraction={tenths / Math.max(sumTenths, 1)} />
+        <ProgressBar
+          label={label}
+          fraction={tenths / Math.max(totalTenths, 1)}
+        />
       </View>
     </Touchable>
   );

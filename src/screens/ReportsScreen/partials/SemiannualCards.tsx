@@ -29,6 +29,7 @@ export function SemiannualCards({report}: {report: SemiannualReport}) {
       <BreakdownCard
         criterion="airframeId"
         groups={report.byAirframe}
+        totals={report.totals}
         onSelect={openFlights}
       />
       {report.dutyConditions.rows.length > 0 && (

@@ -46,6 +46,7 @@ export function SummaryCards({report, onClearFilter}: SummaryCardsProps) {
       />
       <ReportCard title={t(`reports.sections.${timeline.unit}`)}>
         <StackedBarChart
+          overflowHint={t('reports.chartHint')}
           bars={timeline.intervals.map(interval => ({
             ...mapIntervalBar(interval, timeline),
             onPress: () => openFlights({dateRange: interval.dateRange}),
@@ -55,16 +56,19 @@ export function SummaryCards({report, onClearFilter}: SummaryCardsProps) {
       <BreakdownCard
         criterion="airframeId"
         groups={report.byAirframe}
+        totals={totals}
         onSelect={openFlights}
       />
       <BreakdownCard
         criterion="dutyPosition"
         groups={report.byDutyPosition}
+        totals={totals}
         onSelect={openFlights}
       />
       <BreakdownCard
         criterion="tag"
         groups={report.byTag}
+        totals={totals}
         note={t('reports.notes.tag')}
         onSelect={openFlights}
       />

@@ -1,0 +1,144 @@
+import type {Page} from '@playwright/test';
+import {extractText} from 'unpdf';
+import {buildLongTextLogbook} from '../dev/testing/buildLongTextLogbook';
+import {
+  buildAirframe,
+  buildFlight,
+  buildPeriodRule,
+  buildProfile,
+} from '../dev/testing/builders';
+import {
+  getButton,
+  getVisibleText,
+  openTab,
+  saveSharedFile,
+  setDeviceState,
+} from './support/deviceActions';
+import {expect, test} from './support/fixtures';
+
+const seed = {
+  profile: buildProfile(),
+  airframes: [buildAirframe()],
+  rules: [buildPeriodRule()],
+  flights: [
+    buildFlight({durationTenths: {day: 23, hood: 8}, remarks: '=1+1'}),
+    buildFlight({
+      date: '2026-11-02',
+      durationTenths: {nightUnaided: 4, nvg: 15},
+      tags: ['Gunnery'],
+      remarks: '<b>bold</b>',
+    }),
+    buildFlight({date: '2026-08-01', durationTenths: {simulator: 20}}),
+    buildFlight({date: '2026-07-31', tags: ['Gunnery']}),
+  ],
+};
+
+async function openSemiannualExport(page: Page) {
+  await openTab(page, 'Reports');
+  await page.getByRole('radio', {name: 'Semiannual'}).click();
+  await getButton(page, 'Export').click();
+}
+
+async function exportPdfPages(page: Page): Promise<string[]> {
+  await getButton(page, 'Export PDF').click();
+  const {content} = await saveSharedFile(page);
+  return (await extractText(new Uint8Array(content))).text;
+}
+
+async function exportCsv(page: Page): Promise<string> {
+  await getButton(page, 'Export CSV').click();
+  return (await saveSharedFile(page)).content.toString();
+}
+
+test('the semiannual PDF and CSV have the totals that the screen shows', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({seed});
+  await openSemiannualExport(page);
+  await expect(page.getByText('UH-60M · 4.2 of 48.0 h')).toBeVisible();
+  await expect(page.getByLabel(/^Total: /)).toHaveText(
+    'Total 1.5 0.4 1.5 0.0 0.8 0.0 4.2',
+    {useInnerText: true},
+  );
+
+  const [pdfText] = await exportPdfPages(page);
+  const csvText = await exportCsv(page);
+
+  expect(pdfText).toContain('Semiannual hours 48.0 h 4.2 h');
+  expect(pdfText).toContain('Total 1.5 0.4 1.5 0.0 0.8 0.0 4.2');
+  expect(pdfText).toContain(
+    'Total 3 flights 4.2 2.3 0.4 1.5 0.0 0.8 0.0 0.0 2.0',
+  );
+  expect(csvText).toContain('Semiannual hours,48.0 h,4.2 h');
+  expect(csvText).toContain('Total,1.5,0.4,1.5,0.0,0.8,0.0,4.2');
+  expect(csvText).toContain('\n,Total,,,,2.3,0.4,1.5,0.0,0.8,0.0,0.0,4.2,2.0');
+});
+
+test('formulas and markup in remarks stay text', async ({openDevice}) => {
+  const page = await openDevice({seed});
+  await openSemiannualExport(page);
+  await page.getByRole('switch', {name: 'Include remarks'}).click();
+
+  const [pdfText] = await exportPdfPages(page);
+  const csvText = await exportCsv(page);
+
+  expect(pdfText).toContain('Remarks: =1+1');
+  expect(pdfText).toContain('Remarks: <b>bold</b>');
+  expect(csvText).toContain(`,"'=1+1"`);
+  expect(csvText).toContain(',<b>bold</b>');
+});
+
+test('text at its length limits is printed whole, and no page overflows', async ({
+  openDevice,
+}) => {
+  const logbook = buildLongTextLogbook(12);
+  const page = await openDevice({seed: logbook});
+  await openSemiannualExport(page);
+  await page.getByRole('switch', {name: 'Include remarks'}).click();
+
+  const pages = await exportPdfPages(page);
+
+  for (const [index, pageText] of pages.entries()) {
+    expect(pageText).toContain(`Page ${index + 1} of ${pages.length}`);
+  }
+  const removeWhitespace = (text: string) => text.replace(/\s/g, '');
+  const pdfText = removeWhitespace(pages.join(''));
+  const missingTexts = logbook.flights
+    .flatMap(({mission, remarks, tags}) => [mission, remarks, ...tags])
+    .filter(text => !pdfText.includes(removeWhitespace(text)));
+  expect(missingTexts).toEqual([]);
+});
+
+test('a cancelled share is no error, and a failed write is', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({seed});
+  await openSemiannualExport(page);
+
+  await getButton(page, 'Export CSV').click();
+  await getButton(
+    page.getByRole('dialog', {name: 'Share sheet'}),
+    'Cancel',
+  ).click();
+  await expect(getButton(page, 'Export CSV')).toBeEnabled();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await setDeviceState(page, {isStorageFull: true});
+  await getButton(page, 'Export CSV').click();
+  await expect(page.getByRole('alert')).toContainText(
+    'The file could not be written',
+  );
+});
+
+test('a summary row opens its flights within the report dates', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({seed});
+  await openTab(page, 'Reports');
+
+  await getButton(page, 'Gunnery: 1.9 hours, 1 flight').click();
+
+  await expect(getVisibleText(page, /^\w+ 202\d$/)).toHaveText([
+    'November 2026',
+  ]);
+});

@@ -1,0 +1,96 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import version1 from '../../../core/src/backup/fixtures/version1.json';
+import {buildFlight, buildProfile} from '../../../dev/testing/builders';
+import {buildPickedFile} from '../../../dev/testing/createTestDevice';
+import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
+
+const BACKUP_TEXT = JSON.stringify(version1);
+
+async function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await flushUpdates();
+}
+
+async function openExportAll(seed = {}, options = {}) {
+  const device = await renderApp({profile: buildProfile(), ...seed}, options);
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Export all/);
+  return device;
+}
+
+async function chooseBackup(device, text) {
+  device.files.pickedFile = buildPickedFile('backup.json', text);
+  await pressControl('Restore a backup');
+  await flushUpdates();
+}
+
+it('shares the CSV and the backup while the app is locked', async () => {
+  const {files} = await openExportAll(
+    {flights: [buildFlight({remarks: 'Dust landings'})]},
+    {deviceState: {isUnlocked: false}},
+  );
+
+  await pressControl('Export CSV');
+  await pressControl('Save backup');
+
+  const content = expect.stringContaining('Dust landings');
+  expect(files.sharedFiles).toMatchObject([
+    {fileName: 'Bladetime-flights-2027-01-08.csv', content},
+    {fileName: 'Bladetime-backup-2027-01-08.json', content},
+  ]);
+});
+
+it('writes nothing until the preview is confirmed', async () => {
+  const device = await openExportAll();
+
+  await chooseBackup(device, BACKUP_TEXT);
+  expect(device.storage.values.has('records/flight/2027-01')).toBe(false);
+  await pressControl('Restore');
+
+  expect(device.storage.values.has('records/flight/2027-01')).toBe(true);
+  expect(
+    screen.getByText('Backup restored. Added 2 flights and 5 other entries.'),
+  ).toBeTruthy();
+});
+
+it('names a conflict and applies the backup version on request', async () => {
+  const device = await openExportAll({profile: buildProfile({rank: 'CW2'})});
+  await chooseBackup(device, BACKUP_TEXT);
+  expect(screen.getByText('Your profile')).toBeTruthy();
+
+  await pressControl(/Use the backup’s version/, 'switch');
+  await pressControl('Restore');
+
+  expect(device.storage.values.get('records/profile')).toContain('CW3');
+});
+
+it('keeps the preview open when the write fails', async () => {
+  const device = await openExportAll();
+  await chooseBackup(device, BACKUP_TEXT);
+  device.deviceStore.setState({isStorageFull: true});
+
+  await pressControl('Restore');
+
+  expect(
+    screen.getByText(/could not be saved, so nothing changed/),
+  ).toBeTruthy();
+  expect(screen.getByRole('button', {name: 'Restore'})).toBeEnabled();
+});
+
+it.each([
+  [/not a Bladetime backup/, 'Date,Airframe'],
+  [/damaged or incomplete/, BACKUP_TEXT.slice(0, 500)],
+  [/newer version/, JSON.stringify({...version1, formatVersion: 2})],
+])('names the cause %s for a rejected file', async (expected, text) => {
+  await chooseBackup(await openExportAll(), text);
+
+  expect(screen.getByText(expected)).toBeTruthy();
+});
+
+it('shows no message when the file picker is cancelled', async () => {
+  await openExportAll();
+
+  await pressControl('Restore a backup');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});

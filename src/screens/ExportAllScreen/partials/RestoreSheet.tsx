@@ -1,0 +1,133 @@
+import {
+  getRecordKey,
+  type Backup,
+  type RecordChange,
+  type RestorePlan,
+} from '@bladetime/core';
+import {Button} from '@components/atoms/Button';
+import {Column} from '@components/atoms/Stack';
+import {Text} from '@components/atoms/Text';
+import {Callout} from '@components/molecules/Callout';
+import {DividedList} from '@components/molecules/ListCard';
+import {ListRow} from '@components/molecules/ListRow';
+import {SwitchRow} from '@components/molecules/SwitchRow';
+import {Sheet} from '@components/organisms/Sheet';
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {useLogbook} from '@hooks/useLogbook';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {describeBackup, describeConflict, formatChangeCount} from '../mappers';
+
+const EFFECT_ICONS = [
+  ['added', faPlus],
+  ['updated', faPen],
+  ['deleted', faTrash],
+  ['unchanged', faCheck],
+  ['newerLocally', faMobileScreen],
+] as const;
+const MAX_LISTED_CONFLICT_COUNT = 8;
+
+interface RestoreSheetProps {
+  backup: Backup;
+  plan: RestorePlan;
+  isVisible: boolean;
+  isBusy: boolean;
+  onConfirm(overwritesConflicts: boolean): void;
+  onClose(): void;
+  onHidden(): void;
+}
+
+export function RestoreSheet({
+  backup,
+  plan,
+  isBusy,
+  onConfirm,
+  ...sheetProps
+}: RestoreSheetProps) {
+  const {t} = useTranslation();
+  const [overwritesConflicts, setOverwritesConflicts] = useState(false);
+  const hasChanges =
+    Boolean(plan.added ?? plan.updated ?? plan.deleted) || overwritesConflicts;
+  return (
+    <Sheet
+      title={t('reports.restore.title')}
+      subtitle={describeBackup(backup)}
+      footer={
+        hasChanges ? (
+          <Button
+            label={t('reports.restore.confirm')}
+            isBusy={isBusy}
+            onPress={() => onConfirm(overwritesConflicts)}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('common.done')}
+            onPress={sheetProps.onClose}
+          />
+        )
+      }
+      {...sheetProps}>
+      {!hasChanges && !plan.conflict && (
+        <Callout message={t('reports.restore.noChanges')} />
+      )}
+      <DividedList>
+        {EFFECT_ICONS.map(([effect, icon]) => {
+          const changes = plan[effect];
+          return (
+            changes && (
+              <ListRow
+                key={effect}
+                icon={icon}
+                isDestructive={effect === 'deleted'}
+                title={formatChangeCount(changes)}
+                subtitle={t(`reports.restore.effects.${effect}`)}
+              />
+            )
+          );
+        })}
+      </DividedList>
+      {plan.conflict && (
+        <>
+          <ConflictList conflicts={plan.conflict} />
+          <SwitchRow
+            title={t('reports.restore.useBackup', {
+              count: plan.conflict.length,
+            })}
+            subtitle={t('reports.restore.useBackupHint')}
+            isOn={overwritesConflicts}
+            onChange={setOverwritesConflicts}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function ConflictList({conflicts}: {conflicts: readonly RecordChange[]}) {
+  const {t} = useTranslation();
+  const airframeNames = useLogbook(state => state.airframeNames);
+  const unlistedCount = conflicts.length - MAX_LISTED_CONFLICT_COUNT;
+  return (
+    <Column gap="sm">
+      <Callout
+        tone="amber"
+        message={t('reports.restore.conflicts', {count: conflicts.length})}
+      />
+      {conflicts.slice(0, MAX_LISTED_CONFLICT_COUNT).map(change => (
+        <Text key={getRecordKey(change.type, change.record.id)}>
+          {describeConflict(change, airframeNames)}
+        </Text>
+      ))}
+      {unlistedCount > 0 && (
+        <Text isSecondary>
+          {t('reports.restore.moreConflicts', {count: unlistedCount})}
+        </Text>
+      )}
+    </Column>
+  );
+}
