@@ -1,0 +1,24 @@
+import {nativeServices} from './nativeServices';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({}));
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage: databaseName => ({databaseName}),
+}));
+jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn()}));
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-background-timer', () => ({}));
+jest.mock('react-native-html-to-pdf', () => ({}));
+jest.mock('react-native-notify-kit', () =>
+  require('react-native-notify-kit/jest-mock'),
+);
+jest.mock('react-native-share', () => ({}));
+
+describe('nativeServices', () => {
+  it('opens the database that released versions wrote', () => {
+    expect(nativeServices.storage).toEqual({databaseName: 'bladetime'});
+  });
+
+  it('reports the paid download as unlocked', async () => {
+    expect(await nativeServices.entitlements.isUnlocked()).toBe(true);
+  });
+});

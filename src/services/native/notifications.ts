@@ -1,0 +1,94 @@
+import {t} from '@i18n/i18n';
+import type {Notifications, ScheduledNotification} from '@services/types';
+import {createTaskQueue} from '@store/taskQueue';
+import {Linking, Platform} from 'react-native';
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  TriggerType,
+} from 'react-native-notify-kit';
+import {observeNotificationPresses} from './notificationPresses';
+
+const CHANNEL_ID = 'reminders';
+
+async function hasPermission(): Promise<boolean> {
+  const {authorizationStatus} = await notifee.getNotificationSettings();
+  return (
+    authorizationStatus === AuthorizationStatus.AUTHORIZED &&
+    !(await notifee.isChannelBlocked(CHANNEL_ID))
+  );
+}
+
+async function requestPermission(): Promise<boolean> {
+  await notifee.requestPermission({badge: false, carPlay: false});
+  return hasPermission();
+}
+
+function openSystemSettings(): Promise<void> {
+  // openNotificationSettings does nothing on iOS.
+  return Platform.OS === 'android'
+    ? notifee.openNotificationSettings()
+    : Linking.openSettings();
+}
+
+async function scheduleNotification({
+  id,
+  triggerAt,
+  title,
+  body,
+  payload,
+}: ScheduledNotification): Promise<void> {
+  const timestamp = triggerAt.getTime();
+  // The library throws for a timestamp that is not in the future.
+  if (timestamp <= Date.now()) {
+    return;
+  }
+  await notifee.createTriggerNotification(
+    {
+      // Presses are deduplicated by id, so each delivery needs its own.
+      id: `${id}-${timestamp}`,
+      title,
+      body,
+      data: {payload},
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'ic_notification',
+        pressAction: {id: 'default', launchActivity: 'default'},
+      },
+      ios: {sound: 'default'},
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+      // An inexact alarm needs no SCHEDULE_EXACT_ALARM permission, and this type fires in Doze.
+      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+    },
+  );
+}
+
+async function replaceSchedule(
+  notifications: ScheduledNotification[],
+): Promise<void> {
+  await notifee.cancelTriggerNotifications();
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: t('common.appName'),
+    sound: 'default',
+  });
+  for (const notification of notifications) {
+    await scheduleNotification(notification);
+  }
+}
+
+export function createNotifications(): Notifications {
+  // Overlapping replacements would leave notifications of the older schedule.
+  const enqueueTask = createTaskQueue();
+  return {
+    hasPermission,
+    requestPermission,
+    openSystemSettings,
+    replaceSchedule: notifications =>
+      enqueueTask(() => replaceSchedule(notifications)),
+    subscribeToPress: observeNotificationPresses(),
+  };
+}

@@ -1,0 +1,23 @@
+import {moveFile} from '@dr.pogodin/react-native-fs';
+import type {PdfRenderer} from '@services/types';
+import {generatePDF} from 'react-native-html-to-pdf';
+import {prepareTemporaryPath, toFileUri} from './temporaryFiles';
+
+const US_LETTER_POINTS = {width: 612, height: 792};
+
+export const pdfRenderer: PdfRenderer = {
+  async renderPdf(fileName, html) {
+    const {filePath} = await generatePDF({
+      html,
+      ...US_LETTER_POINTS,
+      // The iOS defaults are 10 points of padding, a beige page and no CSS backgrounds.
+      padding: 0,
+      bgColor: '#FFFFFF',
+      shouldPrintBackgrounds: true,
+    });
+    // The fileName option cannot name the file: on Android the library appends random digits.
+    const path = await prepareTemporaryPath(fileName);
+    await moveFile(filePath, path);
+    return toFileUri(path);
+  },
+};
