@@ -1,12 +1,11 @@
 import '@i18n/i18n';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
-import {flushUpdates} from '../../../dev/testing/renderApp';
 import {IosDatePicker} from './IosDatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
-async function renderPicker() {
+function renderPicker() {
   const callbacks = {onSelect: jest.fn(), onCancel: jest.fn()};
   render(
     <SafeAreaInsetsContext value={{top: 0, right: 0, bottom: 0, left: 0}}>
@@ -19,15 +18,14 @@ async function renderPicker() {
       />
     </SafeAreaInsetsContext>,
   );
-  await flushUpdates();
   return callbacks;
 }
 
 const getCalendar = () => screen.UNSAFE_getByType('DateTimePicker');
 
 describe('IosDatePicker', () => {
-  it('passes each date to an inline calendar as local noon', async () => {
-    await renderPicker();
+  it('passes each date to an inline calendar as local noon', () => {
+    renderPicker();
 
     expect(getCalendar().props).toMatchObject({
       display: 'inline',
@@ -37,8 +35,8 @@ describe('IosDatePicker', () => {
     });
   });
 
-  it('selects only the date that is shown when Done is pressed', async () => {
-    const {onSelect} = await renderPicker();
+  it('selects only the date that is shown when Done is pressed', () => {
+    const {onSelect} = renderPicker();
 
     fireEvent(getCalendar(), 'valueChange', {}, new Date(2026, 11, 8, 12));
     fireEvent(getCalendar(), 'valueChange', {}, new Date(2026, 11, 31, 12));
@@ -47,8 +45,8 @@ describe('IosDatePicker', () => {
     expect(onSelect.mock.calls).toEqual([['2026-12-31']]);
   });
 
-  it('calls onCancel when the sheet is closed', async () => {
-    const {onCancel} = await renderPicker();
+  it('calls onCancel when the sheet is closed', () => {
+    const {onCancel} = renderPicker();
 
     fireEvent.press(screen.getByRole('button', {name: 'Close'}));
 
