@@ -15,7 +15,7 @@ export const MAX_PUSH_BODY_BYTES = 8 * 1024 * 1024;
 /** Each change is validated separately, so that an invalid record blocks no other. */
 export const pushRequestSchema = z.object({
   changes: z
-    .array(z.object({type: z.string(), record: z.unknown()}))
+    .array(z.object({type: z.string(), record: z.unknown().optional()}))
     .max(MAX_SYNC_BATCH_SIZE),
 });
 

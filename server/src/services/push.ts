@@ -17,7 +17,7 @@ const recordIdentitySchema = z.object({id: z.string()}).catch({id: ''});
 
 interface PushedChange {
   type: string;
-  record: unknown;
+  record?: unknown;
 }
 type Rejection = Extract<PushResult, {outcome: 'rejected'}>;
 
