@@ -25,7 +25,19 @@ export function createInjectClient(
     return JSON.parse(body || 'null');
   }
 
-  return {sendRequest, fetchBody};
+  /** Returns the status, followed by the error code if there is one: `404 notInUnit`. */
+  async function fetchStatus(
+    method: Method,
+    url: string,
+    payload?: object,
+  ): Promise<string> {
+    const {statusCode, body} = await sendRequest(method, url, payload);
+    return statusCode < 400
+      ? `${statusCode}`
+      : `${statusCode} ${JSON.parse(body).code}`;
+  }
+
+  return {sendRequest, fetchBody, fetchStatus};
 }
 
 export type InjectClient = ReturnType<typeof createInjectClient>;
