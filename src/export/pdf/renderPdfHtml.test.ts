@@ -26,15 +26,15 @@ function renderPages(rowCount, text = 'Text') {
 
 it.each([
   [0, 1],
-  [17, 1],
-  [18, 2],
+  [16, 1],
+  [17, 2],
 ])('lays %i rows out on %i pages', (rowCount, pageCount) => {
   expect(renderPages(rowCount)).toHaveLength(pageCount);
 });
 
 it('keeps the total and the signatures on the page of the last row', () => {
-  expect(renderPages(18)[1].match(/Row \d+|Sum|Signer/g)).toEqual([
-    'Row 17',
+  expect(renderPages(17)[1].match(/Row \d+|Sum|Signer/g)).toEqual([
+    'Row 16',
     'Sum',
     'Signer',
   ]);

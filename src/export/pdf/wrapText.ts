@@ -2,7 +2,7 @@ import {FONT_SIZE_PX} from './pageStyle';
 
 /** Upper bounds of character widths in em, for Helvetica, Arial and Roboto. The first match applies. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
-  [/[ !',.:;Ifijlt|()[\]-]/, 0.35],
+  [/[ !',.:;Ifijlrt|()[\]-]/, 0.35],
   [/[%@MWmw]/, 1.02],
   [/[0-9a-z/]/, 0.58],
   [/[ -~]/, 0.78],

@@ -4,11 +4,14 @@ import {
   getPeriod,
   shiftPeriod,
   type DateRange,
+  type Flight,
   type Report,
 } from '@bladetime/core';
 import {useLogbook} from '@hooks/useLogbook';
 import {useProfile} from '@hooks/useProfile';
+import {useRuntime} from '@hooks/useRuntime';
 import {useToday} from '@hooks/useToday';
+import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 
 export interface ReportSelection {
@@ -21,11 +24,25 @@ export interface ReportSelection {
   periodOffset: number;
 }
 
+/** The tab stays mounted, and a report that is not visible must not add to the cost of each save. */
+function useFlightsWhileFocused(): readonly Flight[] {
+  const {logbook} = useRuntime();
+  const isFocused = useIsFocused();
+  const [lastFlights, setLastFlights] = useState(logbook.getState().flights);
+  const flights = useLogbook(state =>
+    isFocused ? state.flights : lastFlights,
+  );
+  if (flights !== lastFlights) {
+    setLastFlights(flights);
+  }
+  return flights;
+}
+
 /** Returns the selected report, which the screen, the PDF and the CSV all read. */
 export function useReport() {
   const today = useToday();
   const {periodStartMonth} = useProfile();
-  const flights = useLogbook(state => state.flights);
+  const flights = useFlightsWhileFocused();
   const rules = useLogbook(state => state.rules);
   const openingTotals = useLogbook(state => state.openingTotals);
   const airframeNames = useLogbook(state => state.airframeNames);
