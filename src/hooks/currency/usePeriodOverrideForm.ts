@@ -46,7 +46,6 @@ export function usePeriodOverrideForm(
   });
   const monthCount = useController({control, name: 'monthCount'});
   const requiredAmount = useController({control, name: 'requiredAmount'});
-  const note = useController({control, name: 'note'});
 
   function changeMonthCount(value: number) {
     monthCount.field.onChange(value);
@@ -65,7 +64,7 @@ export function usePeriodOverrideForm(
     periodMonthCount,
     monthCount,
     requiredAmount,
-    note,
+    control,
     isDirty: formState.isDirty,
     isBusy: saveAction.isBusy,
     changeMonthCount,

@@ -1,5 +1,4 @@
 import {Button} from '@components/atoms/Button';
-import {Chip} from '@components/atoms/Chip';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {ListCard} from '@components/molecules/ListCard';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
@@ -15,10 +14,10 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {useCurrencyDetail} from '@hooks/currency/useCurrencyDetail';
 import {useRouteParams, useStackNavigation} from '@navigation/navigationHooks';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {CreditRow} from './partials/CreditRow';
+import {DetailHeader} from './partials/DetailHeader';
 import {DetailOverview} from './partials/DetailOverview';
 
 function DeletedRuleScreen({onBack}: {onBack(): void}) {
@@ -54,15 +53,11 @@ export function CurrencyDetailScreen() {
   return (
     <ScreenFrame
       header={
-        <ScreenHeader
-          title={joinTextParts([item.name, item.airframeName])}
-          onBack={navigation.goBack}>
-          <Chip
-            isAction
-            label={t('currency.detail.minimums')}
-            onPress={() => navigation.navigate('Minimums', {airframeId})}
-          />
-        </ScreenHeader>
+        <DetailHeader
+          item={item}
+          onBack={navigation.goBack}
+          onOpenMinimums={() => navigation.navigate('Minimums', {airframeId})}
+        />
       }
       footer={
         <Button

@@ -10,7 +10,6 @@ import {
   type MeasurementUnit,
   type PeriodResult,
   type ReadinessItem,
-  type StatusColor,
 } from '@bladetime/core';
 import type {Stat} from '@components/molecules/StatRow';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
@@ -27,17 +26,19 @@ import {
   mapItemStatus,
 } from '@screens/shared/statusMappers';
 
+const MAX_SINGLE_LINE_TITLE_LENGTH = 17;
+
 interface Headline {
   title: string;
   subtitle: string;
 }
 
-export interface TimelineView {
-  segments: {status: StatusColor; dayCount: number}[];
-  /** The position of today, from 0 to 1. */
-  todayFraction: number;
-  startDate: CalendarDate;
-  endDate: CalendarDate;
+/** A long title breaks before the airframe, whose name would otherwise wrap at its hyphen. */
+export function formatTitle({name, airframeName}: ReadinessItem): string {
+  const title = joinTextParts([name, airframeName]);
+  return title.length > MAX_SINGLE_LINE_TITLE_LENGTH
+    ? `${name}\n${airframeName}`
+    : title;
 }
 
 function mapRollingHeadline(
@@ -59,16 +60,36 @@ function mapRollingHeadline(
   };
 }
 
-function formatPeriodTitle(item: ReadinessItem): string {
-  if (item.requiredAmount === 0) {
-    return t('currency.detail.waived');
-  }
+function mapPeriodHeadline(
+  item: ReadinessItem,
+  dueDate: CalendarDate,
+  today: CalendarDate,
+): Headline {
+  const date = formatDate(dueDate, 'fullWithWeekday');
   const shortfall = getShortfall(item);
-  return shortfall === 0
-    ? t('currency.detail.met')
-    : t('currency.pace.remaining', {
-        amount: formatAmount(shortfall, item.measurementUnit),
-      });
+  if (shortfall === 0) {
+    return {
+      title:
+        item.requiredAmount === 0
+          ? t('currency.detail.waived')
+          : t('currency.detail.met'),
+      subtitle: t('currency.detail.periodEnds', {date}),
+    };
+  }
+  return {
+    title: t('currency.pace.remaining', {
+      amount: formatAmount(shortfall, item.measurementUnit),
+    }),
+    subtitle:
+      item.status === 'red'
+        ? mapItemStatus(item, today).description
+        : joinTextParts([
+            t('currency.detail.daysLeft', {
+              count: countDaysBetween(today, dueDate),
+            }),
+            t('currency.item.ends', {date}),
+          ]),
+  };
 }
 
 export function mapHeadline({item, today}: CurrencyDetail): Headline {
@@ -79,23 +100,9 @@ export function mapHeadline({item, today}: CurrencyDetail): Headline {
       subtitle: formatShortfall(item, item.measurementUnit),
     };
   }
-  if (item.kind === 'currency') {
-    return mapRollingHeadline(item, dueDate, today);
-  }
-  return {
-    title: formatPeriodTitle(item),
-    subtitle:
-      item.status === 'red'
-        ? mapItemStatus(item, today).description
-        : joinTextParts([
-            t('currency.detail.daysLeft', {
-              count: countDaysBetween(today, dueDate),
-            }),
-            t('currency.item.ends', {
-              date: formatDate(dueDate, 'fullWithWeekday'),
-            }),
-          ]),
-  };
+  return item.kind === 'currency'
+    ? mapRollingHeadline(item, dueDate, today)
+    : mapPeriodHeadline(item, dueDate, today);
 }
 
 export function mapStats({
@@ -126,35 +133,6 @@ export function mapStats({
   ];
 }
 
-/** Spans the window that ends on the due date, extended to today after a lapse. */
-export function mapTimeline({
-  item,
-  today,
-}: CurrencyDetail): TimelineView | null {
-  const {dueDate, amberStartDate, windowDays} = item;
-  if (dueDate === null || amberStartDate === null || windowDays === null) {
-    return null;
-  }
-  const startDate = addCalendarDays(dueDate, -windowDays);
-  const currentDays = windowDays + 1;
-  const amberDays = Math.min(
-    countDaysBetween(amberStartDate, dueDate) + 1,
-    currentDays,
-  );
-  const redDays = Math.max(countDaysBetween(dueDate, today), 0);
-  const segments: TimelineView['segments'] = [
-    {status: 'green', dayCount: currentDays - amberDays},
-    {status: 'amber', dayCount: amberDays},
-    {status: 'red', dayCount: redDays},
-  ];
-  return {
-    segments: segments.filter(({dayCount}) => dayCount > 0),
-    todayFraction: countDaysBetween(startDate, today) / (windowDays + redDays),
-    startDate,
-    endDate: redDays > 0 ? today : dueDate,
-  };
-}
-
 export function formatPeriodResult(
   result: PeriodResult,
   measurementUnit: MeasurementUnit,
@@ -175,7 +153,6 @@ export function mapCreditRow(
   {flight, uncappedAmount, cappedAmount}: FlightCredit<Flight>,
   {rule, airframeNames, today}: CurrencyDetail,
 ) {
-  const amount = uncappedAmount + cappedAmount;
   return {
     title: joinTextParts([
       getAirframeName(airframeNames, flight.airframeId),
@@ -190,7 +167,7 @@ export function mapCreditRow(
             ),
           })
         : joinTextParts([flight.dutyPosition, flight.tail]),
-    amount,
+    amount: uncappedAmount + cappedAmount,
     amountCaption:
       rule.measurementUnit === 'events'
         ? t('currency.flights.event')

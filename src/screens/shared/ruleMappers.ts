@@ -1,6 +1,7 @@
 import {
   formatHours,
   getShortfall,
+  type Draft,
   type MeasurementUnit,
   type MinimumRule,
   type StatusAmounts,
@@ -63,4 +64,34 @@ export function formatRequirement({
   return kind === 'currency'
     ? t('currency.requirement.currency', {amount, count: windowDays ?? 0})
     : t(`currency.requirement.${kind}`, {amount});
+}
+
+/** Returns `amount` with the rule's filters: "1.0 h NVG", "1 flight", "2 NVG flights tagged Hoist". */
+export function formatQualifyingAmount(
+  rule: Draft<MinimumRule>,
+  amount: number,
+): string {
+  const {category, measurementUnit, minEventTenths, tag, dutyPositions} = rule;
+  const amountText = formatAmount(amount, measurementUnit);
+  return [
+    category === 'total'
+      ? amountText
+      : t(`currency.qualifying.${measurementUnit}`, {
+          amount: amountText,
+          count: amount,
+          category: t(`currency.category.${category}`),
+        }),
+    measurementUnit === 'events' &&
+      minEventTenths > 1 &&
+      t('currency.qualifying.minDuration', {
+        amount: formatAmount(minEventTenths, 'hours'),
+      }),
+    tag !== null && t('currency.qualifying.tag', {tag}),
+    dutyPositions.length > 0 &&
+      t('currency.qualifying.duty', {
+        duties: dutyPositions.join(t('currency.qualifying.dutySeparator')),
+      }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

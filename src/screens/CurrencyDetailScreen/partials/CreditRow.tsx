@@ -29,7 +29,7 @@ export function CreditRow({credit, detail, onPress}: CreditRowProps) {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.row}>
       <DateTile date={date} caption="shortMonth" />
-      <Column isFlexible style={styles.text}>
+      <Column isFlexible>
         <Text variant="rowTitle">{title}</Text>
         {subtitle !== '' && (
           <Text variant="caption" isSecondary>
@@ -61,10 +61,9 @@ export function CreditRow({credit, detail, onPress}: CreditRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: {alignSelf: 'center'},
   tags: {marginTop: spacing.xs},
 });

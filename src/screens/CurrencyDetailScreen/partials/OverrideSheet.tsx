@@ -9,10 +9,10 @@ import {Button} from '@components/atoms/Button';
 import {Text} from '@components/atoms/Text';
 import {DividedList} from '@components/molecules/ListCard';
 import {Stepper} from '@components/molecules/Stepper';
-import {TextField} from '@components/molecules/TextField';
 import {DiscardDialog} from '@components/organisms/DiscardDialog';
 import {Sheet} from '@components/organisms/Sheet';
 import {usePeriodOverrideForm} from '@hooks/currency/usePeriodOverrideForm';
+import {ControlledTextField} from '@screens/shared/ControlledTextField';
 import {formatDateRange} from '@screens/shared/dateRangeMappers';
 import {formatAmount} from '@screens/shared/ruleMappers';
 import {useState} from 'react';
@@ -32,7 +32,7 @@ export function OverrideSheet({rule, result, onHidden}: OverrideSheetProps) {
     'editing' | 'confirmingDiscard' | 'closed'
   >('editing');
   const form = usePeriodOverrideForm(rule, result, () => setState('closed'));
-  const {periodMonthCount, monthCount, requiredAmount, note} = form;
+  const {periodMonthCount, monthCount, requiredAmount} = form;
   const {measurementUnit} = rule;
 
   return (
@@ -91,16 +91,14 @@ export function OverrideSheet({rule, result, onHidden}: OverrideSheetProps) {
           </Text>
         </Stepper>
       </DividedList>
-      <TextField
+      <ControlledTextField
+        control={form.control}
+        name="note"
         label={t('currency.override.note')}
         placeholder={t('currency.override.notePlaceholder')}
         maxLength={MAX_OVERRIDE_NOTE_LENGTH}
         autoCapitalize="sentences"
-        autoComplete="off"
-        enterKeyHint="done"
-        value={note.field.value}
-        error={note.fieldState.error && t('currency.override.invalidNote')}
-        onChangeText={note.field.onChange}
+        invalidMessage={t('currency.override.invalidNote')}
       />
       {result.override && (
         <Button

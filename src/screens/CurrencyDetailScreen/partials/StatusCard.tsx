@@ -10,7 +10,8 @@ import {formatRequirement} from '@screens/shared/ruleMappers';
 import {mapItemStatus} from '@screens/shared/statusMappers';
 import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
-import {mapHeadline, mapStats, mapTimeline} from '../mappers';
+import {mapHeadline, mapStats} from '../mappers';
+import {mapTimeline} from '../timelineMappers';
 import {Timeline} from './Timeline';
 
 export function StatusCard({detail}: {detail: CurrencyDetail}) {

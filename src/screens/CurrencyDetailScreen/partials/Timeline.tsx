@@ -6,7 +6,7 @@ import {createThemedStyles, useColors} from '@theme/theme';
 import {radius, size, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {TimelineView} from '../mappers';
+import type {TimelineView} from '../timelineMappers';
 
 const MARKER_SIZE = 18;
 const MARKER_LABEL_WIDTH = 56;

@@ -33,7 +33,11 @@ export function ReadinessCard({
         <Text variant="overline" color="accent">
           {t('currency.readiness.title')}
         </Text>
-        <Text variant={headlineVariant}>{formatReadinessHeadline(items)}</Text>
+        <Text variant={headlineVariant}>
+          {needsFirstFlight
+            ? t('currency.readiness.noFlights')
+            : formatReadinessHeadline(items)}
+        </Text>
         <Text variant="caption" isSecondary>
           {needsFirstFlight
             ? t('currency.readiness.firstFlightSummary')

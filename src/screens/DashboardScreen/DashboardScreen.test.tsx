@@ -1,0 +1,130 @@
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {buildSampleLogbook} from '../../../dev/sample/buildSampleLogbook';
+import {
+  buildAirframe,
+  buildDeadline,
+  buildFlight,
+  buildOpeningTotal,
+  buildProfile,
+  buildRule,
+} from '../../../dev/testing/builders';
+import {renderApp} from '../../../dev/testing/renderApp';
+
+const renderDashboard = seed =>
+  renderApp({profile: buildProfile(), airframes: [buildAirframe()], ...seed});
+const buildNvgFlight = date => buildFlight({date, durationTenths: {nvg: 10}});
+
+it('shows the empty state without airframes', async () => {
+  await renderDashboard({airframes: []});
+
+  expect(
+    screen.getByText('Add an airframe and log your first flight.'),
+  ).toBeTruthy();
+});
+
+describe('the readiness card', () => {
+  it('names what has lapsed and what is due next', async () => {
+    await renderDashboard(buildSampleLogbook('2027-01-08'));
+
+    expect(screen.getByText('1 lapsed, 2 due soon')).toBeTruthy();
+    expect(
+      screen.getByText('UH-72A NVG lapsed · UH-60M NVG due 28 Jan'),
+    ).toBeTruthy();
+  });
+
+  it('counts a lapsed deadline', async () => {
+    await renderDashboard({
+      rules: [buildRule()],
+      flights: [buildNvgFlight('2027-01-08')],
+      deadlines: [buildDeadline({dueDate: '2026-12-31'})],
+    });
+
+    expect(screen.getByText('1 lapsed')).toBeTruthy();
+    expect(
+      screen.getByText('Flight physical lapsed · UH-60M NVG due 9 Mar'),
+    ).toBeTruthy();
+  });
+
+  it('adds opening totals to career hours', async () => {
+    await renderDashboard({
+      flights: [buildFlight()],
+      openingTotals: [buildOpeningTotal()],
+    });
+
+    expect(screen.getByText('1,001.0')).toBeTruthy();
+  });
+
+  it('changes from current to due soon at midnight', async () => {
+    const {clock} = await renderDashboard({
+      rules: [buildRule()],
+      flights: [buildNvgFlight('2026-12-10')],
+    });
+    expect(screen.getByText('All current')).toBeTruthy();
+
+    act(() => clock.advanceTime(15 * 3_600_000));
+
+    expect(screen.getByText('1 due soon')).toBeTruthy();
+  });
+});
+
+describe('an airframe card', () => {
+  it('lists the worst item first', async () => {
+    await renderDashboard(buildSampleLogbook('2027-01-08'));
+
+    const rows = within(screen.getByLabelText('UH-72A')).getAllByRole('button');
+
+    expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+      'NVG, Lapsed, Was due 29 Dec · 1.0 h short',
+      'Aircraft, Current, 39 days, Due 16 Feb 2027',
+    ]);
+  });
+
+  it('invites logging recent flights when there are none', async () => {
+    await renderDashboard({rules: [buildRule()]});
+
+    expect(screen.getByText('No flight logged yet')).toBeTruthy();
+    expect(screen.getByLabelText('Log a recent flight')).toBeTruthy();
+  });
+
+  it('reports no qualifying flight when only other flights exist', async () => {
+    await renderDashboard({rules: [buildRule()], flights: [buildFlight()]});
+
+    expect(screen.getByText('No qualifying flight')).toBeTruthy();
+  });
+
+  it('does not describe simulator time as flown', async () => {
+    await renderDashboard({
+      flights: [buildFlight({durationTenths: {simulator: 20}})],
+    });
+
+    expect(screen.getByText('Simulator yesterday')).toBeTruthy();
+  });
+
+  it.each([
+    ['deleted', [buildAirframe({deleted: true})]],
+    ['missing', []],
+  ])(
+    'exists for a live rule whose airframe is %s',
+    async (_name, airframes) => {
+      await renderDashboard({airframes, rules: [buildRule()]});
+
+      expect(screen.getByText('UH-60M')).toBeTruthy();
+    },
+  );
+
+  it('invites adding minimums when it has no rules', async () => {
+    await renderDashboard({flights: [buildFlight({date: '2026-01-08'})]});
+
+    expect(screen.getByText('No minimums yet')).toBeTruthy();
+    expect(screen.getByText('Add minimums')).toBeTruthy();
+  });
+
+  it('is collapsed with no rules and no flight for over a year', async () => {
+    await renderDashboard({flights: [buildFlight({date: '2026-01-07'})]});
+    expect(screen.queryByText('UH-60M')).toBeNull();
+
+    fireEvent.press(screen.getByText('1 earlier airframe'));
+
+    expect(screen.getByText('Flown 7 Jan 2026')).toBeTruthy();
+  });
+});
