@@ -5,7 +5,16 @@ import {
 } from 'react-native-keychain';
 import {keychain} from './keychain';
 
-jest.mock('react-native-keychain');
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY:
+      'AccessibleAfterFirstUnlockThisDeviceOnly',
+  },
+  STORAGE_TYPE: {AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth'},
+  getGenericPassword: jest.fn(),
+  resetGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(),
+}));
 
 describe('keychain', () => {
   it('stores the token for this device only, with no biometric prompt', async () => {

@@ -8,6 +8,7 @@ jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn()}));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-background-timer', () => ({}));
 jest.mock('react-native-html-to-pdf', () => ({}));
+jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-notify-kit', () =>
   require('react-native-notify-kit/jest-mock'),
 );
