@@ -1,0 +1,68 @@
+import {computeCurrencyStatus} from '@bladetime/core';
+import {
+  buildFlight,
+  buildPeriodRule,
+  buildRule,
+} from '../../../../dev/testing/builders';
+import {describeOutcome, describeRule} from './mappers';
+
+const today = '2027-01-08';
+
+it.each([
+  ['1.0 h of NVG time in 60 days.', buildRule()],
+  ['48.0 h each semiannual period.', buildPeriodRule()],
+  [
+    '1 flight each annual period.',
+    buildPeriodRule({
+      kind: 'annual',
+      measurementUnit: 'events',
+      requiredAmount: 1,
+    }),
+  ],
+  [
+    '2 NVG flights of at least 1.5 h tagged Hoist as PC or IP in 60 days.',
+    buildRule({
+      measurementUnit: 'events',
+      requiredAmount: 2,
+      minEventTenths: 15,
+      tag: 'Hoist',
+      dutyPositions: ['PC', 'IP'],
+    }),
+  ],
+  [
+    '48.0 h each semiannual period. Flights in the UH-60L count too. Up to 6.0 h may be in a simulator.',
+    buildPeriodRule({similarAirframeIds: ['UH60L'], simulatorCreditTenths: 60}),
+  ],
+])('describeRule returns "%s"', (expectedText, rule) => {
+  expect(describeRule(rule, new Map())).toBe(expectedText);
+});
+
+it.each([
+  ['You are current through 8 Mar.', buildRule(), '2027-01-07'],
+  ['Due soon: you are current through 28 Jan.', buildRule(), '2026-11-29'],
+  ['Lapsed: it was due 29 Dec.', buildRule(), '2026-10-30'],
+  [
+    'Not current: you have 1.0 of 2.0 h.',
+    buildRule({requiredAmount: 20}),
+    today,
+  ],
+  ['Met for this period.', buildPeriodRule({requiredAmount: 10}), today],
+  [
+    'Due soon: you have 1.0 of 48.0 h, and the period ends 31 Jan.',
+    buildPeriodRule(),
+    today,
+  ],
+  [
+    'Missed last period, and you have 1.0 of 48.0 h in this one.',
+    buildPeriodRule({effectiveDate: '2026-03-01'}),
+    today,
+  ],
+])('describeOutcome returns "%s"', (expectedText, rule, date) => {
+  const flights = [buildFlight({date, durationTenths: {nvg: 10}})];
+  const result = computeCurrencyStatus(rule, flights, {
+    today,
+    periodStartMonth: 8,
+  });
+
+  expect(describeOutcome(rule, result, today)).toBe(expectedText);
+});
