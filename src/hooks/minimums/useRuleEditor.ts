@@ -1,8 +1,10 @@
 import type {MeasurementUnit, RuleDraft} from '@bladetime/core';
+import {useShowToast} from '@components/organisms/Toast';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useSheetDiscardGuard} from '@hooks/useSheetDiscardGuard';
 import {useToday} from '@hooks/useToday';
+import {t} from '@i18n/i18n';
 import {useForm, type Control} from 'react-hook-form';
 import {z} from 'zod';
 import {
@@ -25,6 +27,7 @@ export interface RuleEditorOptions {
 
 export function useRuleEditor({rule, onSave, onClose}: RuleEditorOptions) {
   const today = useToday();
+  const showToast = useShowToast();
   const {control, formState, getValues, setValue, handleSubmit} = useForm({
     mode: 'onChange',
     defaultValues: toRuleFormValues(rule),
@@ -38,10 +41,14 @@ export function useRuleEditor({rule, onSave, onClose}: RuleEditorOptions) {
   const discardGuard = useSheetDiscardGuard(formState.isDirty, onClose);
 
   const save = useAsyncAction(
-    handleSubmit(async draft => {
-      await onSave(draft);
-      onClose();
-    }),
+    handleSubmit(
+      async draft => {
+        await onSave(draft);
+        onClose();
+      },
+      // The invalid field can be scrolled out of view.
+      () => showToast(t('minimums.editor.invalid'), 'error'),
+    ),
   );
 
   /** Also replaces `requiredAmount`, or 48.0 hours would become 480 flights. */

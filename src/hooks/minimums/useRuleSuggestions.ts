@@ -1,46 +1,17 @@
-import {
-  DUTY_POSITIONS,
-  getDutyPositionKey,
-  normalizeTags,
-  type RuleDraft,
-} from '@bladetime/core';
-import {useLogbook} from '@hooks/useLogbook';
-import {useMemo} from 'react';
+import {normalizeTags, type RuleDraft} from '@bladetime/core';
+import {useFlightSuggestions} from '@hooks/flights/useFlightSuggestions';
 import {useAirframeOptions} from './useAirframeOptions';
 
-const RECENT_FLIGHT_COUNT = 200;
-const MAX_TAG_SUGGESTION_COUNT = 5;
-const MAX_DUTY_SUGGESTION_COUNT = 20;
-
-/** Returns the filter values to offer: those that `rule` has, and those that the logbook uses. */
+/** Returns the filter values to offer: those that `rule` has, and those offered for a flight. */
 export function useRuleSuggestions(rule: RuleDraft) {
-  const flights = useLogbook(state => state.flights);
+  const {tags, dutyPositions} = useFlightSuggestions(rule.airframeId);
   const airframes = useAirframeOptions([
     rule.airframeId,
     ...rule.similarAirframeIds,
   ]);
-  const recentValues = useMemo(() => {
-    const recentFlights = flights.slice(0, RECENT_FLIGHT_COUNT);
-    const tags = normalizeTags([
-      rule.tag ?? '',
-      ...recentFlights.flatMap(flight => flight.tags),
-    ]);
-    const dutyPositions = new Set(
-      [
-        ...DUTY_POSITIONS,
-        ...recentFlights.map(flight => getDutyPositionKey(flight.dutyPosition)),
-      ].filter(Boolean),
-    );
-    const suggestedDutyPositions = [...dutyPositions].slice(
-      0,
-      MAX_DUTY_SUGGESTION_COUNT,
-    );
-    return {
-      tags: tags.slice(0, MAX_TAG_SUGGESTION_COUNT),
-      dutyPositions: [
-        ...new Set([...suggestedDutyPositions, ...rule.dutyPositions]),
-      ],
-    };
-  }, [flights, rule]);
-  return {...recentValues, airframes};
+  return {
+    tags: normalizeTags([rule.tag ?? '', ...tags]),
+    dutyPositions: [...new Set([...dutyPositions, ...rule.dutyPositions])],
+    airframes,
+  };
 }

@@ -16,7 +16,6 @@ const COMMON_AIRFRAME_NAMES = [
   'AH-64D',
   'CH-47F',
   'UH-72A',
-  'UH-72B',
 ];
 
 export type AirframeSelection = ReturnType<typeof useAirframeSelection>;

@@ -64,5 +64,14 @@ export function useStarterRules(
     .filter(starterRule => starterRule.isEnabled)
     .map(starterRule => starterRule.rule);
 
-  return {groups, enabledRules, setCategory, setRuleEnabled, updateRule};
+  const hasEdits = Object.keys({...categories, ...switchStates}).length > 0;
+
+  return {
+    groups,
+    enabledRules,
+    hasEdits,
+    setCategory,
+    setRuleEnabled,
+    updateRule,
+  };
 }

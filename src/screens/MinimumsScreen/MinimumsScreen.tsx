@@ -1,4 +1,5 @@
 import {Button} from '@components/atoms/Button';
+import {Text} from '@components/atoms/Text';
 import {RadioChips} from '@components/molecules/RadioChips';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
@@ -47,6 +48,11 @@ export function MinimumsScreen() {
             rules={rules}
             onEdit={editor.open}
           />
+          {rules.length > 0 && (
+            <Text variant="caption" isSecondary isCentered>
+              {t('minimums.hint')}
+            </Text>
+          )}
         </>
       ) : (
         <NoAirframesState />

@@ -3,7 +3,7 @@ import {Logo} from '@components/atoms/Logo';
 import {Column} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {useBottomPadding} from '@components/organisms/useBottomPadding';
-import {useUnlockGate} from '@hooks/useUnlockGate';
+import {useOpenSignIn} from '@hooks/account/useOpenSignIn';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {useIsFocused} from '@react-navigation/native';
 import {RestoreBackupButton} from '@screens/shared/RestoreBackupButton';
@@ -21,7 +21,7 @@ export function WelcomeScreen() {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const runWhenUnlocked = useUnlockGate();
+  const openSignIn = useOpenSignIn();
   const isFocused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = useBottomPadding();
@@ -46,7 +46,7 @@ export function WelcomeScreen() {
           <Button
             variant="secondary"
             label={t('onboarding.welcome.signIn')}
-            onPress={() => runWhenUnlocked(() => navigation.navigate('SignIn'))}
+            onPress={openSignIn}
           />
           <Column>
             <RestoreBackupButton />

@@ -38,7 +38,7 @@ export function CategoryField({control}: FieldProps) {
         label={label}
         options={RULE_CATEGORIES.map(value => ({
           value,
-          label: t(`common.category.${value}`),
+          label: t(`common.categoryShort.${value}`),
         }))}
         value={field.value}
         onChange={field.onChange}

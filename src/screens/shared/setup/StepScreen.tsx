@@ -103,7 +103,7 @@ function StepIndicator({stepIndex, stepCount}: StepProgress) {
 
 const useStyles = createThemedStyles(colors => ({
   header: {paddingHorizontal: spacing.pageMargin, paddingVertical: spacing.xs},
-  introduction: {paddingHorizontal: spacing.xs},
+  introduction: {paddingHorizontal: spacing.xs, paddingBottom: spacing.xs},
   segment: {
     flex: 1,
     height: SEGMENT_HEIGHT,
