@@ -1,4 +1,5 @@
 import {hash, verify} from '@node-rs/argon2';
+import pLimit from 'p-limit';
 
 export interface PasswordHasher {
   hashPassword(password: string): Promise<string>;
@@ -8,9 +9,14 @@ export interface PasswordHasher {
 // The library's default algorithm is Argon2id. `memoryCost` is in KiB.
 const ARGON2_OPTIONS = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
 
+// Hashing shares libuv's 4 threads with DNS lookups and database authentication. Unlimited, a
+// burst of sign-ins would delay new database connections until they time out.
+const limitConcurrency = pLimit(3);
+
 /** Passwords are normalized because keyboards encode accented letters differently. */
 export const argon2PasswordHasher: PasswordHasher = {
-  hashPassword: password => hash(password.normalize('NFKC'), ARGON2_OPTIONS),
+  hashPassword: password =>
+    limitConcurrency(() => hash(password.normalize('NFKC'), ARGON2_OPTIONS)),
   verifyPassword: (passwordHash, password) =>
-    verify(passwordHash, password.normalize('NFKC')),
+    limitConcurrency(() => verify(passwordHash, password.normalize('NFKC'))),
 };
