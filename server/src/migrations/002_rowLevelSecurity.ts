@@ -16,6 +16,14 @@ const functions = sql`
 
   create function get_commanded_unit_id() returns uuid stable security definer
     return (select unit_id from memberships where user_id = get_caller_id() and role = 'commander');
+
+  -- Every request looks up its token, so this saves the round trips of a transaction.
+  create function find_token(lookup_key text) returns setof tokens
+    language plpgsql set role = bladetime_app as $$
+    begin
+      perform set_config('bladetime.lookup_key', lookup_key, true);
+      return query select * from tokens where token_hash = lookup_key;
+    end $$;
 `;
 
 const grants = sql`

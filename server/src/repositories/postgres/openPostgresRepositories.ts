@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {migrateDatabase} from '../../migrations/migrateDatabase';
-import type {Repositories} from '../types';
+import type {Repositories, StoredToken} from '../types';
 import {createAccountRepository} from './accountRepository';
 import {createAttemptRepository} from './attemptRepository';
 import {createDatabase} from './database';
@@ -8,7 +8,11 @@ import {deleteUnlockedRows} from './deleteUnlockedRows';
 import {createMemberRepository} from './memberRepository';
 import {createRecordRepository} from './recordRepository';
 import {createSnapshotRepository} from './snapshotRepository';
-import {runMaintenance, runRestricted} from './transactions';
+import {
+  rethrowDatabaseError,
+  runMaintenance,
+  runRestricted,
+} from './transactions';
 import {createUnitRepository} from './unitRepository';
 
 /** Migrates the database and opens a connection pool. */
@@ -29,13 +33,11 @@ export async function openPostgresRepositories(
           .executeTakeFirst(),
       ),
     findToken: tokenHash =>
-      runRestricted(database, {lookupKey: tokenHash}, transaction =>
-        transaction
-          .selectFrom('tokens')
-          .select(['userId', 'expiresAt'])
-          .where('tokenHash', '=', tokenHash)
-          .executeTakeFirst(),
-      ),
+      database
+        .selectFrom(sql<StoredToken>`find_token(${tokenHash})`.as('token'))
+        .select(['userId', 'expiresAt'])
+        .executeTakeFirst()
+        .catch(rethrowDatabaseError),
     deleteExpiredRows: now =>
       runMaintenance(database, async transaction => {
         const isExpired = sql<boolean>`expires_at <= ${now}`;

@@ -28,27 +28,31 @@ function isOutageError(error: unknown): boolean {
   );
 }
 
-async function runTransaction<Result>(
+/** Rethrows `error`, as `databaseUnavailable` if it is caused by an outage. */
+export function rethrowDatabaseError(error: unknown): never {
+  throw isOutageError(error)
+    ? new ApiError('databaseUnavailable', 'The database is unavailable', {
+        cause: error,
+      })
+    : error;
+}
+
+function runTransaction<Result>(
   database: Database,
   settings: Record<string, string>,
   task: Task<Result>,
 ): Promise<Result> {
-  try {
-    return await database.transaction().execute(async transaction => {
+  return database
+    .transaction()
+    .execute(async transaction => {
       await applySettings(transaction, {
         statement_timeout: '20s',
         idle_in_transaction_session_timeout: '20s',
         ...settings,
       });
       return task(transaction);
-    });
-  } catch (error) {
-    throw isOutageError(error)
-      ? new ApiError('databaseUnavailable', 'The database is unavailable', {
-          cause: error,
-        })
-      : error;
-  }
+    })
+    .catch(rethrowDatabaseError);
 }
 
 /** The settings last until the transaction ends, so a pooled connection keeps no identity. */
