@@ -41,9 +41,7 @@ export function createInjectClient(
 }
 
 export type InjectClient = ReturnType<typeof createInjectClient>;
-export type AccountClient = InjectClient &
-  SessionWithRecoveryCode &
-  RegisterRequest;
+type AccountClient = InjectClient & SessionWithRecoveryCode & RegisterRequest;
 
 export async function registerClient(
   server: FastifyInstance,
