@@ -1,9 +1,16 @@
 import {size} from '@theme/tokens';
-import {useEffect, useImperativeHandle, useRef, type Ref} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type Ref,
+} from 'react';
 import {
   Keyboard,
   ScrollView,
   TextInput,
+  type HostInstance,
   type ScrollViewProps,
 } from 'react-native';
 
@@ -12,6 +19,8 @@ const FOCUS_MARGIN = size.row;
 
 export interface FormScrollHandle {
   scrollToOffset(offset: number): void;
+  /** Scrolls down until `view` is above the bottom edge. */
+  revealView(view: HostInstance): void;
 }
 
 interface FormScrollViewProps extends Omit<
@@ -26,38 +35,41 @@ export function FormScrollView({ref, ...scrollProps}: FormScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
 
-  useImperativeHandle(
-    ref,
-    () => ({scrollToOffset: y => scrollViewRef.current?.scrollTo({y})}),
-    [],
-  );
-
-  function revealFocusedInput() {
+  const revealView = useCallback((view: HostInstance) => {
     const scrollView = scrollViewRef.current;
-    if (!scrollView || !Keyboard.isVisible()) {
-      return;
-    }
     scrollView
-      .getNativeScrollRef()
+      ?.getNativeScrollRef()
       ?.measureInWindow(
         (_viewportX, viewportY, _viewportWidth, viewportHeight) => {
-          TextInput.State.currentlyFocusedInput()?.measureInWindow(
-            (_inputX, inputY, _inputWidth, inputHeight) => {
-              const overflow =
-                inputY +
-                inputHeight +
-                FOCUS_MARGIN -
-                (viewportY + viewportHeight);
-              if (overflow > 0) {
-                scrollView.scrollTo({
-                  y: offsetRef.current + Math.min(overflow, inputY - viewportY),
-                });
-              }
-            },
-          );
+          view.measureInWindow((_x, y, _width, height) => {
+            const overflow =
+              y + height + FOCUS_MARGIN - (viewportY + viewportHeight);
+            if (viewportHeight > 0 && overflow > 0) {
+              scrollView.scrollTo({
+                y: offsetRef.current + Math.min(overflow, y - viewportY),
+              });
+            }
+          });
         },
       );
-  }
+  }, []);
+
+  const revealFocusedInput = useCallback(() => {
+    const input =
+      Keyboard.isVisible() && TextInput.State.currentlyFocusedInput();
+    if (input) {
+      revealView(input);
+    }
+  }, [revealView]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      scrollToOffset: y => scrollViewRef.current?.scrollTo({y}),
+      revealView,
+    }),
+    [revealView],
+  );
 
   useEffect(() => {
     const subscription = Keyboard.addListener(
@@ -65,7 +77,7 @@ export function FormScrollView({ref, ...scrollProps}: FormScrollViewProps) {
       revealFocusedInput,
     );
     return () => subscription.remove();
-  }, []);
+  }, [revealFocusedInput]);
 
   return (
     <ScrollView

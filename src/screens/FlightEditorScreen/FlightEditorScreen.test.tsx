@@ -170,6 +170,23 @@ describe('a new flight', () => {
     expect(screen.getByText('Makes NVG current through 8 Mar')).toBeTruthy();
   });
 
+  it('selects an airframe that is added from the editor', async () => {
+    const device = await openNewFlight();
+    await pressLabels('Increase Day', 'Add airframe');
+    await enterText('Airframe name', 'ch47f');
+
+    await pressLabels(
+      'Add this airframe',
+      'Continue',
+      'Skip for now',
+      'Save flight',
+    );
+
+    expect(await readStoredFlights(device)).toMatchObject([
+      {airframeId: 'CH47F', durationTenths: {day: 1}},
+    ]);
+  });
+
   it('requires an airframe', async () => {
     await openNewFlight({airframes: []});
 

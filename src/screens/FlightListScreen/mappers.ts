@@ -8,6 +8,7 @@ import {
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import {listDurationLabels} from '@screens/shared/durationMappers';
+import {joinTextParts} from '@screens/shared/statusMappers';
 
 /** A month's header, or one of its flights. */
 export type FlightListItem = FlightMonth | Flight;
@@ -20,24 +21,19 @@ export function toListItems(months: readonly FlightMonth[]): FlightListItem[] {
   return months.flatMap(month => [month, ...month.flights]);
 }
 
-function joinParts(
-  parts: readonly (string | false)[],
-  separator = ' · ',
-): string {
-  return parts.filter(Boolean).join(separator);
-}
-
 export function formatMonthSubtotal({
   flights,
   totalTenths,
   simulatorTenths,
 }: FlightMonth): string {
-  return joinParts([
+  return joinTextParts([
     t('flights.list.entryCount', {count: flights.length}),
-    totalTenths > 0 &&
-      t('flights.list.hours', {hours: formatHours(totalTenths)}),
-    simulatorTenths > 0 &&
-      t('flights.list.simulatorHours', {hours: formatHours(simulatorTenths)}),
+    totalTenths > 0
+      ? t('flights.list.hours', {hours: formatHours(totalTenths)})
+      : null,
+    simulatorTenths > 0
+      ? t('flights.list.simulatorHours', {hours: formatHours(simulatorTenths)})
+      : null,
   ]);
 }
 
@@ -51,21 +47,20 @@ export function toFlightRowContent(flight: Flight, airframeName: string) {
     ...listDurationLabels(durationTenths),
   ];
   return {
-    title: joinParts(titleParts),
-    detail: joinParts(detailParts),
+    title: joinTextParts(titleParts),
+    detail: joinTextParts(detailParts),
     tenths: isSimulatorOnly ? durationTenths.simulator : totalTenths,
     isSimulatorOnly,
-    accessibilityLabel: joinParts(
-      [
-        formatDate(flight.date),
-        ...titleParts,
-        ...detailParts,
-        !isSimulatorOnly &&
-          t('flights.list.totalHours', {hours: formatHours(totalTenths)}),
-        ...flight.tags,
-      ],
-      ', ',
-    ),
+    accessibilityLabel: [
+      formatDate(flight.date),
+      ...titleParts,
+      ...detailParts,
+      !isSimulatorOnly &&
+        t('flights.list.totalHours', {hours: formatHours(totalTenths)}),
+      ...flight.tags,
+    ]
+      .filter(Boolean)
+      .join(', '),
   };
 }
 

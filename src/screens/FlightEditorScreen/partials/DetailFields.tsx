@@ -8,7 +8,7 @@ import {Column} from '@components/atoms/Stack';
 import {RadioChips} from '@components/molecules/RadioChips';
 import {TextField} from '@components/molecules/TextField';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
-import type {RegisterAnchor} from '@hooks/flights/useErrorScroll';
+import type {RegisterAnchor} from '@hooks/flights/useFieldScroll';
 import {useFlightSuggestions} from '@hooks/flights/useFlightSuggestions';
 import {useFlightTextField} from '@hooks/flights/useFlightTextField';
 import {useWatch} from 'react-hook-form';

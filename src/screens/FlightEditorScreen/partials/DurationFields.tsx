@@ -9,8 +9,8 @@ import {ChipGroup} from '@components/molecules/ChipGroup';
 import {ListCard} from '@components/molecules/ListCard';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
-import type {RegisterAnchor} from '@hooks/flights/useErrorScroll';
-import {useState} from 'react';
+import type {RegisterAnchor} from '@hooks/flights/useFieldScroll';
+import {useEffect, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -21,12 +21,14 @@ interface DurationFieldsProps {
   control: FlightFormControl;
   initialCategory: TimeCategory | undefined;
   registerAnchor: RegisterAnchor;
+  revealRow(category: TimeCategory): void;
 }
 
 export function DurationFields({
   control,
   initialCategory,
   registerAnchor,
+  revealRow,
 }: DurationFieldsProps) {
   const {t} = useTranslation();
   const {field, formState} = useController({control, name: 'durationTenths'});
@@ -36,6 +38,12 @@ export function DurationFields({
   const [pinnedCategories, setPinnedCategories] = useState(
     () => new Set([...BASE_CONDITIONS, initialCategory]),
   );
+
+  useEffect(() => {
+    if (expandedCategory) {
+      revealRow(expandedCategory);
+    }
+  }, [expandedCategory, revealRow]);
 
   const isVisible = (category: TimeCategory) =>
     pinnedCategories.has(category) || duration[category] > 0;
@@ -92,6 +100,7 @@ export function DurationFields({
                 category: t(`common.category.${category}`),
               })}
               icon={faPlus}
+              isFlexible
               onPress={() => {
                 pinCategory(category);
                 setExpandedCategory(category);

@@ -5,6 +5,7 @@ import {Stepper} from '@components/molecules/Stepper';
 import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 
+/** In tenths. Pressing the selected value clears the row. */
 const QUICK_VALUES = [5, 10, 15, 20, 25, 30];
 const COMPACT_QUICK_VALUES = QUICK_VALUES.slice(0, -1);
 

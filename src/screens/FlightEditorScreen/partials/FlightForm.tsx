@@ -8,7 +8,7 @@ import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import type {FlightEntry} from '@hooks/flights/flightEntry';
-import {useErrorScroll} from '@hooks/flights/useErrorScroll';
+import {useFieldScroll} from '@hooks/flights/useFieldScroll';
 import {useFlightEditor} from '@hooks/flights/useFlightEditor';
 import {DeleteFlightDialog} from '@screens/shared/DeleteFlightDialog';
 import {spacing} from '@theme/tokens';
@@ -29,8 +29,13 @@ interface FlightFormProps {
 export function FlightForm({entry, onAddAnother}: FlightFormProps) {
   const {t} = useTranslation();
   const isCompact = useIsCompact();
-  const {scrollRef, contentRef, registerAnchor, scrollToFirstError} =
-    useErrorScroll();
+  const {
+    scrollRef,
+    contentRef,
+    registerAnchor,
+    revealField,
+    scrollToFirstError,
+  } = useFieldScroll();
   const editor = useFlightEditor({
     entry,
     onAddAnother,
@@ -98,6 +103,7 @@ export function FlightForm({entry, onAddAnother}: FlightFormProps) {
         <DurationFields
           control={control}
           initialCategory={entry.initialCategory}
+          revealRow={revealField}
           registerAnchor={registerAnchor}
         />
         <DetailFields control={control} registerAnchor={registerAnchor} />

@@ -40,25 +40,29 @@ export function FlightRow({flight, onPress, onDelete}: FlightRowProps) {
         style={styles.row}>
         <DateTile date={flight.date} caption="weekday" />
         <Column isFlexible>
-          <Text variant="rowTitle">{content.title}</Text>
-          <Text variant="caption" isSecondary>
-            {content.detail}
-          </Text>
+          <Row gap="md" style={styles.summary}>
+            <Column isFlexible>
+              <Text variant="rowTitle">{content.title}</Text>
+              <Text variant="caption" isSecondary>
+                {content.detail}
+              </Text>
+            </Column>
+            <Column align="flex-end">
+              <Hours tenths={content.tenths} variant="heading" />
+              {content.isSimulatorOnly && (
+                <Text variant="caption" isSecondary>
+                  {t('flights.list.simulator')}
+                </Text>
+              )}
+            </Column>
+          </Row>
           {flight.tags.length > 0 && (
-            <Row gap="xs" isWrapping style={styles.tags}>
+            <Row gap="xs" isWrapping>
               {flight.tags.map((tag, index) => (
                 // An index key lets a recycled row reuse its views.
                 <Tag key={index} label={tag} />
               ))}
             </Row>
-          )}
-        </Column>
-        <Column align="flex-end">
-          <Hours tenths={content.tenths} variant="heading" />
-          {content.isSimulatorOnly && (
-            <Text variant="caption" isSecondary>
-              {t('flights.list.simulator')}
-            </Text>
           )}
         </Column>
       </Touchable>
@@ -71,10 +75,10 @@ const useStyles = createThemedStyles(colors => ({
   background: {backgroundColor: colors.surface},
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  tags: {marginTop: spacing.xs},
+  summary: {paddingVertical: spacing.xs},
 }));

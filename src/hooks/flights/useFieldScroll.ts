@@ -1,6 +1,6 @@
 import {TIME_CATEGORIES, type TimeCategory} from '@bladetime/core';
 import type {FormScrollHandle} from '@components/organisms/FormScrollView';
-import {useRef, type RefCallback} from 'react';
+import {useCallback, useRef, type RefCallback} from 'react';
 import type {FieldErrors} from 'react-hook-form';
 import {Keyboard, type View} from 'react-native';
 import type {FlightFormValues} from './flightForm';
@@ -16,7 +16,7 @@ const DETAIL_FIELDS = [
 
 type AnchorName = TimeCategory | (typeof DETAIL_FIELDS)[number];
 
-/** Returns the props of the view that a failed save scrolls to when `name` has the first error. */
+/** Returns the props of the view that encloses the field `name`, so that it can be scrolled to. */
 export type RegisterAnchor = (name: AnchorName) => {
   ref: RefCallback<View>;
   collapsable: false;
@@ -36,7 +36,7 @@ function findFirstAnchor(
   );
 }
 
-export function useErrorScroll() {
+export function useFieldScroll() {
   const scrollRef = useRef<FormScrollHandle>(null);
   const contentRef = useRef<View>(null);
   const anchorsRef = useRef<Partial<Record<AnchorName, View | null>>>({});
@@ -47,6 +47,13 @@ export function useErrorScroll() {
     },
     collapsable: false,
   });
+
+  const revealField = useCallback((name: AnchorName) => {
+    const anchor = anchorsRef.current[name];
+    if (anchor) {
+      scrollRef.current?.revealView(anchor);
+    }
+  }, []);
 
   function scrollToFirstError(errors: FieldErrors<FlightFormValues>) {
     Keyboard.dismiss();
@@ -61,5 +68,11 @@ export function useErrorScroll() {
     }
   }
 
-  return {scrollRef, contentRef, registerAnchor, scrollToFirstError};
+  return {
+    scrollRef,
+    contentRef,
+    registerAnchor,
+    revealField,
+    scrollToFirstError,
+  };
 }
