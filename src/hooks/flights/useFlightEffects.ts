@@ -9,8 +9,9 @@ import {
 } from '@bladetime/core';
 import {useLogbook} from '@hooks/useLogbook';
 import {useProfile} from '@hooks/useProfile';
+import {useRuntime} from '@hooks/useRuntime';
 import {useToday} from '@hooks/useToday';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {applyFormValues, type FlightFormControl} from './flightForm';
 
@@ -22,7 +23,9 @@ export function useFlightEffects(
   control: FlightFormControl,
   openedFlight: Draft<Flight>,
 ): FlightEffect[] | null {
-  const allFlights = useLogbook(state => state.flights);
+  const {logbook} = useRuntime();
+  // Read once, or the save would change the effects to none while the editor closes.
+  const [allFlights] = useState(() => logbook.getState().flights);
   const rules = useLogbook(state => state.rules);
   const today = useToday();
   const {periodStartMonth} = useProfile();
