@@ -44,6 +44,14 @@ describe('a new flight', () => {
     ).toEqual([['extended', '2027-02-27']]);
   });
 
+  it('ends a lapse when it is dated before the old dueDate but needs a later flight', () => {
+    const flights = [...lapsedFlights, buildNvgFlight('2027-01-05', 5)];
+
+    expect(listEffects(buildNvgFlight('2026-12-20', 5), flights)).toEqual([
+      ['lapseEnded', '2027-02-18'],
+    ]);
+  });
+
   it('advances a lapsed rule that stays short', () => {
     expect(listEffects(buildNvgFlight(TODAY, 9), lapsedFlights)).toEqual([
       ['advanced', '2026-12-29'],

@@ -1,8 +1,7 @@
-import type {CalendarDate} from '../calendar';
 import type {MinimumRule} from '../records';
 import {computeCurrencyStatus} from './computeCurrencyStatus';
 import {getFlightCredit} from './flightCredit';
-import {getShortfall, type CurrencyStatus} from './status';
+import {getShortfall, getStatusOnDate, type CurrencyStatus} from './status';
 import type {CurrencyContext, CurrencyFlight} from './types';
 
 export type FlightEffectKind =
@@ -35,7 +34,8 @@ interface FlightEffectInput {
 
 function classifyEffect(
   {rule, before, after}: Omit<FlightEffect, 'kind'>,
-  flightDate: CalendarDate,
+  savedFlights: readonly CurrencyFlight[],
+  context: CurrencyContext,
 ): FlightEffectKind | null {
   const shortfallBefore = getShortfall(before);
   const shortfallAfter = getShortfall(after);
@@ -57,8 +57,17 @@ function classifyEffect(
   if (after.dueDate === before.dueDate) {
     return null;
   }
-  // A flight that is logged late but was flown by the due date means that no lapse occurred.
-  return flightDate > before.dueDate ? 'lapseEnded' : 'extended';
+  if (before.status !== 'red') {
+    return 'extended';
+  }
+  // No lapse occurred if the flights through the old due date, one logged late, cover today.
+  const resultOnDueDate = computeCurrencyStatus(rule, savedFlights, {
+    ...context,
+    today: before.dueDate,
+  });
+  return getStatusOnDate(resultOnDueDate, context.today) === 'red'
+    ? 'lapseEnded'
+    : 'extended';
 }
 
 /** Returns what saving `flight` would do to each rule that it changes, in the order of `rules`. */
@@ -83,7 +92,7 @@ export function computeFlightEffects(
         before: computeCurrencyStatus(rule, flights, context),
         after: computeCurrencyStatus(rule, savedFlights, context),
       };
-      const kind = classifyEffect(change, flight.date);
+      const kind = classifyEffect(change, savedFlights, context);
       return kind ? [{...change, kind}] : [];
     });
 }
