@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {extractText} from 'unpdf';
+import version1Backup from '../core/src/backup/fixtures/version1.json';
 import {buildLongTextLogbook} from '../dev/testing/buildLongTextLogbook';
 import {
   buildAirframe,
@@ -8,6 +9,7 @@ import {
   buildProfile,
 } from '../dev/testing/builders';
 import {
+  chooseFile,
   getButton,
   getVisibleText,
   openTab,
@@ -141,4 +143,25 @@ test('a summary row opens its flights within the report dates', async ({
   await expect(getVisibleText(page, /^\w+ 202\d$/)).toHaveText([
     'November 2026',
   ]);
+});
+
+test('the report includes flights that were added while its tab was hidden', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({seed});
+  await openTab(page, 'Reports');
+  await expect(page.getByRole('img', {name: 'Total: 4.2 hours'})).toBeVisible();
+
+  await openTab(page, 'Settings');
+  await getButton(page, /^Export all/).click();
+  await chooseFile(
+    getButton(page, 'Restore a backup'),
+    'backup.json',
+    JSON.stringify(version1Backup),
+  );
+  await getButton(page, 'Restore').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Reports');
+
+  await expect(page.getByRole('img', {name: 'Total: 6.5 hours'})).toBeVisible();
 });

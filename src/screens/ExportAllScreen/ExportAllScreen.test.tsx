@@ -1,27 +1,22 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import version1 from '../../../core/src/backup/fixtures/version1.json';
 import {buildFlight, buildProfile} from '../../../dev/testing/builders';
 import {buildPickedFile} from '../../../dev/testing/createTestDevice';
-import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
+import {pressByRole} from '../../../dev/testing/pressByRole';
+import {renderApp} from '../../../dev/testing/renderApp';
 
 const BACKUP_TEXT = JSON.stringify(version1);
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await flushUpdates();
-}
-
 async function openExportAll(seed = {}, options = {}) {
   const device = await renderApp({profile: buildProfile(), ...seed}, options);
-  await pressControl('Settings', 'tab');
-  await pressControl(/^Export all/);
+  await pressByRole('Settings', 'tab');
+  await pressByRole(/^Export all/);
   return device;
 }
 
 async function chooseBackup(device, text) {
   device.files.pickedFile = buildPickedFile('backup.json', text);
-  await pressControl('Restore a backup');
-  await flushUpdates();
+  await pressByRole('Restore a backup');
 }
 
 it('shares the CSV and the backup while the app is locked', async () => {
@@ -30,8 +25,8 @@ it('shares the CSV and the backup while the app is locked', async () => {
     {deviceState: {isUnlocked: false}},
   );
 
-  await pressControl('Export CSV');
-  await pressControl('Save backup');
+  await pressByRole('Export CSV');
+  await pressByRole('Save backup');
 
   const content = expect.stringContaining('Dust landings');
   expect(files.sharedFiles).toMatchObject([
@@ -45,7 +40,7 @@ it('writes nothing until the preview is confirmed', async () => {
 
   await chooseBackup(device, BACKUP_TEXT);
   expect(device.storage.values.has('records/flight/2027-01')).toBe(false);
-  await pressControl('Restore');
+  await pressByRole('Restore');
 
   expect(device.storage.values.has('records/flight/2027-01')).toBe(true);
   expect(
@@ -58,8 +53,8 @@ it('names a conflict and applies the backup version on request', async () => {
   await chooseBackup(device, BACKUP_TEXT);
   expect(screen.getByText('Your profile')).toBeTruthy();
 
-  await pressControl(/Use the backup’s version/, 'switch');
-  await pressControl('Restore');
+  await pressByRole(/Use the backup’s version/, 'switch');
+  await pressByRole('Restore');
 
   expect(device.storage.values.get('records/profile')).toContain('CW3');
 });
@@ -69,7 +64,7 @@ it('keeps the preview open when the write fails', async () => {
   await chooseBackup(device, BACKUP_TEXT);
   device.deviceStore.setState({isStorageFull: true});
 
-  await pressControl('Restore');
+  await pressByRole('Restore');
 
   expect(
     screen.getByText(/could not be saved, so nothing changed/),
@@ -90,7 +85,7 @@ it.each([
 it('shows no message when the file picker is cancelled', async () => {
   await openExportAll();
 
-  await pressControl('Restore a backup');
+  await pressByRole('Restore a backup');
 
   expect(screen.queryByRole('alert')).toBeNull();
 });

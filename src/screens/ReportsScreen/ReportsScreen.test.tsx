@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   buildAirframe,
   buildFlight,
@@ -6,7 +6,8 @@ import {
   buildPeriodRule,
   buildProfile,
 } from '../../../dev/testing/builders';
-import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
+import {pressByRole} from '../../../dev/testing/pressByRole';
+import {renderApp} from '../../../dev/testing/renderApp';
 
 const SEED = {
   profile: buildProfile(),
@@ -27,14 +28,9 @@ const SEED = {
   ],
 };
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await flushUpdates();
-}
-
 async function openReports(seed = SEED, options = {}) {
   const device = await renderApp(seed, options);
-  await pressControl('Reports', 'tab');
+  await pressByRole('Reports', 'tab');
   return device;
 }
 
@@ -57,20 +53,20 @@ it('starts with the current period and labels each chart', async () => {
 it('offers all dates when the selection has no flights', async () => {
   await openReports({...SEED, flights: SEED.flights.slice(-1)});
 
-  await pressControl('Show all flights');
+  await pressByRole('Show all flights');
 
   expect(screen.getByLabelText('Total: 4.0 hours')).toBeTruthy();
 });
 
 it('shows one career total on the screen, in the PDF and in the CSV', async () => {
   const {files} = await openReports();
-  await pressControl(/^Dates/);
-  await pressControl('All dates', 'radio');
+  await pressByRole(/^Dates/);
+  await pressByRole('All dates', 'radio');
   expect(screen.getByText('1,007.5')).toBeTruthy();
 
-  await pressControl('Export');
-  await pressControl('Export PDF');
-  await pressControl('Export CSV');
+  await pressByRole('Export');
+  await pressByRole('Export PDF');
+  await pressByRole('Export CSV');
 
   const [pdf, csv] = files.sharedFiles;
   expect(pdf.content).toContain('Career total</td><td class="numeric">1,007.5');
@@ -79,9 +75,9 @@ it('shows one career total on the screen, in the PDF and in the CSV', async () =
 
 it('shows the shortfall and the override of a past period', async () => {
   await openReports();
-  await pressControl('Semiannual', 'radio');
-  await pressControl(/^Period/);
-  await pressControl(/Last period/, 'radio');
+  await pressByRole('Semiannual', 'radio');
+  await pressByRole(/^Period/);
+  await pressByRole(/Last period/, 'radio');
 
   expect(screen.getByText('Missed')).toBeTruthy();
   expect(
@@ -93,11 +89,11 @@ it.each(['Export PDF', 'Export CSV'])(
   '%s includes remarks only when the switch is on',
   async buttonName => {
     const {files} = await openReports();
-    await pressControl('Export');
+    await pressByRole('Export');
 
-    await pressControl(buttonName);
-    await pressControl(/Include remarks/, 'switch');
-    await pressControl(buttonName);
+    await pressByRole(buttonName);
+    await pressByRole(/Include remarks/, 'switch');
+    await pressByRole(buttonName);
 
     expect(
       files.sharedFiles.map(file => file.content.includes('Dust landings')),
@@ -107,11 +103,10 @@ it.each(['Export PDF', 'Export CSV'])(
 
 it('exports the CSV but not the PDF while the app is locked', async () => {
   const {files} = await openReports(SEED, {deviceState: {isUnlocked: false}});
-  await pressControl('Export');
+  await pressByRole('Export');
 
-  await pressControl('Export CSV');
-  await pressControl('Export PDF');
-  await flushUpdates();
+  await pressByRole('Export CSV');
+  await pressByRole('Export PDF');
 
   expect(files.sharedFiles.map(file => file.fileName)).toEqual([
     'Bladetime-Summary-Aug-2026-to-Jan-2027.csv',
