@@ -9,10 +9,10 @@ import type {LabeledValue} from '../pdf/renderPdfHtml';
 import type {TableColumn} from '../table';
 
 const HOUR_CATEGORIES = ['total', ...TIME_CATEGORIES] as const;
-/** Fits "45,000.0" in bold. */
 const NUMERIC_COLUMN_WIDTH_PX = 52;
 const CHARACTER_WIDTH_PX = 6;
-const FITTED_COLUMN_PADDING_PX = 11;
+/** `max` fits "45,000.0" in bold. */
+const FITTED_WIDTH_PX = {padding: 11, min: 36, max: 48};
 
 function getCategoryTenths(
   duration: DurationTenths,
@@ -46,12 +46,10 @@ export function listHourFigures(duration: DurationTenths): LabeledValue[] {
 /** Sizes each column for its label and its total, which leaves a text column the most space. */
 export function buildFittedHourColumns(totals: DurationTenths): TableColumn[] {
   return listHourFigures(totals).map(({label, value}) => {
-    const characterCount = Math.max(
-      label.length,
-      value.replace(',', '').length,
-    );
-    const widthPx =
-      characterCount * CHARACTER_WIDTH_PX + FITTED_COLUMN_PADDING_PX;
+    const {padding, min, max} = FITTED_WIDTH_PX;
+    const textWidthPx =
+      Math.max(label.length, value.length) * CHARACTER_WIDTH_PX;
+    const widthPx = Math.min(Math.max(textWidthPx + padding, min), max);
     return {label, widthPx, isNumeric: true};
   });
 }
