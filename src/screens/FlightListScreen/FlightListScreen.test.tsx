@@ -96,3 +96,15 @@ it('keeps the flight when the deletion is cancelled', async () => {
 
   expect(await readStoredFlights(device)).toHaveLength(3);
 });
+
+it('removes a criterion that Reports passed', async () => {
+  await openFlightList();
+  await pressLabels('Reports');
+  fireEvent.press(screen.getByRole('button', {name: /^Hoist/}));
+  await flushUpdates();
+  expect(listSubtotals()).toEqual(['1 entry · 2.3 h']);
+
+  await pressLabels('Remove filter: Hoist');
+
+  expect(listSubtotals()).toHaveLength(2);
+});
