@@ -40,11 +40,14 @@ function createAdapter(handleRequest: RequestHandler): AxiosAdapter {
     };
     const {statusCode, body} = await new Promise<TestResponse>(
       (resolve, reject) => {
-        signal?.addEventListener?.('abort', () => {
+        const abortRequest = () => {
           request.isAborted = true;
           reject(new CanceledError());
-        });
-        handleRequest(request).then(resolve, reject);
+        };
+        signal?.addEventListener?.('abort', abortRequest);
+        handleRequest(request)
+          .finally(() => signal?.removeEventListener?.('abort', abortRequest))
+          .then(resolve, reject);
       },
     );
 
