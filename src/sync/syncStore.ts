@@ -1,3 +1,4 @@
+import type {StoredRecord} from '@db/storedRecord';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 export type SyncProgress =
@@ -15,8 +16,8 @@ export interface SyncStoreState {
   progress: SyncProgress | null;
   /** What the latest run threw; null when it succeeded. */
   syncError: unknown;
-  /** The record keys of the conflicts that the user chose to decide later. */
-  postponedConflictKeys: ReadonlySet<string>;
+  /** The conflicts that the user chose to decide later. One that changes is offered again. */
+  postponedConflicts: ReadonlySet<StoredRecord>;
 }
 
 /** The state of the session and of sync that is not stored. */
@@ -30,7 +31,7 @@ export function createSyncStore(): SyncStore {
     isSyncing: false,
     progress: null,
     syncError: null,
-    postponedConflictKeys: new Set(),
+    postponedConflicts: new Set(),
   }));
 }
 

@@ -25,15 +25,14 @@ export function useBlockedEntries() {
       case 'openingTotal':
         return navigation.navigate('OpeningTotals');
       case 'profile':
-        return navigation.popTo('Tabs', {screen: 'Settings'});
+        return navigation.navigate('Profile');
     }
   }
 
   return {
     conflictCount: conflicts.length,
     rejectedEntries: rejected,
-    reviewConflicts: () =>
-      syncStore.setState({postponedConflictKeys: new Set()}),
+    reviewConflicts: () => syncStore.setState({postponedConflicts: new Set()}),
     openRecord,
   };
 }

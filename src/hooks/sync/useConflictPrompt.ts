@@ -1,4 +1,3 @@
-import {getRecordKey} from '@bladetime/core';
 import {useHasOpenModal} from '@components/organisms/modalStack';
 import {useShowToast} from '@components/organisms/Toast';
 import {useAsyncAction} from '@hooks/useAsyncAction';
@@ -6,29 +5,25 @@ import {useLogbook} from '@hooks/useLogbook';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {resolveConflicts, type ConflictSide} from '@sync/conflictActions';
-import {selectUnsyncedEntries, type ConflictEntry} from '@sync/syncEntries';
+import {selectUnsyncedEntries} from '@sync/syncEntries';
 import {useState} from 'react';
 import {useSyncStore} from './useSyncStore';
 
 /** The next conflict appears under the same buttons, so a double tap would decide it unseen. */
 const DOUBLE_TAP_WINDOW_MS = 400;
 
-function getConflictKey({type, stored}: ConflictEntry): string {
-  return getRecordKey(type, stored.record.id);
-}
-
 /** Offers each conflict that was not postponed, one at a time. */
 export function useConflictPrompt() {
   const {logbook, syncStore} = useRuntime();
   const showToast = useShowToast();
   const {conflicts} = useLogbook(selectUnsyncedEntries);
-  const postponedKeys = useSyncStore(state => state.postponedConflictKeys);
+  const postponedConflicts = useSyncStore(state => state.postponedConflicts);
   const hasOpenModal = useHasOpenModal();
   const [isVisible, setIsVisible] = useState(false);
   const [shouldApplyToAll, setShouldApplyToAll] = useState(false);
 
   const openConflicts = conflicts.filter(
-    entry => !postponedKeys.has(getConflictKey(entry)),
+    ({stored}) => !postponedConflicts.has(stored),
   );
   const [conflict] = openConflicts;
 
@@ -60,7 +55,7 @@ export function useConflictPrompt() {
     keepVersion,
     postponeConflicts: () =>
       syncStore.setState({
-        postponedConflictKeys: new Set(conflicts.map(getConflictKey)),
+        postponedConflicts: new Set(conflicts.map(({stored}) => stored)),
       }),
   };
 }

@@ -15,6 +15,7 @@ import {
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import type accountStrings from '@i18n/locales/en/account.json';
+import {listMonthOptions} from '@screens/shared/profile/mappers';
 import {formatAmount} from '@screens/shared/ruleMappers';
 
 /** A label and its value, which is empty when the field is not set. */
@@ -109,11 +110,10 @@ function mapRuleFields(
 }
 
 function mapProfileFields(profile: Profile): Field[] {
-  const month = String(profile.periodStartMonth).padStart(2, '0');
   return labelFields({
     initials: profile.initials,
     rank: profile.rank ?? '',
-    periodStart: formatDate(`2000-${month}-01`, 'month'),
+    periodStart: listMonthOptions()[profile.periodStartMonth - 1]?.name ?? '',
     role: t(`account.record.role.${profile.role}`),
   });
 }

@@ -39,7 +39,7 @@ export function RecoveryCodeScreen() {
             <Text variant="overline" color="accent">
               {t('account.fields.recoveryCode')}
             </Text>
-            <Text selectable variant="figure">
+            <Text selectable variant="heading">
               {code}
             </Text>
             <Button

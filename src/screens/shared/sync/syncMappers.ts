@@ -19,6 +19,9 @@ import type {SyncProgress} from '@sync/syncStore';
 import type {Tone} from '@theme/colors';
 import {format} from 'date-fns/format';
 
+/** A longer number would not fit beside the Dashboard's title. */
+const MAX_LABEL_COUNT = 99;
+
 // Green is left to currency: "Synced" must not read as "current".
 const STATUS_STYLES: Record<SyncStatus, {icon: IconDefinition; tone: Tone}> = {
   localOnly: {icon: faMobileScreen, tone: 'neutral'},
@@ -62,7 +65,10 @@ export function mapSyncSummary(
   return {
     ...STATUS_STYLES[status],
     title,
-    label: t(`account.sync.${status}.label`, {count: pendingCount}),
+    label: t(`account.sync.${status}.label`, {
+      amount:
+        pendingCount > MAX_LABEL_COUNT ? `${MAX_LABEL_COUNT}+` : pendingCount,
+    }),
     message: t(`account.sync.${status}.message`),
     accessibilityLabel: t('account.sync.indicatorLabel', {status: title}),
     lastSync: isSignedIn ? lastSync : undefined,
