@@ -1,0 +1,69 @@
+import {buildSampleLogbook} from '../../dev/sample/buildSampleLogbook';
+import {
+  buildCredentials,
+  expectSyncStatus,
+  openSignIn,
+  registerDevice,
+  saveRecoveryCode,
+  submitCredentials,
+} from '../support/accountActions';
+import {getButton, getVisibleText, openTab} from '../support/deviceActions';
+import {expect, test, TODAY} from '../support/fixtures';
+import {captureScreen} from './captureScreen';
+
+test('sign-in screens', async ({openDevice}) => {
+  const page = await openDevice();
+  const credentials = buildCredentials();
+  await openSignIn(page);
+  await submitCredentials(page, credentials, 'Sign in');
+  await expect(getVisibleText(page, /do not match/)).toBeVisible();
+  await captureScreen(page, 'account-sign-in');
+
+  await getButton(page, 'Forgot password?').click();
+  await getButton(page, /^Server/).click();
+  await getButton(page, 'Reset password').click();
+  await captureScreen(page, 'account-forgot-password');
+  await getButton(page, 'Back').click();
+
+  await page.route(/\/sync\/pull/, route => route.abort(), {times: 1});
+  await submitCredentials(page, credentials, 'Create account');
+  await expect(getButton(page, 'I have saved it')).toBeVisible();
+  await captureScreen(page, 'account-recovery-code');
+  await saveRecoveryCode(page);
+  await captureScreen(page, 'account-first-sync-failed');
+  await getButton(page, 'Try again').click();
+  await expect(getVisibleText(page, 'Your account is ready')).toBeVisible();
+  await captureScreen(page, 'account-first-sync-empty');
+});
+
+test('account screens', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY, 30)});
+  const {email, password} = buildCredentials();
+  await registerDevice(page, {
+    email: `a.very.long.address.of.an.${email}`,
+    password,
+  });
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'account-card');
+  await getButton(page, 'Delete all data').click();
+  await captureScreen(page, 'account-delete-all-data');
+  await getButton(page, 'Delete my account too').click();
+  await captureScreen(page, 'account-delete');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Account: /).click();
+  await captureScreen(page, 'account-overview');
+  await getButton(page, 'Change password').click();
+  await captureScreen(page, 'account-change-password');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Sign out/).click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await expectSyncStatus(page, 'On this phone only');
+  await openSignIn(page);
+  await submitCredentials(page, buildCredentials(), 'Create account');
+  await captureScreen(page, 'account-switch');
+  await getButton(page, 'Erase and switch').click();
+  await saveRecoveryCode(page);
+  await expect(getVisibleText(page, 'Your account is ready')).toBeVisible();
+});

@@ -1,0 +1,99 @@
+import {buildSampleLogbook} from '../../dev/sample/buildSampleLogbook';
+import {
+  buildAirframe,
+  buildFlight,
+  buildProfile,
+  buildRule,
+} from '../../dev/testing/builders';
+import {
+  buildCredentials,
+  expectSyncStatus,
+  getSyncStatus,
+  openSignIn,
+  registerDevice,
+  saveRecoveryCode,
+  submitCredentials,
+} from '../support/accountActions';
+import {
+  getButton,
+  getVisibleText,
+  setDeviceState,
+} from '../support/deviceActions';
+import {expect, test, TODAY} from '../support/fixtures';
+import {captureScreen} from './captureScreen';
+
+test('sync sheet', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY, 2500)});
+  await getSyncStatus(page).click();
+  await captureScreen(page, 'sync-local-only');
+  await getButton(page, 'Close').click();
+
+  // The first push passes and the second is never answered. The later route takes precedence.
+  await page.route(/\/sync\/push/, () => {});
+  await page.route(/\/sync\/push/, route => route.continue(), {times: 1});
+  await openSignIn(page);
+  await submitCredentials(page, buildCredentials(), 'Create account');
+  await saveRecoveryCode(page);
+  await getSyncStatus(page).click();
+  await expect(getVisibleText(page, /^Uploaded 1,000/)).toBeVisible();
+  await captureScreen(page, 'sync-progress');
+  await expect(getVisibleText(page, /took too long/)).toBeVisible();
+  await setDeviceState(page, {isAirplaneMode: true});
+  await captureScreen(page, 'sync-pending');
+});
+
+test('conflict sheet', async ({openDevice}) => {
+  const longAirframe = buildAirframe({name: 'EXPERIMENTAL TILT-20'});
+  const shared = {
+    profile: buildProfile(),
+    airframes: [buildAirframe(), longAirframe],
+  };
+  const rule = buildRule();
+  const flight = buildFlight({
+    durationTenths: {day: 25, hood: 8},
+    tags: ['Hoist', 'MEDEVAC'],
+    updatedAt: new Date(`${TODAY}T09:05`).toISOString(),
+  });
+  const longFlight = buildFlight({
+    date: '2027-01-02',
+    airframeId: longAirframe.id,
+    mission: 'Multi-ship air assault rehearsal with external loads at dusk',
+    tags: Array.from({length: 10}, (_, index) => `Table ${index + 1}`),
+  });
+  const credentials = await registerDevice(
+    await openDevice({
+      seed: {...shared, rules: [rule], flights: [flight, longFlight]},
+    }),
+  );
+  const page = await openDevice({
+    seed: {
+      ...shared,
+      rules: [buildRule({id: rule.id, deleted: true})],
+      flights: [
+        buildFlight({
+          id: flight.id,
+          durationTenths: {day: 23, hood: 8},
+          tags: ['Hoist'],
+          updatedAt: new Date(`${TODAY}T08:12`).toISOString(),
+        }),
+        {...longFlight, editIds: ['local'], mission: 'Service', tags: []},
+      ],
+    },
+  });
+  await openSignIn(page);
+  await submitCredentials(page, credentials, 'Sign in');
+
+  await getButton(page, 'Decide later').click();
+  await expectSyncStatus(page, 'Needs attention');
+  await getSyncStatus(page).click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'sync-needs-attention');
+  await getButton(page, /^3 entries changed/).click();
+  for (const name of ['deleted', 'flight', 'long-text']) {
+    await expect(getButton(page, 'Keep the other')).toBeEnabled();
+    await expect(page.getByRole('alert')).toBeHidden();
+    await captureScreen(page, `sync-conflict-${name}`);
+    await getButton(page, 'Keep the other').click();
+  }
+  await expectSyncStatus(page, 'Synced');
+});
