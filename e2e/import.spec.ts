@@ -14,7 +14,7 @@ import {
 import {expect, test} from './support/fixtures';
 
 const TEN_ROW_FILE = readFileSync(
-  `${__dirname}/../core/src/import/fixtures/acceptance-8.csv`,
+  `${__dirname}/../core/src/import/fixtures/duplicates-and-bad-date.csv`,
 );
 
 const seed = {

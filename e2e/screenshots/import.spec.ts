@@ -44,7 +44,7 @@ test('import from start to undo', async ({openDevice}) => {
     getButton(page, 'Choose a file'),
     'flight-records-2026.csv',
     readFileSync(
-      `${__dirname}/../../core/src/import/fixtures/acceptance-8.csv`,
+      `${__dirname}/../../core/src/import/fixtures/duplicates-and-bad-date.csv`,
     ),
   );
   await captureAt(page, 'Import 8 flights', 'import-errors');

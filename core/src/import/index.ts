@@ -8,6 +8,7 @@ export {
   IMPORT_SOURCE_TYPES,
   type ImportSourceType,
 } from './columns/fileFormats';
+export {findUnmappedHoursHeader} from './columns/findUnmappedHoursHeader';
 export {buildFlightCsvRows} from './csv/flightCsv';
 export {formatCsv} from './csv/formatCsv';
 export * from './csv/templates';

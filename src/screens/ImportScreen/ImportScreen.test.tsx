@@ -71,6 +71,15 @@ it('previews once an unknown column is mapped', async () => {
   expect(screen.getByText('NVG 1.5')).toBeTruthy();
 });
 
+it('asks about an unknown column that holds hours', async () => {
+  await openFile(
+    'Date,Aircraft,Landings,Tubes,Total',
+    '2026-04-07,UH-60M,4,1.5,2.0',
+  );
+
+  expect(screen.getByText('Does “Tubes” hold flight time?')).toBeTruthy();
+});
+
 it('says what it adds, rounds and leaves out', async () => {
   await openFile(
     'ACFT,DATE FLOWN,CONDITION,HRS,LOC_FROM',

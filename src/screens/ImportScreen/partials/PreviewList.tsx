@@ -7,7 +7,7 @@ import {faScaleUnbalanced} from '@fortawesome/free-solid-svg-icons/faScaleUnbala
 import type {ImportReview, PlannedImport} from '@hooks/import/useImportReview';
 import {FlashList} from '@shopify/flash-list';
 import {spacing} from '@theme/tokens';
-import {useMemo, useState, type ReactNode} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -16,6 +16,7 @@ import {
   type ListSection,
   type RowFilter,
 } from '../mappers/listMappers';
+import {FileCard} from './FileCard';
 import {PreviewListItem} from './PreviewListItem';
 import {PreviewTotals} from './PreviewTotals';
 import {QuestionsCard} from './QuestionsCard';
@@ -24,13 +25,13 @@ import {RowFilterTiles} from './RowFilterTiles';
 interface PreviewListProps {
   review: ImportReview;
   plannedImport: PlannedImport;
-  fileCard: ReactNode;
+  onOpenMapping(): void;
 }
 
 export function PreviewList({
   review,
   plannedImport,
-  fileCard,
+  onOpenMapping,
 }: PreviewListProps) {
   const {t} = useTranslation();
   const contentPadding = useContentPadding({hasFooter: true});
@@ -63,8 +64,12 @@ export function PreviewList({
       )}
       ListHeaderComponent={
         <Column gap="cardGap" style={styles.header}>
-          {fileCard}
-          <QuestionsCard review={review} plannedImport={plannedImport} />
+          <FileCard review={review} onOpenMapping={onOpenMapping} />
+          <QuestionsCard
+            onOpenMapping={onOpenMapping}
+            review={review}
+            plannedImport={plannedImport}
+          />
           <RowFilterTiles
             plannedImport={plannedImport}
             value={filter}

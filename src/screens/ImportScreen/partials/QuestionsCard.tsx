@@ -1,12 +1,16 @@
+import {findUnmappedHoursHeader} from '@bladetime/core';
 import {ListCard} from '@components/molecules/ListCard';
 import {faDesktop} from '@fortawesome/free-solid-svg-icons/faDesktop';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
+import {faTableColumns} from '@fortawesome/free-solid-svg-icons/faTableColumns';
 import type {ImportReview, PlannedImport} from '@hooks/import/useImportReview';
 import {useLogbook} from '@hooks/useLogbook';
 import {useTranslation} from 'react-i18next';
+import {truncateText} from '../mappers/rowErrorMappers';
 import {AirframeQuestion} from './AirframeQuestion';
 import {DateOrderQuestion} from './DateOrderQuestion';
 import {PersonQuestion} from './PersonQuestion';
+import {QuestionRow} from './QuestionRow';
 
 // A wrongly mapped column can yield thousands of airframe names.
 const MAX_LISTED_AIRFRAME_COUNT = 30;
@@ -14,16 +18,26 @@ const MAX_LISTED_AIRFRAME_COUNT = 30;
 interface QuestionsCardProps {
   review: ImportReview;
   plannedImport: PlannedImport;
+  onOpenMapping(): void;
 }
 
-export function QuestionsCard({review, plannedImport}: QuestionsCardProps) {
+export function QuestionsCard({
+  review,
+  plannedImport,
+  onOpenMapping,
+}: QuestionsCardProps) {
   const {t} = useTranslation();
   const airframes = useLogbook(state => state.airframes);
   const {options, updateOptions} = review;
   const {preview, totals} = plannedImport;
   const {people, hasRowsWithoutAirframe, simulatorModels, ambiguousDate} =
     preview.questions;
+  const unmappedHeader = findUnmappedHoursHeader(
+    review.file.table,
+    options.mapping,
+  );
   if (
+    !unmappedHeader &&
     people.length === 0 &&
     simulatorModels.length === 0 &&
     !hasRowsWithoutAirframe &&
@@ -75,6 +89,17 @@ export function QuestionsCard({review, plannedImport}: QuestionsCardProps) {
           value={options.dateOrder ?? preview.dateOrder}
           isAssumed={options.dateOrder === null}
           onChange={dateOrder => updateOptions({dateOrder})}
+        />
+      )}
+      {unmappedHeader !== undefined && (
+        <QuestionRow
+          icon={faTableColumns}
+          title={t('import.questions.unmappedHours', {
+            header: truncateText(unmappedHeader),
+          })}
+          answer={t('import.questions.unmappedHoursAnswer')}
+          isAssumed
+          onPress={onOpenMapping}
         />
       )}
     </ListCard>

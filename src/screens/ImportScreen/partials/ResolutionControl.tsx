@@ -5,6 +5,7 @@ import {
 } from '@bladetime/core';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import type {ImportReview} from '@hooks/import/useImportReview';
+import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 
 interface ResolutionControlProps {
@@ -20,6 +21,7 @@ export function ResolutionControl({
   review,
 }: ResolutionControlProps) {
   const {t} = useTranslation();
+  const labelGroup = useIsCompact() ? 'resolutionShort' : 'resolution';
   const sharedResolution = DAY_RESOLUTIONS.find(resolution =>
     conflicts.every(
       conflict => getDayResolution(review.decisions, conflict) === resolution,
@@ -30,7 +32,7 @@ export function ResolutionControl({
       label={label}
       options={DAY_RESOLUTIONS.map(value => ({
         value,
-        label: t(`import.conflict.${value}`),
+        label: t(`import.conflict.${labelGroup}.${value}`),
       }))}
       value={sharedResolution}
       onChange={resolution =>

@@ -1,3 +1,4 @@
+import {Button} from '@components/atoms/Button';
 import {Chip} from '@components/atoms/Chip';
 import {Skeleton} from '@components/atoms/Skeleton';
 import {Column} from '@components/atoms/Stack';
@@ -46,7 +47,6 @@ export function ReviewStep({
   const isSaving = review.saveFraction !== null;
   const [isMappingOpen, setIsMappingOpen] = useState(false);
   const openMapping = () => setIsMappingOpen(true);
-  const fileCard = <FileCard review={review} onOpenMapping={openMapping} />;
 
   return (
     <ScreenFrame
@@ -60,26 +60,29 @@ export function ReviewStep({
           />
         </ScreenHeader>
       }
-      footer={<ReviewFooter review={review} readFraction={readFraction} />}>
+      footer={
+        mappingError ? (
+          <Button label={t('import.columns.open')} onPress={openMapping} />
+        ) : (
+          <ReviewFooter review={review} readFraction={readFraction} />
+        )
+      }>
       <Column isFlexible style={isSaving && styles.inert}>
         {plannedImport ? (
           <PreviewList
             review={review}
             plannedImport={plannedImport}
-            fileCard={fileCard}
+            onOpenMapping={openMapping}
           />
         ) : (
           <ScrollView
             contentContainerStyle={[styles.placeholder, contentPadding]}>
-            {fileCard}
+            <FileCard review={review} onOpenMapping={openMapping} />
             {mappingError ? (
               <EmptyState
                 icon={faTableColumns}
                 title={t('import.columns.neededTitle')}
                 message={t(`import.mappingError.${mappingError}`)}
-                actions={[
-                  {label: t('import.columns.open'), onPress: openMapping},
-                ]}
               />
             ) : (
               SKELETON_HEIGHTS.map(height => (
