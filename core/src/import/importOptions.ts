@@ -1,4 +1,5 @@
 import {detectColumnMapping, type ColumnMapping} from './columns/columnMapping';
+import {inferConditionColumn} from './columns/columnValues';
 import type {ImportSourceType} from './columns/fileFormats';
 import type {ImportTable} from './file/readImportTable';
 import type {DateOrder} from './values/parseDate';
@@ -22,7 +23,10 @@ export interface ImportOptions {
 export function createImportOptions(table: ImportTable): ImportOptions {
   return {
     sourceType: table.format.sourceType,
-    mapping: detectColumnMapping(table.headers, table.format),
+    mapping: inferConditionColumn(
+      table,
+      detectColumnMapping(table.headers, table.format),
+    ),
     dateOrder: null,
     defaultAirframe: null,
     simulatorAirframes: {},

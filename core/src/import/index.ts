@@ -8,7 +8,10 @@ export {
   IMPORT_SOURCE_TYPES,
   type ImportSourceType,
 } from './columns/fileFormats';
-export {findUnmappedHoursHeader} from './columns/findUnmappedHoursHeader';
+export {
+  findUnmappedHoursHeader,
+  sampleColumnValues,
+} from './columns/columnValues';
 export {buildFlightCsvRows} from './csv/flightCsv';
 export {formatCsv} from './csv/formatCsv';
 export * from './csv/templates';

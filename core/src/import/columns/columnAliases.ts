@@ -32,7 +32,7 @@ export const COLUMN_ALIASES = {
   nightIncludingAided: ['Total night', 'Night total'],
   nvg: addUnitSuffixes([
     'NVG', 'NG', 'NVGs', 'Goggles', 'Goggle', 'Night goggle', 'Night goggles', 'Night NVG',
-    'Night vision goggles', 'Night aided', 'Aided',
+    'Night vision goggles', 'Night vision goggle', 'Night aided', 'Aided',
   ]),
   nvs: addUnitSuffixes(['NVS', 'NS', 'Night system', 'Night systems', 'Night NVS', 'Night vision system', 'FLIR']),
   hood: addUnitSuffixes(['Hood', 'Hooded', 'Simulated instrument', 'Sim instrument', 'Sim inst', 'H']),
@@ -40,7 +40,10 @@ export const COLUMN_ALIASES = {
   combat: addUnitSuffixes(['Combat', 'CBT']),
   simulator: addUnitSuffixes(['Simulator', 'Sim', 'Flight simulator', 'Ground simulator', 'SFTS']),
   simulatorCondition: ['Simulator condition', 'Sim condition'],
-  condition: ['Condition', 'FS_ID', 'FS', 'Flight symbol', 'Flight condition', 'Flt cond', 'Cond', 'Conditions', 'Mode'],
+  condition: [
+    'Condition', 'FS_ID', 'FS', 'Flight symbol', 'Flight condition', 'Flt cond', 'Cond',
+    'Flight mode', 'Mode', 'Conditions',
+  ],
   seat: ['Seat'],
   tags: ['Tags', 'Tag', 'Labels'],
   remarks: ['Remarks', 'Remark', 'Comments', 'Comment', 'Notes', 'Note'],

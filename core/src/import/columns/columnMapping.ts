@@ -130,11 +130,15 @@ export function findColumns(
   );
 }
 
+export function hasCategoryColumns(mapping: ColumnMapping): boolean {
+  return mapping.some(field => CATEGORY_FIELDS.includes(field));
+}
+
 /** Returns why no flight can be read with `mapping`, or null. */
 export function validateColumnMapping(
   mapping: ColumnMapping,
 ): MappingErrorCode | null {
-  const hasCategories = mapping.some(field => CATEGORY_FIELDS.includes(field));
+  const hasCategories = hasCategoryColumns(mapping);
   const conditionCount = findColumns(mapping, 'condition').length;
   const totalCount = findColumns(mapping, 'total').length;
 

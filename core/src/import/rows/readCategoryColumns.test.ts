@@ -132,6 +132,13 @@ describe('logbook apps', () => {
       ],
     ],
     [
+      'LogTen field keys',
+      [
+        'flight_flightDate\taircraft_aircraftID\taircraftType_type\tflight_totalTime\tflight_night\tflight_nightVisionGoggle\tflight_actualInstrument\tflight_simulatedInstrument\tflight_remarks',
+        '2026-04-07\t20001\tH60\t3:00\t2:00\t1:30\t0:18\t0:24\tHoist',
+      ],
+    ],
+    [
       'LogTen',
       [
         'Date\tAircraft ID\tAircraft Type\tFrom\tTotal Time\tNight\tNVG\tActual Inst\tSim Inst\tSimulator\tDay Ldg\tRemarks',

@@ -56,6 +56,15 @@ describe('Army flight records', () => {
     ]);
   });
 
+  it('recognizes a condition column under an unknown header', () => {
+    expect(
+      previewLines([
+        'Date,Aircraft,Graded,Flown as,Hours',
+        '07 Apr 26,UH-60M,N,NVG,2.0',
+      ]).flights[0].durationTenths,
+    ).toEqual(createDuration({nvg: 20}));
+  });
+
   it('asks which airframe a simulator credits', () => {
     expect(previewRecord('2B60M,07 Apr 26,PC,NG,T,1.0')).toMatchObject({
       questions: {simulatorModels: ['2B60M']},

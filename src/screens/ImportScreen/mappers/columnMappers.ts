@@ -1,5 +1,6 @@
 import {
   IMPORT_FIELDS,
+  sampleColumnValues,
   type ImportField,
   type ImportTable,
 } from '@bladetime/core';
@@ -7,7 +8,6 @@ import type {Option} from '@components/molecules/option';
 import {t} from '@i18n/i18n';
 import {truncateText} from './rowErrorMappers';
 
-const SAMPLE_ROW_COUNT = 200;
 const SAMPLE_VALUE_COUNT = 2;
 
 const DESCRIBED_FIELDS = [
@@ -19,21 +19,17 @@ const DESCRIBED_FIELDS = [
 ] as const;
 
 /** Returns each column's header and first values. */
-export function describeColumns({
-  headers,
-  rows,
-}: ImportTable): {title: string; sample: string}[] {
-  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
-  return headers.map((header, index) => {
-    const values = new Set(
-      sampleRows.map(({cells}) => cells[index]?.trim()).filter(Boolean),
-    );
+export function describeColumns(
+  table: ImportTable,
+): {title: string; sample: string}[] {
+  return table.headers.map((header, index) => {
+    const values = sampleColumnValues(table, index);
     return {
       title:
         truncateText(header) ||
         t('import.columns.unnamed', {number: index + 1}),
       sample:
-        truncateText([...values].slice(0, SAMPLE_VALUE_COUNT).join(' · ')) ||
+        truncateText(values.slice(0, SAMPLE_VALUE_COUNT).join(' · ')) ||
         t('import.columns.empty'),
     };
   });
