@@ -17,7 +17,7 @@ import {v4 as generateUuid} from 'uuid';
 import {buildMissingAirframeDrafts} from './airframeDrafts';
 import type {Edit, Logbook} from './Logbook';
 
-export interface ImportRequest {
+interface ImportRequest {
   fileName: string;
   sourceType: ImportSourceType;
   parsedImport: ParsedImport;

@@ -10,7 +10,7 @@ import type {FileFormat} from './fileFormats';
 /** The field of each column, by column index; null for a column that is not imported. */
 export type ColumnMapping = readonly (ImportField | null)[];
 
-export type MappingErrorCode =
+type MappingErrorCode =
   | 'dateUnmapped'
   | 'hoursUnmapped'
   | 'conditionWithCategories'

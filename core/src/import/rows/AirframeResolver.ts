@@ -6,7 +6,7 @@ import {RowError} from './RowError';
 const SEAT_SUFFIX = /\((FS|BS)\)$/i;
 const SIMULATOR_MODEL = /^2[A-Z]\d+[A-Z]*$/;
 
-export interface RowAirframe {
+interface RowAirframe {
   id: string;
   name: string;
   /** The row names a simulator, and `name` is the airframe that it credits. */

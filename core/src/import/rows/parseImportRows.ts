@@ -28,7 +28,7 @@ interface RowResults {
 }
 
 /** What the file leaves for the user to decide. A question stays listed once it is answered. */
-export interface ImportQuestions {
+interface ImportQuestions {
   people: readonly string[];
   hasRowsWithoutAirframe: boolean;
   simulatorModels: readonly string[];

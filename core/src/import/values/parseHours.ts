@@ -1,4 +1,4 @@
-export interface ParsedHours {
+interface ParsedHours {
   tenths: number;
   isRounded: boolean;
 }

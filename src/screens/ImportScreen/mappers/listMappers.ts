@@ -13,7 +13,7 @@ const COLLAPSED_ITEM_COUNT = 3;
 export type RowFilter = 'ready' | 'duplicates' | 'errors';
 export type ListSection = RowFilter | 'conflicts';
 
-export interface SlicePosition {
+interface SlicePosition {
   isFirst: boolean;
   isLast: boolean;
 }
