@@ -1,0 +1,80 @@
+import {buildSampleLogbook} from '../../dev/sample/buildSampleLogbook';
+import {
+  buildAirframe,
+  buildProfile,
+  buildRule,
+} from '../../dev/testing/builders';
+import {getButton, getVisibleText, openTab} from '../support/deviceActions';
+import {expect, test, TODAY} from '../support/fixtures';
+import {getRadio, getTextField, openSetting} from '../support/setupActions';
+import {captureScreen} from './captureScreen';
+
+test('settings', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY)});
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'settings-list');
+  for (const title of ['Profile', 'About']) {
+    await openSetting(page, title);
+    await captureScreen(page, `settings-${title.toLowerCase()}`);
+    await getButton(page, 'Back').click();
+  }
+
+  await openSetting(page, 'Airframes');
+  await captureScreen(page, 'settings-airframes');
+  await getButton(page, /^UH-72A/).click();
+  await captureScreen(page, 'settings-airframe-editor');
+  await getTextField(page, 'Name').fill('uh60m');
+  await getButton(page, 'Rename').click();
+  await captureScreen(page, 'settings-airframe-merge');
+  await getButton(page, 'Merge').click();
+  await getButton(page, /^UH-60M/).click();
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'settings-airframe-delete');
+  await getButton(page, 'Delete airframe').click();
+  await expect(getVisibleText(page, 'No airframes yet')).toBeVisible();
+  await captureScreen(page, 'settings-airframes-empty');
+
+  await getButton(page, 'Back').click();
+  await openSetting(page, 'Appearance');
+  await captureScreen(page, 'settings-appearance');
+});
+
+test('minimums', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY)});
+  await openSetting(page, 'Minimums');
+  await captureScreen(page, 'minimums-list');
+  await getButton(page, /^NVG, /).click();
+  await captureScreen(page, 'minimums-editor');
+  await getTextField(page, 'Name').fill('');
+  await getTextField(page, 'Hours required').fill('0');
+  await captureScreen(page, 'minimums-editor-errors');
+});
+
+test('minimums with long text or none', async ({openDevice}) => {
+  const airframe = buildAirframe({name: 'MH-47G BLOCK II SOAR'});
+  const rule = buildRule({
+    airframeId: airframe.id,
+    name: 'Overwater night hoist with a live load',
+    measurementUnit: 'events',
+    requiredAmount: 2,
+    minEventTenths: 15,
+    tag: 'Overwater hoist',
+    dutyPositions: ['PC', 'IP'],
+    similarAirframeIds: ['UH60M'],
+    simulatorCreditTenths: 30,
+  });
+  const page = await openDevice({
+    seed: {
+      profile: buildProfile(),
+      airframes: [buildAirframe(), airframe],
+      rules: [rule],
+    },
+  });
+  await openSetting(page, 'Minimums');
+  await captureScreen(page, 'minimums-empty');
+  await getRadio(page, airframe.name).click();
+  await captureScreen(page, 'minimums-long-text');
+  await getButton(page, /^Overwater night/).click();
+  await getButton(page, 'Increase Simulator credit').click();
+  await captureScreen(page, 'minimums-more-options');
+});

@@ -1,0 +1,42 @@
+import {getButton, setDeviceState} from '../support/deviceActions';
+import {expect, test} from '../support/fixtures';
+import {getRadio, getTextField} from '../support/setupActions';
+import {captureScreen} from './captureScreen';
+
+test('welcome and setup', async ({openDevice}) => {
+  const page = await openDevice();
+  await expect(getButton(page, 'Use offline')).toBeVisible();
+  await captureScreen(page, 'setup-welcome');
+
+  await getButton(page, 'Use offline').click();
+  await getButton(page, 'Continue').click();
+  await captureScreen(page, 'setup-profile-errors');
+  await getTextField(page, 'Initials').fill('JRT');
+  await getTextField(page, 'Rank (optional)').fill('CW3');
+  await getRadio(page, 'August').click();
+  await captureScreen(page, 'setup-profile');
+
+  await getButton(page, 'Continue').click();
+  await page.getByRole('checkbox', {name: 'UH-60M'}).click();
+  await page.getByRole('checkbox', {name: 'UH-72A'}).click();
+  await captureScreen(page, 'setup-airframes');
+
+  await getButton(page, 'Continue').click();
+  await captureScreen(page, 'setup-minimums');
+  await page.getByRole('switch', {name: 'NVG in one flight'}).click();
+  await getButton(page, /^Edit NVG/).click();
+  await captureScreen(page, 'setup-edit-minimum');
+});
+
+test('unlock', async ({openDevice}) => {
+  const page = await openDevice({
+    deviceState: {isUnlocked: false, storeResponse: 'declined'},
+  });
+  await getButton(page, 'Sign in / create account').click();
+  await captureScreen(page, 'unlock-offer');
+  await getButton(page, 'Restore purchase').click();
+  await captureScreen(page, 'unlock-nothing-to-restore');
+  await setDeviceState(page, {storeResponse: 'failure'});
+  await getButton(page, 'Buy Bladetime').click();
+  await captureScreen(page, 'unlock-failed');
+});
