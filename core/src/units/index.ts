@@ -1,1 +1,3 @@
-export {};
+export * from './boardFilter';
+export * from './evaluateBoard';
+export * from './snapshot';

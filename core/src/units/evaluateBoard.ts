@@ -1,0 +1,72 @@
+import type {CalendarDate} from '../calendar';
+import {compareStrings} from '../collections';
+import {
+  compareItemsByUrgency,
+  getStatusOnDate,
+  getWorstStatus,
+  type StatusColor,
+} from '../currency';
+import type {Board, BoardSnapshot} from '../protocol';
+import {filterSnapshotItems, type BoardFilter} from './boardFilter';
+
+export interface BoardEvaluation {
+  /** Most urgent first, as are each one's items. Every status is that of the evaluated date. */
+  members: BoardSnapshot[];
+  /** Members by worst status; `none` have no rules. */
+  counts: Record<StatusColor | 'none', number>;
+}
+
+const EMPTY_FILTER: BoardFilter = {airframeName: null, itemName: null};
+
+function evaluateSnapshot(
+  snapshot: BoardSnapshot,
+  date: CalendarDate,
+  filter: BoardFilter,
+): BoardSnapshot {
+  const items = filterSnapshotItems(snapshot.items, filter)
+    .map(item => ({...item, status: getStatusOnDate(item, date)}))
+    .sort(compareItemsByUrgency);
+  const worst = getWorstStatus(items.map(item => item.status));
+  // Deadlines alone say nothing about flying currency, so they never make a member green.
+  const isUnknown =
+    worst === 'green' &&
+    filter.itemName === null &&
+    items.every(item => item.kind === 'deadline');
+  return {...snapshot, items, worst: isUnknown ? null : worst};
+}
+
+function compareMembersByUrgency(
+  left: BoardSnapshot,
+  right: BoardSnapshot,
+): number {
+  const [leftItem] = left.items;
+  const [rightItem] = right.items;
+  return (
+    Number(left.worst === null) - Number(right.worst === null) ||
+    (leftItem && rightItem
+      ? compareItemsByUrgency(leftItem, rightItem)
+      : right.items.length - left.items.length) ||
+    compareStrings(left.initials, right.initials)
+  );
+}
+
+/**
+ * Returns the board as it stands on `date`, today or later, if nobody flies. The uploaded statuses
+ * are ignored. A filter omits the members who have no matching item.
+ */
+export function evaluateBoard(
+  {snapshots}: Board,
+  date: CalendarDate,
+  filter = EMPTY_FILTER,
+): BoardEvaluation {
+  const isFiltered = filter.airframeName !== null || filter.itemName !== null;
+  const members = snapshots
+    .map(snapshot => evaluateSnapshot(snapshot, date, filter))
+    .filter(member => !isFiltered || member.items.length > 0)
+    .sort(compareMembersByUrgency);
+  const counts = {red: 0, amber: 0, green: 0, none: 0};
+  for (const {worst} of members) {
+    counts[worst ?? 'none'] += 1;
+  }
+  return {members, counts};
+}
