@@ -5,6 +5,7 @@ import {buildSampleLogbook} from '../sample/buildSampleLogbook';
 import {buildProfile} from '../testing/builders';
 import {TEST_LOGINS} from '../testLogins';
 import {registerClient} from './injectClient';
+import {COMMANDER_IDENTITY, seedSampleUnit} from './seedSampleUnit';
 
 async function seedAviator(
   server: FastifyInstance,
@@ -26,15 +27,14 @@ async function seedCommander(server: FastifyInstance): Promise<void> {
   const commander = await registerClient(server, TEST_LOGINS.commander);
   const record = buildProfile({
     role: 'commander',
-    initials: 'MKD',
-    rank: 'CPT',
+    ...COMMANDER_IDENTITY,
   });
   await commander.fetchBody('POST', '/sync/push', {
     changes: [{type: 'profile', record}],
   });
 }
 
-/** Creates each missing test login through the routes. An existing account is left unchanged. */
+/** Creates each missing test login, and the sample unit. An existing account is left unchanged. */
 export async function seedTestAccounts(
   server: FastifyInstance,
   repositories: Repositories,
@@ -46,4 +46,5 @@ export async function seedTestAccounts(
   if (!(await repositories.findAccountByEmail(TEST_LOGINS.commander.email))) {
     await seedCommander(server);
   }
+  await seedSampleUnit(repositories, today);
 }
