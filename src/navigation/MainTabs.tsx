@@ -28,7 +28,7 @@ function renderTabBar({state, navigation}: BottomTabBarProps) {
     label: t(`common.tabs.${name}`),
     icon,
     isSelected: index === state.index,
-    onPress: () => navigation.navigate({name, params: undefined, merge: true}),
+    onPress: () => navigation.navigate(name, undefined, {merge: true}),
   }));
   return (
     <TabBar
