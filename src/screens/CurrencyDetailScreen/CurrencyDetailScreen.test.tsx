@@ -92,6 +92,16 @@ describe('a rolling rule', () => {
   });
 });
 
+it('reports a rule that was deleted from Minimums', async () => {
+  await openDetail(buildRule());
+
+  await pressLabels('Minimums', /^NVG, /, 'Delete', 'Delete minimum');
+  await flushUpdates();
+  await pressLabels('Back');
+
+  expect(screen.getByText('This minimum was deleted')).toBeTruthy();
+});
+
 describe('a missed period', () => {
   const openMissedDetail = () =>
     openDetail(
