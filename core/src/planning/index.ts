@@ -1,1 +1,4 @@
-export {};
+export * from './deadlines';
+export * from './forecast';
+export * from './openingTotalEntry';
+export * from './reminderSchedule';
