@@ -72,7 +72,7 @@ async function replaceSchedule(
   await notifee.cancelTriggerNotifications();
   await notifee.createChannel({
     id: CHANNEL_ID,
-    name: t('common.appName'),
+    name: t('planning.reminders.title'),
     sound: 'default',
   });
   for (const notification of notifications) {

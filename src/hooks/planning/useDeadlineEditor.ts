@@ -1,0 +1,56 @@
+import {
+  deadlineSchema,
+  itemNameSchema,
+  type DeadlineDraft,
+} from '@bladetime/core';
+import {useShowToast} from '@components/organisms/Toast';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useAsyncAction} from '@hooks/useAsyncAction';
+import {useRuntime} from '@hooks/useRuntime';
+import {useSheetDiscardGuard} from '@hooks/useSheetDiscardGuard';
+import {t} from '@i18n/i18n';
+import {deleteDeadline, saveDeadline} from '@store/deadlineActions';
+import {useForm, type Control} from 'react-hook-form';
+import {z} from 'zod';
+
+const formSchema = deadlineSchema
+  .pick({dueDate: true, amberDays: true, repeatMonths: true, isPrivate: true})
+  .extend({name: z.string().trim().pipe(itemNameSchema)});
+
+export type DeadlineControl = Control<z.infer<typeof formSchema>>;
+
+export function useDeadlineEditor(
+  deadline: DeadlineDraft,
+  onClose: () => void,
+) {
+  const {logbook} = useRuntime();
+  const showToast = useShowToast();
+  const {control, formState, handleSubmit} = useForm({
+    mode: 'onChange',
+    defaultValues: deadline,
+    resolver: zodResolver(formSchema),
+  });
+  const discardGuard = useSheetDiscardGuard(formState.isDirty, onClose);
+
+  const save = useAsyncAction(
+    handleSubmit(
+      async values => {
+        await saveDeadline(logbook, {...deadline, ...values});
+        showToast(t('planning.deadlineEditor.saved'));
+        onClose();
+      },
+      () => showToast(t('minimums.editor.invalid'), 'error'),
+    ),
+  );
+
+  return {
+    control,
+    discardGuard,
+    save,
+    deleteDeadline: async () => {
+      await deleteDeadline(logbook, deadline);
+      showToast(t('planning.deadlineEditor.deleted'));
+      onClose();
+    },
+  };
+}

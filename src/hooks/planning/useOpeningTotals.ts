@@ -1,0 +1,50 @@
+import {
+  computeCareerDuration,
+  createDefaultOpeningTotal,
+  getAirframeName,
+  getTotalTenths,
+  sumDurations,
+  type OpeningTotalDraft,
+} from '@bladetime/core';
+import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
+import {useLogbook} from '@hooks/useLogbook';
+import {useMemo} from 'react';
+
+export interface AirframeTotal {
+  airframeName: string;
+  /** An empty draft while `isSaved` is false. */
+  openingTotal: OpeningTotalDraft;
+  isSaved: boolean;
+}
+
+export function useOpeningTotals() {
+  const airframes = useLogbook(state => state.airframes);
+  const airframeNames = useLogbook(state => state.airframeNames);
+  const flights = useLogbook(state => state.flights);
+  const openingTotals = useLogbook(state => state.openingTotals);
+  const context = useCurrencyContext();
+
+  const careerTenths = useMemo(
+    () => getTotalTenths(computeCareerDuration(flights, openingTotals)),
+    [flights, openingTotals],
+  );
+  // A deleted airframe keeps its opening total, which must stay editable.
+  const airframeIds = new Set([
+    ...airframes.map(({id}) => id),
+    ...openingTotals.map(({airframeId}) => airframeId),
+  ]);
+  const airframeTotals = [...airframeIds].map((id): AirframeTotal => {
+    const savedTotal = openingTotals.find(({airframeId}) => airframeId === id);
+    return {
+      airframeName: getAirframeName(airframeNames, id),
+      openingTotal: savedTotal ?? createDefaultOpeningTotal(id, context),
+      isSaved: savedTotal !== undefined,
+    };
+  });
+
+  return {
+    airframeTotals,
+    careerTenths,
+    openingTenths: getTotalTenths(sumDurations(openingTotals)),
+  };
+}

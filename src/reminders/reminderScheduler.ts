@@ -1,0 +1,80 @@
+import type {Services, Unsubscribe} from '@services/types';
+import type {Logbook} from '@store/Logbook';
+import {createTaskQueue} from '@store/taskQueue';
+import type {TodayStore} from '@store/todayStore';
+import {buildNotifications} from './reminderNotifications';
+
+/** Keeps the work out of a save's screen transition, and combines the pages of a pull. */
+export const RESCHEDULE_DELAY_MS = 500;
+
+const SCHEDULE_INPUT_KEYS = [
+  'status',
+  'preferences',
+  'profile',
+  'rules',
+  'deadlines',
+  'flights',
+] as const;
+
+interface SchedulerDependencies {
+  services: Pick<Services, 'clock' | 'lifecycle' | 'notifications'>;
+  logbook: Logbook;
+  todayStore: TodayStore;
+}
+
+/** Keeps the system's scheduled notifications equal to the logbook's reminder schedule. */
+export function startReminderScheduler({
+  services: {clock, lifecycle, notifications},
+  logbook,
+  todayStore,
+}: SchedulerDependencies): Unsubscribe {
+  const enqueueTask = createTaskQueue();
+  /** null while the system's schedule is unknown: at launch, and after a failed replacement. */
+  let appliedScheduleJson: string | null = null;
+  let cancelTimer = () => {};
+
+  async function applySchedule() {
+    const state = logbook.getState();
+    // An unloaded or unreadable logbook has no records, and would cancel valid reminders.
+    if (state.status !== 'ready') {
+      return;
+    }
+    const isActive =
+      state.preferences.areRemindersEnabled &&
+      (await notifications.hasPermission());
+    const schedule = isActive ? buildNotifications(state, clock.getNow()) : [];
+    const scheduleJson = JSON.stringify(schedule);
+    if (scheduleJson !== appliedScheduleJson) {
+      appliedScheduleJson = null;
+      await notifications.replaceSchedule(schedule);
+      appliedScheduleJson = scheduleJson;
+    }
+  }
+
+  function rescheduleNow() {
+    cancelTimer();
+    // The next change or lifecycle event retries a failure.
+    enqueueTask(applySchedule).catch(() => undefined);
+  }
+
+  function rescheduleAfterDelay() {
+    cancelTimer();
+    cancelTimer = clock.startTimer(rescheduleNow, RESCHEDULE_DELAY_MS);
+  }
+
+  const subscriptions = [
+    logbook.store.subscribe((state, previousState) => {
+      if (SCHEDULE_INPUT_KEYS.some(key => state[key] !== previousState[key])) {
+        rescheduleAfterDelay();
+      }
+    }),
+    todayStore.subscribe(rescheduleAfterDelay),
+    // A suspended app runs no timer, and can resume with another time zone or permission.
+    lifecycle.subscribe(rescheduleNow),
+  ];
+  rescheduleAfterDelay();
+  return () => {
+    cancelTimer();
+    subscriptions.forEach(unsubscribe => unsubscribe());
+  };
+}

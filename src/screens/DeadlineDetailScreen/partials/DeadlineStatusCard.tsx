@@ -1,0 +1,49 @@
+import {countDaysBetween, formatDate} from '@bladetime/core';
+import {Column, Row} from '@components/atoms/Stack';
+import {StatusBadge} from '@components/atoms/StatusBadge';
+import {Text} from '@components/atoms/Text';
+import {SummaryCard} from '@components/molecules/SummaryCard';
+import type {DeadlineEntry} from '@hooks/planning/useDeadlineEntries';
+import {useToday} from '@hooks/useToday';
+import {useIsCompact} from '@theme/useIsCompact';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+export function DeadlineStatusCard({deadline, item}: DeadlineEntry) {
+  const {t} = useTranslation();
+  const headlineVariant = useIsCompact() ? 'figure' : 'display';
+  const dayCount = countDaysBetween(useToday(), deadline.dueDate);
+  const date = formatDate(deadline.dueDate, 'fullWithWeekday');
+  const isLapsed = item.status === 'red';
+  return (
+    <SummaryCard>
+      <Row gap="sm" isWrapping>
+        <Text
+          role="heading"
+          variant="overline"
+          color="accent"
+          style={styles.name}>
+          {deadline.name}
+        </Text>
+        <StatusBadge
+          tone={item.status}
+          label={t(`common.status.${item.status}`)}
+        />
+      </Row>
+      <Column accessible gap="xs">
+        <Text variant={headlineVariant}>
+          {isLapsed
+            ? t('currency.detail.daysOverdue', {count: -dayCount})
+            : t('currency.detail.daysLeft', {count: dayCount})}
+        </Text>
+        <Text variant="caption" isSecondary>
+          {isLapsed
+            ? t('currency.item.wasDue', {date})
+            : t('currency.detail.currentThrough', {date})}
+        </Text>
+      </Column>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({name: {flexGrow: 1, flexBasis: '50%'}});

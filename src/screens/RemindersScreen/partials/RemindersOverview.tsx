@@ -1,0 +1,44 @@
+import type {Reminder} from '@bladetime/core';
+import {Column} from '@components/atoms/Stack';
+import {ListCard} from '@components/molecules/ListCard';
+import {SectionHeader} from '@components/molecules/SectionHeader';
+import {SwitchRow} from '@components/molecules/SwitchRow';
+import {useReminderSettings} from '@hooks/planning/useReminderSettings';
+import {PermissionCallout} from '@screens/shared/reminders/PermissionCallout';
+import {spacing} from '@theme/tokens';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {NotificationPreview} from './NotificationPreview';
+
+export function RemindersOverview({reminders}: {reminders: Reminder[]}) {
+  const {t} = useTranslation();
+  const settings = useReminderSettings();
+  const isActive = settings.isEnabled && !settings.isBlocked;
+  const [nextReminder] = reminders;
+  return (
+    <Column gap="cardGap" style={styles.overview}>
+      <ListCard>
+        <SwitchRow
+          title={t('planning.reminders.switchTitle')}
+          subtitle={t('planning.reminders.switchHint')}
+          isOn={settings.isEnabled}
+          onChange={settings.toggle.run}
+        />
+      </ListCard>
+      <PermissionCallout settings={settings} />
+      {nextReminder && (
+        <>
+          <NotificationPreview reminder={nextReminder} />
+          <SectionHeader
+            title={t(
+              `planning.reminders.${isActive ? 'upcoming' : 'inactive'}`,
+            )}
+            detail={t('planning.reminders.count', {count: reminders.length})}
+          />
+        </>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({overview: {paddingBottom: spacing.cardGap}});
