@@ -5,19 +5,22 @@ import {
   type FlightFilter,
 } from '@bladetime/core';
 import {useLogbook} from '@hooks/useLogbook';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 
 const NO_FILTER: FlightFilter = {};
+const SEARCH_DEBOUNCE_MS = 150;
 
 /** Each new `routeFilter` object replaces the filter and clears the search. */
 export function useFlightList(routeFilter = NO_FILTER) {
   const flights = useLogbook(state => state.flights);
   const [filter, setFilter] = useState(routeFilter);
   const [query, setQuery] = useState('');
+  const [appliedQuery, setAppliedQuery] = useState('');
 
   function resetCriteria(nextFilter: FlightFilter) {
     setFilter(nextFilter);
     setQuery('');
+    setAppliedQuery('');
   }
 
   const [appliedRouteFilter, setAppliedRouteFilter] = useState(routeFilter);
@@ -26,10 +29,15 @@ export function useFlightList(routeFilter = NO_FILTER) {
     resetCriteria(routeFilter);
   }
 
-  // A keystroke is drawn before its search runs. Clearing is not deferred, so that a saved flight
-  // is in the list when the list scrolls to it.
-  const deferredQuery = useDeferredValue(query);
-  const appliedQuery = query === '' ? '' : deferredQuery;
+  // Not useDeferredValue: FlashList changes its layouts while rendering, so a row that is measured
+  // during an interrupted render throws.
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setAppliedQuery(query),
+      SEARCH_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [query]);
 
   const filteredFlights = useMemo(
     () => filterFlights(flights, filter),
