@@ -1,7 +1,6 @@
 import {
   formatDate,
   formatDisplayName,
-  getAirframeName,
   toCalendarDate,
   type AirframeNames,
   type Backup,
@@ -10,6 +9,9 @@ import {
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import {joinTextParts} from '@screens/shared/statusMappers';
+import {formatRecordName} from '@screens/shared/sync/recordNames';
+
+const MAX_LISTED_CONFLICT_COUNT = 8;
 
 /** Returns "12 flights and 3 other entries". `changes` must not be empty. */
 export function formatChangeCount(changes: readonly RecordChange[]): string {
@@ -35,42 +37,29 @@ export function describeBackup({records, createdAt}: Backup): string {
   ]);
 }
 
-function formatRecordName(
-  {type, record}: RecordChange,
+export function describeConflicts(
+  conflicts: readonly RecordChange[],
   airframeNames: AirframeNames,
 ): string {
-  const airframe =
-    'airframeId' in record
-      ? getAirframeName(airframeNames, record.airframeId)
-      : '';
-  switch (type) {
-    case 'profile':
-      return t('reports.restore.records.profile');
-    case 'flight':
-      return t('reports.restore.records.flight', {
-        airframe,
-        date: formatDate(record.date),
-      });
-    case 'minimumRule':
-      return t('reports.restore.records.minimumRule', {
-        airframe,
-        name: record.name,
-      });
-    case 'openingTotal':
-      return t('reports.restore.records.openingTotal', {airframe});
-    default:
-      return record.name;
+  const names = conflicts
+    .slice(0, MAX_LISTED_CONFLICT_COUNT)
+    .map(({type, record}) => {
+      const name = formatRecordName(
+        {type, stored: {record, syncState: 'local'}},
+        airframeNames,
+      );
+      return record.deleted
+        ? t('reports.restore.deletedInBackup', {name})
+        : name;
+    });
+  const unlistedCount = conflicts.length - names.length;
+  if (unlistedCount > 0) {
+    names.push(t('reports.restore.moreConflicts', {count: unlistedCount}));
   }
-}
-
-export function describeConflict(
-  change: RecordChange,
-  airframeNames: AirframeNames,
-): string {
-  const name = formatRecordName(change, airframeNames);
-  return change.record.deleted
-    ? t('reports.restore.deletedInBackup', {name})
-    : name;
+  return [
+    t('reports.restore.conflicts', {count: conflicts.length}),
+    ...names,
+  ].join('\n• ');
 }
 
 /** Returns "Backup restored. Added 12 flights. Updated 1 entry." */

@@ -6,8 +6,11 @@ import {
   buildPeriodRule,
   buildProfile,
 } from '../../../dev/testing/builders';
-import {pressByRole} from '../../../dev/testing/pressByRole';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
+import {
+  pressButtons,
+  pressControl,
+} from '../../../dev/testing/settingsScreenActions';
 
 const SEED = {
   profile: buildProfile(),
@@ -30,7 +33,7 @@ const SEED = {
 
 async function openReports(seed = SEED, options = {}) {
   const device = await renderApp(seed, options);
-  await pressByRole('Reports', 'tab');
+  await pressControl('tab', 'Reports');
   return device;
 }
 
@@ -53,20 +56,20 @@ it('starts with the current period and labels each chart', async () => {
 it('offers all dates when the selection has no flights', async () => {
   await openReports({...SEED, flights: SEED.flights.slice(-1)});
 
-  await pressByRole('Show all flights');
+  await pressButtons('Show all flights');
 
   expect(screen.getByLabelText('Total: 4.0 hours')).toBeTruthy();
 });
 
 it('shows one career total on the screen, in the PDF and in the CSV', async () => {
   const {files} = await openReports();
-  await pressByRole(/^Dates/);
-  await pressByRole('All dates', 'radio');
+  await pressButtons(/^Dates/);
+  await pressControl('radio', 'All dates');
   expect(screen.getByText('1,007.5')).toBeTruthy();
 
-  await pressByRole('Export');
-  await pressByRole('Export PDF');
-  await pressByRole('Export CSV');
+  await pressButtons('Export');
+  await pressButtons('Export PDF');
+  await pressButtons('Export CSV');
 
   const [pdf, csv] = files.sharedFiles;
   expect(pdf.content).toContain('Career total</td><td class="numeric">1,007.5');
@@ -75,9 +78,9 @@ it('shows one career total on the screen, in the PDF and in the CSV', async () =
 
 it('shows the shortfall and the override of a past period', async () => {
   await openReports();
-  await pressByRole('Semiannual', 'radio');
-  await pressByRole(/^Period/);
-  await pressByRole(/Last period/, 'radio');
+  await pressControl('radio', 'Semiannual');
+  await pressButtons(/^Period/);
+  await pressControl('radio', /Last period/);
 
   expect(screen.getByText('Missed')).toBeTruthy();
   expect(
@@ -89,11 +92,11 @@ it.each(['Export PDF', 'Export CSV'])(
   '%s includes remarks only when the switch is on',
   async buttonName => {
     const {files} = await openReports();
-    await pressByRole('Export');
+    await pressButtons('Export');
 
-    await pressByRole(buttonName);
-    await pressByRole(/Include remarks/, 'switch');
-    await pressByRole(buttonName);
+    await pressButtons(buttonName);
+    await pressControl('switch', /Include remarks/);
+    await pressButtons(buttonName);
 
     expect(
       files.sharedFiles.map(file => file.content.includes('Dust landings')),
@@ -103,10 +106,10 @@ it.each(['Export PDF', 'Export CSV'])(
 
 it('exports the CSV but not the PDF while the app is locked', async () => {
   const {files} = await openReports(SEED, {deviceState: {isUnlocked: false}});
-  await pressByRole('Export');
+  await pressButtons('Export');
 
-  await pressByRole('Export CSV');
-  await pressByRole('Export PDF');
+  await pressButtons('Export CSV', 'Export PDF');
+  await flushUpdates();
 
   expect(files.sharedFiles.map(file => file.fileName)).toEqual([
     'Bladetime-Summary-Aug-2026-to-Jan-2027.csv',

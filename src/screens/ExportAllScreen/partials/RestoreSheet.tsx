@@ -1,18 +1,12 @@
-import {
-  getRecordKey,
-  type Backup,
-  type RecordChange,
-  type RestorePlan,
-} from '@bladetime/core';
+import type {Backup, RestorePlan} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
-import {Column} from '@components/atoms/Stack';
-import {Text} from '@components/atoms/Text';
 import {Callout} from '@components/molecules/Callout';
 import {DividedList} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {SwitchRow} from '@components/molecules/SwitchRow';
 import {Sheet} from '@components/organisms/Sheet';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {faCodeCompare} from '@fortawesome/free-solid-svg-icons/faCodeCompare';
 import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
@@ -20,7 +14,7 @@ import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useLogbook} from '@hooks/useLogbook';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {describeBackup, describeConflict, formatChangeCount} from '../mappers';
+import {describeBackup, describeConflicts, formatChangeCount} from '../mappers';
 
 const EFFECT_ICONS = [
   ['added', faPlus],
@@ -29,7 +23,6 @@ const EFFECT_ICONS = [
   ['unchanged', faCheck],
   ['newerLocally', faMobileScreen],
 ] as const;
-const MAX_LISTED_CONFLICT_COUNT = 8;
 
 interface RestoreSheetProps {
   backup: Backup;
@@ -49,6 +42,7 @@ export function RestoreSheet({
   ...sheetProps
 }: RestoreSheetProps) {
   const {t} = useTranslation();
+  const airframeNames = useLogbook(state => state.airframeNames);
   const [overwritesConflicts, setOverwritesConflicts] = useState(false);
   const hasChanges =
     Boolean(plan.added ?? plan.updated ?? plan.deleted) || overwritesConflicts;
@@ -93,7 +87,11 @@ export function RestoreSheet({
       </DividedList>
       {plan.conflict && (
         <>
-          <ConflictList conflicts={plan.conflict} />
+          <Callout
+            tone="amber"
+            icon={faCodeCompare}
+            message={describeConflicts(plan.conflict, airframeNames)}
+          />
           <SwitchRow
             title={t('reports.restore.useBackup', {
               count: plan.conflict.length,
@@ -105,29 +103,5 @@ export function RestoreSheet({
         </>
       )}
     </Sheet>
-  );
-}
-
-function ConflictList({conflicts}: {conflicts: readonly RecordChange[]}) {
-  const {t} = useTranslation();
-  const airframeNames = useLogbook(state => state.airframeNames);
-  const unlistedCount = conflicts.length - MAX_LISTED_CONFLICT_COUNT;
-  return (
-    <Column gap="sm">
-      <Callout
-        tone="amber"
-        message={t('reports.restore.conflicts', {count: conflicts.length})}
-      />
-      {conflicts.slice(0, MAX_LISTED_CONFLICT_COUNT).map(change => (
-        <Text key={getRecordKey(change.type, change.record.id)}>
-          {describeConflict(change, airframeNames)}
-        </Text>
-      ))}
-      {unlistedCount > 0 && (
-        <Text isSecondary>
-          {t('reports.restore.moreConflicts', {count: unlistedCount})}
-        </Text>
-      )}
-    </Column>
   );
 }
