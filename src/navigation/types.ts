@@ -1,9 +1,8 @@
-import type {FlightFilter} from '@bladetime/core';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {AccountParams} from './routes/accountRoutes';
 import type {CurrencyParams} from './routes/currencyRoutes';
-import type {FlightParams} from './routes/flightRoutes';
+import type {FlightListParams, FlightParams} from './routes/flightRoutes';
 import type {ImportParams} from './routes/importRoutes';
 import type {OnboardingParams} from './routes/onboardingRoutes';
 import type {PlanningParams} from './routes/planningRoutes';
@@ -16,7 +15,7 @@ import type {UnlockParams} from './routes/unlockRoutes';
 export type TabParams = {
   Dashboard: undefined;
   /** Each new `filter` object replaces the list's filter and search; `{}` clears them. */
-  Flights: {filter: FlightFilter} | undefined;
+  Flights: FlightListParams | undefined;
   Reports: undefined;
   Settings: undefined;
 };

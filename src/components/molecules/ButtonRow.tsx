@@ -16,5 +16,5 @@ export function ButtonRow({buttons}: {buttons: readonly ButtonProps[]}) {
 }
 
 const styles = StyleSheet.create({
-  cell: {flexGrow: 1, minWidth: '36%', maxWidth: '100%'},
+  cell: {flexGrow: 1, minWidth: '44%', maxWidth: '100%'},
 });

@@ -26,7 +26,7 @@ export interface DialogProps {
   actions?: readonly ButtonProps[];
   cancelLabel?: string;
   onCancel(): void;
-  /** Called once the dialog is off screen, when a native picker or share sheet can open. */
+  /** Called after the exit animation. */
   onHidden?(): void;
   /** Shown under the message. */
   children?: ReactNode;

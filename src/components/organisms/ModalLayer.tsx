@@ -13,7 +13,7 @@ interface ModalLayerProps {
   position: 'bottom' | 'center';
   /** Called for a backdrop press and for Android Back. */
   onClose(): void;
-  /** Called once the modal is off screen, when a native picker or share sheet can open. */
+  /** Called after the exit animation. */
   onHidden?(): void;
   children: ReactNode;
 }

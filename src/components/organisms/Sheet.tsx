@@ -34,7 +34,7 @@ interface SheetContentProps {
 
 interface SheetProps extends SheetContentProps {
   isVisible: boolean;
-  /** Called once the sheet is off screen, when a native picker or share sheet can open. */
+  /** Called after the exit animation. */
   onHidden?(): void;
 }
 

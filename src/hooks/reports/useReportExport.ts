@@ -6,11 +6,8 @@ import {useToday} from '@hooks/useToday';
 import {useUnlockGate} from '@hooks/useUnlockGate';
 import {t} from '@i18n/i18n';
 import {useState} from 'react';
-import {
-  formatReportCsv,
-  renderReportHtml,
-} from '../../export/report/reportFiles';
-import {formatReportScope} from '../../export/report/reportText';
+import {formatReportCsv, renderReportHtml} from '@export/report/reportFiles';
+import {formatReportScope} from '@export/report/reportText';
 
 export function useReportExport(report: Report) {
   const profile = useProfile();

@@ -17,7 +17,7 @@ import type {Bar} from '@components/organisms/StackedBarChart';
 import {t} from '@i18n/i18n';
 import {joinTextParts} from '@screens/shared/statusMappers';
 import type {ColorName, Tone} from '@theme/colors';
-import {formatInterval} from '../../export/report/reportText';
+import {formatInterval} from '@export/report/reportText';
 
 /** A longer chart names the year under each month. */
 const MAX_MONTH_COUNT_WITHOUT_YEAR = 6;

@@ -16,7 +16,7 @@ import {spacing} from '@theme/tokens';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatDutyPosition} from '../../../export/report/reportText';
+import {formatDutyPosition} from '@export/report/reportText';
 import {describeTotals, formatHoursLabel} from '../mappers';
 import {ReportCard} from './ReportCard';
 

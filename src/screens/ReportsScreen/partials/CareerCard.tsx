@@ -13,7 +13,7 @@ import {StatRow} from '@components/molecules/StatRow';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {useLogbook} from '@hooks/useLogbook';
 import {useTranslation} from 'react-i18next';
-import {listCareerParts} from '../../../export/report/reportText';
+import {listCareerParts} from '@export/report/reportText';
 
 interface CareerCardProps {
   career: CareerReport;

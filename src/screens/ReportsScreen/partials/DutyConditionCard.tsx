@@ -13,10 +13,7 @@ import {size, spacing} from '@theme/tokens';
 import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {
-  CONDITION_SYMBOLS,
-  formatDutyPosition,
-} from '../../../export/report/reportText';
+import {CONDITION_SYMBOLS, formatDutyPosition} from '@export/report/reportText';
 import {describeConditions} from '../mappers';
 import {ReportCard} from './ReportCard';
 

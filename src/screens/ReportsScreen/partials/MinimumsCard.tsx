@@ -12,7 +12,7 @@ import {joinTextParts} from '@screens/shared/statusMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {listMinimumNotes} from '../../../export/report/reportText';
+import {listMinimumNotes} from '@export/report/reportText';
 import {getMinimumTone} from '../mappers';
 import {ReportCard} from './ReportCard';
 
