@@ -1,0 +1,15 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
+import {flushUpdates} from '../../dev/testing/renderApp';
+import {renderSignedInApp} from '../../dev/testing/renderSignedInApp';
+
+it('says why a pull to refresh did not sync', async () => {
+  await renderSignedInApp();
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await flushUpdates();
+
+  expect(
+    screen.getByText('You are offline. Sync starts when you have a signal.'),
+  ).toBeTruthy();
+});
