@@ -23,7 +23,10 @@ export function describeConflict(
   return t(
     `account.conflict.${hasDeletedVersion(conflict) ? 'deleted' : 'changed'}`,
     {
-      name: formatRecordName(conflict, airframeNames),
+      name: formatRecordName(
+        {type: conflict.type, record: conflict.stored.record},
+        airframeNames,
+      ),
     },
   );
 }

@@ -39,7 +39,10 @@ export function BlockedEntryList({onLeave}: {onLeave(): void}) {
           <ListRow
             key={getRecordKey(entry.type, id)}
             icon={faPenToSquare}
-            title={formatRecordName(entry, airframeNames)}
+            title={formatRecordName(
+              {type: entry.type, record: entry.stored.record},
+              airframeNames,
+            )}
             subtitle={t(
               `account.sync.${deleted ? 'rejectedDeleteHint' : 'rejectedHint'}`,
             )}
