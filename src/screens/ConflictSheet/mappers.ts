@@ -23,10 +23,7 @@ export function describeConflict(
   return t(
     `account.conflict.${hasDeletedVersion(conflict) ? 'deleted' : 'changed'}`,
     {
-      name: formatRecordName(
-        {type: conflict.type, record: conflict.stored.record},
-        airframeNames,
-      ),
+      name: formatRecordName(conflict, airframeNames),
     },
   );
 }

@@ -39,10 +39,7 @@ export function BlockedEntryList({onLeave}: {onLeave(): void}) {
           <ListRow
             key={getRecordKey(entry.type, id)}
             icon={faPenToSquare}
-            title={formatRecordName(
-              {type: entry.type, record: entry.stored.record},
-              airframeNames,
-            )}
+            title={formatRecordName(entry, airframeNames)}
             subtitle={t(
               `account.sync.${deleted ? 'rejectedDeleteHint' : 'rejectedHint'}`,
             )}

@@ -2,18 +2,20 @@ import {
   formatDate,
   getAirframeName,
   type AirframeNames,
-  type LogbookRecord,
   type RecordChange,
-  type RecordType,
 } from '@bladetime/core';
+import type {StoredEntry} from '@db/storedRecord';
 import {t} from '@i18n/i18n';
 
 /** Names a record of any type for the user, as `UH-60M on 7 Jan 2027`. */
 export function formatRecordName(
-  change: {type: RecordType; record: LogbookRecord},
+  entry: StoredEntry,
   airframeNames: AirframeNames,
 ): string {
-  const {type, record} = change as RecordChange;
+  const {type, record} = {
+    type: entry.type,
+    record: entry.stored.record,
+  } as RecordChange;
   const airframe =
     'airframeId' in record
       ? getAirframeName(airframeNames, record.airframeId)
