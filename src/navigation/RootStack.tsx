@@ -1,3 +1,4 @@
+import {useReminderPresses} from '@hooks/planning/useReminderPresses';
 import {useLogbook} from '@hooks/useLogbook';
 import {ProfileContext} from '@hooks/useProfile';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
@@ -21,8 +22,14 @@ import type {StackParams} from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+/** Mounts once the logbook's screens are available, so a press that launched the app can open one. */
+function TabsScreen() {
+  useReminderPresses();
+  return <MainTabs />;
+}
+
 const logbookRoutes = {
-  Tabs: MainTabs,
+  Tabs: TabsScreen,
   ...flightRoutes,
   ...currencyRoutes,
   ...importRoutes,
