@@ -1,9 +1,8 @@
 import {
-  compareStrings,
   countDaysBetween,
   formatDate,
-  getLastCurrentDate,
   getTotalTenths,
+  listDueItems,
   type AirframeGroup,
   type CalendarDate,
   type ReadinessItem,
@@ -22,7 +21,10 @@ const MAX_RELATIVE_DAYS = 90;
 export function formatReadinessHeadline(
   items: readonly ReadinessItem[],
 ): string {
-  if (items.length === 0) {
+  // Current deadlines alone say nothing about flight currency.
+  if (
+    items.every(({kind, status}) => kind === 'deadline' && status === 'green')
+  ) {
     return t('currency.readiness.noItems');
   }
   const redItems = items.filter(({status}) => status === 'red');
@@ -54,17 +56,12 @@ function describeNextDueItem(
   today: CalendarDate,
 ): string | undefined {
   // Amber thresholds differ, so a green item can be due before an amber one.
-  const [next] = items
-    .flatMap(item => {
-      const date = getLastCurrentDate(item);
-      return date !== null && date >= today ? [{item, date}] : [];
-    })
-    .sort((left, right) => compareStrings(left.date, right.date));
+  const [next] = listDueItems(items, today);
   return (
     next &&
     t('currency.readiness.dueItem', {
       name: formatItemName(next.item),
-      date: formatCompactDate(next.date, today),
+      date: formatCompactDate(next.dueDate, today),
     })
   );
 }

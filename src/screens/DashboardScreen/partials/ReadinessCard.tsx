@@ -1,14 +1,18 @@
 import type {CalendarDate, HourTotals, ReadinessItem} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
+import {Chip} from '@components/atoms/Chip';
 import {Divider} from '@components/atoms/Divider';
-import {Column} from '@components/atoms/Stack';
+import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {StatRow} from '@components/molecules/StatRow';
 import {SummaryCard} from '@components/molecules/SummaryCard';
+import {faCalendarDays} from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useStackNavigation} from '@navigation/navigationHooks';
+import {spacing} from '@theme/tokens';
 import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {formatReadinessHeadline, formatReadinessSummary} from '../mappers';
 
 interface ReadinessCardProps {
@@ -29,10 +33,17 @@ export function ReadinessCard({
   const headlineVariant = useIsCompact() ? 'figure' : 'display';
   return (
     <SummaryCard>
-      <Column accessible gap="xs">
+      <Row justify="space-between" isWrapping style={styles.header}>
         <Text variant="overline" color="accent">
           {t('currency.readiness.title')}
         </Text>
+        <Chip
+          icon={faCalendarDays}
+          label={t('planning.forecast.title')}
+          onPress={() => navigation.navigate('Forecast')}
+        />
+      </Row>
+      <Column accessible gap="xs">
         <Text variant={headlineVariant}>
           {needsFirstFlight
             ? t('currency.readiness.noFlights')
@@ -68,3 +79,8 @@ export function ReadinessCard({
     </SummaryCard>
   );
 }
+
+// Absorbs the empty part of the chip's touch target.
+const styles = StyleSheet.create({
+  header: {marginTop: -spacing.sm, marginBottom: -spacing.md},
+});
