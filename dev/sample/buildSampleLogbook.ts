@@ -8,7 +8,9 @@ import {
 } from '@bladetime/core';
 import {
   buildAirframe,
+  buildDeadline,
   buildFlight,
+  buildOpeningTotal,
   buildPeriodRule,
   buildProfile,
   buildRule,
@@ -128,4 +130,33 @@ export function buildSampleLogbook(today: CalendarDate, flightCount = 300) {
     rules: buildSampleRules(periodStart),
     flights: [...recentFlights, ...olderFlights],
   } satisfies LogbookSeed;
+}
+
+/** Returns the sample logbook with two deadlines and an opening total, for the browser preview. */
+export function buildPreviewLogbook(today: CalendarDate): LogbookSeed {
+  const sample = buildSampleLogbook(today);
+  const oldestFlightDate = sample.flights.map(({date}) => date).sort()[0];
+  const getMonthEnd = (monthOffset: number) =>
+    getMonthRange(addCalendarMonths(today, monthOffset)).end;
+  return {
+    ...sample,
+    deadlines: [
+      buildDeadline({
+        id: 'suggested:flightPhysical',
+        dueDate: getMonthEnd(2),
+        isPrivate: true,
+      }),
+      buildDeadline({
+        id: 'suggested:nvgEvaluation',
+        name: 'NVG evaluation',
+        dueDate: getMonthEnd(4),
+      }),
+    ],
+    openingTotals: [
+      buildOpeningTotal({
+        asOfDate: addCalendarDays(oldestFlightDate ?? today, -1),
+        durationTenths: {day: 9124, nightUnaided: 846, nvg: 4213, combat: 3880},
+      }),
+    ],
+  };
 }

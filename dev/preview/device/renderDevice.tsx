@@ -3,7 +3,7 @@ import type {Root} from 'react-dom/client';
 import {persist} from 'zustand/middleware';
 import {createStore} from 'zustand/vanilla';
 import {App} from '../../../App';
-import {buildSampleLogbook} from '../../sample/buildSampleLogbook';
+import {buildPreviewLogbook} from '../../sample/buildSampleLogbook';
 import {
   DEFAULT_DEVICE_STATE,
   type DeviceState,
@@ -37,7 +37,7 @@ export async function renderDevice(root: Root): Promise<void> {
   const storeSample = () =>
     seedStorage(
       storage,
-      buildSampleLogbook(toCalendarDate(services.clock.getNow())),
+      buildPreviewLogbook(toCalendarDate(services.clock.getNow())),
     );
 
   if (launchOptions?.seed) {
