@@ -17,7 +17,10 @@ function describeSettingsError(error: unknown): string {
 export function useReminderSettings() {
   const {services, logbook} = useRuntime();
   const {notifications, lifecycle} = services;
-  const isEnabled = useLogbook(state => state.preferences.areRemindersEnabled);
+  // Stored preferences can lack this key.
+  const isEnabled = useLogbook(state =>
+    Boolean(state.preferences.areRemindersEnabled),
+  );
   const [isBlocked, setIsBlocked] = useState(false);
 
   // The permission changes in the system settings, while the app is in the background.
@@ -31,7 +34,7 @@ export function useReminderSettings() {
         () => setIsBlocked(true),
       );
     void checkPermission();
-    const unsubscribe = lifecycle.subscribe(() => void checkPermission());
+    const unsubscribe = lifecycle.subscribe(checkPermission);
     return () => {
       unsubscribe();
       setIsBlocked(false);
