@@ -3,15 +3,12 @@ import {
   itemNameSchema,
   type DeadlineDraft,
 } from '@bladetime/core';
-import {useShowToast} from '@components/organisms/Toast';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useRuntime} from '@hooks/useRuntime';
-import {useSheetDiscardGuard} from '@hooks/useSheetDiscardGuard';
-import {t} from '@i18n/i18n';
 import {deleteDeadline, saveDeadline} from '@store/deadlineActions';
 import {useForm, type Control} from 'react-hook-form';
 import {z} from 'zod';
+import {useEditorActions} from './useEditorActions';
 
 const formSchema = deadlineSchema
   .pick({dueDate: true, amberDays: true, repeatMonths: true, isPrivate: true})
@@ -24,33 +21,15 @@ export function useDeadlineEditor(
   onClose: () => void,
 ) {
   const {logbook} = useRuntime();
-  const showToast = useShowToast();
-  const {control, formState, handleSubmit} = useForm({
+  const form = useForm({
     mode: 'onChange',
     defaultValues: deadline,
     resolver: zodResolver(formSchema),
   });
-  const discardGuard = useSheetDiscardGuard(formState.isDirty, onClose);
-
-  const save = useAsyncAction(
-    handleSubmit(
-      async values => {
-        await saveDeadline(logbook, {...deadline, ...values});
-        showToast(t('planning.deadlineEditor.saved'));
-        onClose();
-      },
-      () => showToast(t('minimums.editor.invalid'), 'error'),
-    ),
-  );
-
-  return {
-    control,
-    discardGuard,
-    save,
-    deleteDeadline: async () => {
-      await deleteDeadline(logbook, deadline);
-      showToast(t('planning.deadlineEditor.deleted'));
-      onClose();
-    },
-  };
+  return useEditorActions(form, {
+    stringGroup: 'deadlineEditor',
+    onSave: values => saveDeadline(logbook, {...deadline, ...values}),
+    onDelete: () => deleteDeadline(logbook, deadline),
+    onClose,
+  });
 }

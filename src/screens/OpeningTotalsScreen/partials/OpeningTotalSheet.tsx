@@ -29,8 +29,10 @@ export function OpeningTotalSheet({
   const {t} = useTranslation();
   // A small phone has no room to pin the total above the keyboard.
   const isCompact = useIsCompact();
-  const {control, save, deleteOpeningTotal, discardGuard} =
-    useOpeningTotalEditor(openingTotal, onClose);
+  const {control, save, deleteRecord, discardGuard} = useOpeningTotalEditor(
+    openingTotal,
+    onClose,
+  );
 
   return (
     <Sheet
@@ -46,7 +48,7 @@ export function OpeningTotalSheet({
             })}
             message={t('planning.totalEditor.deleteMessage')}
             confirmLabel={t('planning.totalEditor.delete')}
-            onDelete={deleteOpeningTotal}
+            onDelete={deleteRecord}
           />
         )
       }

@@ -27,7 +27,7 @@ export function DeadlineSheet({
   ...sheetProps
 }: DeadlineSheetProps) {
   const {t} = useTranslation();
-  const {control, save, deleteDeadline, discardGuard} = useDeadlineEditor(
+  const {control, save, deleteRecord, discardGuard} = useDeadlineEditor(
     deadline,
     onClose,
   );
@@ -45,7 +45,7 @@ export function DeadlineSheet({
             })}
             message={t('planning.deadlineEditor.deleteMessage')}
             confirmLabel={t('planning.deadlineEditor.delete')}
-            onDelete={deleteDeadline}
+            onDelete={deleteRecord}
           />
         )
       }
