@@ -1,11 +1,14 @@
 import {formatDate, getTotalTenths} from '@bladetime/core';
 import {Hours} from '@components/atoms/Hours';
+import {Row} from '@components/atoms/Stack';
+import {Tag} from '@components/atoms/Tag';
 import {ListRow} from '@components/molecules/ListRow';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
 import type {AirframeTotal} from '@hooks/planning/useOpeningTotals';
 import {listDurationLabels} from '@screens/shared/durationMappers';
-import {joinTextParts} from '@screens/shared/statusMappers';
+import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 interface AirframeTotalRowProps {
   airframeTotal: AirframeTotal;
@@ -18,19 +21,24 @@ export function AirframeTotalRow({
 }: AirframeTotalRowProps) {
   const {t} = useTranslation();
   const {asOfDate, durationTenths} = openingTotal;
-  const details = [
-    t('planning.totals.asOf', {date: formatDate(asOfDate)}),
-    joinTextParts(listDurationLabels(durationTenths)),
-  ].join('\n');
+  const rowProps = {icon: faHelicopter, title: airframeName, onPress};
+  if (!isSaved) {
+    return <ListRow subtitle={t('planning.totals.none')} {...rowProps} />;
+  }
   return (
-    <ListRow
-      icon={faHelicopter}
-      title={airframeName}
-      subtitle={isSaved ? details : t('planning.totals.none')}
-      trailing={
-        isSaved ? <Hours tenths={getTotalTenths(durationTenths)} /> : undefined
-      }
-      onPress={onPress}
-    />
+    <>
+      <ListRow
+        subtitle={t('planning.totals.asOf', {date: formatDate(asOfDate)})}
+        trailing={<Hours tenths={getTotalTenths(durationTenths)} />}
+        {...rowProps}
+      />
+      <Row accessible gap="xs" isWrapping style={styles.categories}>
+        {listDurationLabels(durationTenths).map(label => (
+          <Tag key={label} label={label} />
+        ))}
+      </Row>
+    </>
   );
 }
+
+const styles = StyleSheet.create({categories: {paddingBottom: spacing.md}});

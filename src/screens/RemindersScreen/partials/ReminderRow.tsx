@@ -12,7 +12,7 @@ export function ReminderRow({reminder}: {reminder: Reminder}) {
   const {t} = useTranslation();
   const openItem = useOpenItem();
   return (
-    <Row gap="md" align="flex-start">
+    <Row gap="md" align="flex-start" style={styles.row}>
       <View accessible style={styles.date}>
         <DateTile date={reminder.date} caption="shortMonth" />
       </View>
@@ -33,4 +33,7 @@ export function ReminderRow({reminder}: {reminder: Reminder}) {
   );
 }
 
-const styles = StyleSheet.create({date: {paddingVertical: spacing.sm - 2}});
+const styles = StyleSheet.create({
+  row: {paddingVertical: spacing.xs},
+  date: {paddingVertical: spacing.sm - 2},
+});
