@@ -5,6 +5,8 @@ import {AccountSession} from '@sync/AccountSession';
 import {SyncEngine} from '@sync/SyncEngine';
 import {createSyncStore, type SyncStore} from '@sync/syncStore';
 import {startSyncTriggers} from '@sync/syncTriggers';
+import {BoardCache} from '@sync/unit/BoardCache';
+import {UnitActions} from '@sync/unit/UnitActions';
 
 /** The app's long-lived objects. They need no React, so tests and benchmarks use them directly. */
 export interface Runtime {
@@ -14,28 +16,34 @@ export interface Runtime {
   syncStore: SyncStore;
   session: AccountSession;
   syncEngine: SyncEngine;
+  unitActions: UnitActions;
+  boardCache: BoardCache;
 }
 
 export function createRuntime(services: Services): Runtime {
   const logbook = new Logbook(services);
   const syncStore = createSyncStore();
   const session = new AccountSession(services, logbook, syncStore);
+  const syncEngine = new SyncEngine(session, logbook, syncStore);
   return {
     services,
     logbook,
     todayStore: createTodayStore(services),
     syncStore,
     session,
-    syncEngine: new SyncEngine(session, logbook, syncStore),
+    syncEngine,
+    unitActions: new UnitActions(session, logbook, syncEngine),
+    boardCache: new BoardCache(session, logbook),
   };
 }
 
 /** Loads the logbook and starts the timers and subscriptions. Returns a function that stops them. */
 export function startRuntime(runtime: Runtime): Unsubscribe {
-  const {services, logbook, todayStore, session} = runtime;
+  const {services, logbook, todayStore, session, boardCache} = runtime;
   const subscriptions = [
     trackToday(todayStore, services),
     startSyncTriggers(runtime),
+    boardCache.trackCommandedUnit(),
     // A subscription, because the recovery screen can load the logbook again.
     logbook.store.subscribe(({status}, previousState) => {
       if (status === 'ready' && previousState.status !== 'ready') {

@@ -6,6 +6,7 @@ import {createApiClient, type ApiClient} from '@api/apiClient';
 import {ApiError} from '@api/ApiError';
 import {parseServerUrl} from '@api/serverUrl';
 import {emailSchema} from '@bladetime/core';
+import {DEFAULT_UNIT_DOCUMENTS, NO_UNIT_DOCUMENTS} from '@db/documents/unit';
 import type {Services} from '@services/types';
 import type {Logbook} from '@store/Logbook';
 import {createTaskQueue} from '@store/taskQueue';
@@ -135,7 +136,7 @@ export class AccountSession {
       if (shouldKeepLogbook) {
         await this.logbook.commitTransaction(({storedRecords}) => ({
           entries: resetSyncStates(storedRecords, 'local'),
-          documents: {account: null, unit: null},
+          documents: {account: null, ...DEFAULT_UNIT_DOCUMENTS},
         }));
       } else {
         await this.eraseLogbook();
@@ -184,8 +185,8 @@ export class AccountSession {
     sessionStatus: 'signedOut' | 'expired' = 'signedOut',
   ): Promise<void> {
     await this.closeConnection(sessionStatus);
-    await this.logbook.commitTransaction(({unit}) =>
-      unit ? {documents: {unit: null}} : {},
+    await this.logbook.commitTransaction(({unit, formerUnitName}) =>
+      unit || formerUnitName ? {documents: NO_UNIT_DOCUMENTS} : {},
     );
   }
 

@@ -6,14 +6,17 @@ import {pullRecords} from './pullRecords';
 import {pushRecords} from './pushRecords';
 import type {SyncContext} from './syncContext';
 import {canSync, type SyncStore} from './syncStore';
+import {sendPendingStopSharing, uploadSnapshot} from './unit/sharingSteps';
 
 /** On a slow link, a full batch would exceed the request timeout at every retry. */
 const BATCH_SIZE_AFTER_TIMEOUT = 50;
 
 /** A step that rejects ends the run. */
 async function runSyncSteps(context: SyncContext): Promise<void> {
+  await sendPendingStopSharing(context);
   await pushRecords(context);
   await pullRecords(context);
+  await uploadSnapshot(context);
 }
 
 /** Runs one sync at a time and reports it in the sync store. */

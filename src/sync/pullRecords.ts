@@ -1,27 +1,14 @@
 import {buildPullRequest} from '@api/syncRequests';
-import type {Membership, PullResponse} from '@bladetime/core';
-import type {UnitDocument} from '@db/documents/unit';
+import type {PullResponse} from '@bladetime/core';
 import {mergePulledRecord} from './mergeRecords';
 import type {SyncContext} from './syncContext';
-
-/** Keeps the other fields of `unit` for as long as the user stays in the same unit. */
-function mergeMembership(
-  unit: UnitDocument | null,
-  membership: Membership | null,
-): UnitDocument | null {
-  if (!membership) {
-    return null;
-  }
-  return unit?.membership.unit.id === membership.unit.id
-    ? {...unit, membership}
-    : {membership, isStopSharingPending: false};
-}
+import {mergeMembership} from './unit/membershipDocuments';
 
 function storePage(
   {connection, logbook}: SyncContext,
   {changes, cursor, hasMore, membership}: PullResponse,
 ): Promise<void> {
-  return connection.commitTransaction(({unit}, account) => ({
+  return connection.commitTransaction((state, account) => ({
     entries: changes.flatMap(change => {
       const {type, record} = change;
       const stored = mergePulledRecord(
@@ -38,7 +25,9 @@ function storePage(
           ? account.lastSyncedAt
           : logbook.clock.getNow().toISOString(),
       },
-      unit: mergeMembership(unit, membership),
+      ...mergeMembership(state, membership, {
+        hasRemoteChanges: changes.length > 0,
+      }),
     },
   }));
 }

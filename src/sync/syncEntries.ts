@@ -46,7 +46,7 @@ export function selectUnsyncedEntries({
 export function selectPendingCount(state: LogbookState): number {
   return (
     selectUnsyncedEntries(state).pending.length +
-    (state.unit?.isStopSharingPending ? 1 : 0)
+    (state.isStopSharingPending ? 1 : 0)
   );
 }
 

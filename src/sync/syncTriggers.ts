@@ -1,6 +1,5 @@
 import type {Services, Unsubscribe} from '@services/types';
 import type {Logbook} from '@store/Logbook';
-import type {LogbookState} from '@store/logbookState';
 import type {SyncEngine} from './SyncEngine';
 import {selectPendingCount} from './syncEntries';
 import {canSync, type SyncStore} from './syncStore';
@@ -13,17 +12,6 @@ interface TriggerDependencies {
   logbook: Logbook;
   syncStore: SyncStore;
   syncEngine: SyncEngine;
-}
-
-function hasSyncableChange(
-  state: LogbookState,
-  previousState: LogbookState,
-): boolean {
-  return (
-    state.storedRecords !== previousState.storedRecords ||
-    state.unit?.isStopSharingPending !==
-      previousState.unit?.isStopSharingPending
-  );
 }
 
 /**
@@ -69,7 +57,7 @@ export function startSyncTriggers({
       }
     }),
     logbook.store.subscribe((state, previousState) => {
-      if (hasSyncableChange(state, previousState)) {
+      if (state.storedRecords !== previousState.storedRecords) {
         restartSaveTimer();
       }
     }),

@@ -1,19 +1,18 @@
 import type {AccountDocument} from './account';
 import type {ImportJob} from './importJobs';
 import {DEFAULT_PREFERENCES, type Preferences} from './preferences';
-import type {UnitDocument} from './unit';
+import {DEFAULT_UNIT_DOCUMENTS, type UnitDocuments} from './unit';
 
 /** Values that stay on this device: one storage key each, never synced. */
-export interface Documents {
+export interface Documents extends UnitDocuments {
   preferences: Preferences;
   account: AccountDocument | null;
   importJobs: readonly ImportJob[];
-  unit: UnitDocument | null;
 }
 
 export const DEFAULT_DOCUMENTS: Documents = {
   preferences: DEFAULT_PREFERENCES,
   account: null,
   importJobs: [],
-  unit: null,
+  ...DEFAULT_UNIT_DOCUMENTS,
 };
