@@ -1,21 +1,27 @@
+import {IconButton} from '@components/atoms/IconButton';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
 import {useDashboard} from '@hooks/currency/useDashboard';
+import {useIsCommander} from '@hooks/unit/useIsCommander';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {SyncIndicator} from '@screens/shared/SyncIndicator';
 import {useTranslation} from 'react-i18next';
 import {AirframeCard} from './partials/AirframeCard';
 import {InactiveAirframesCard} from './partials/InactiveAirframesCard';
+import {OwnLogbookCard} from './partials/OwnLogbookCard';
 import {ReadinessCard} from './partials/ReadinessCard';
+import {UnitCard} from './partials/UnitCard';
 
 export function DashboardScreen() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const refreshControl = useRefreshControl();
+  const isCommander = useIsCommander();
   const {
     today,
     items,
@@ -31,6 +37,11 @@ export function DashboardScreen() {
       header={
         <ScreenHeader title={t('common.tabs.Dashboard')}>
           <SyncIndicator />
+          <IconButton
+            icon={faUsers}
+            label={t('unit.title')}
+            onPress={() => navigation.navigate('Unit')}
+          />
         </ScreenHeader>
       }
       refreshControl={refreshControl}>
@@ -42,13 +53,15 @@ export function DashboardScreen() {
           needsFirstFlight={needsFirstFlight}
         />
       )}
+      {isCommander && <UnitCard />}
       {activeGroups.map(group => (
         <AirframeCard key={group.airframeId} group={group} today={today} />
       ))}
       {inactiveGroups.length > 0 && (
         <InactiveAirframesCard groups={inactiveGroups} today={today} />
       )}
-      {!hasAirframes && (
+      {!hasAirframes && isCommander && <OwnLogbookCard />}
+      {!hasAirframes && !isCommander && (
         <EmptyState
           icon={faHelicopter}
           title={t('currency.empty.title')}

@@ -17,6 +17,7 @@ import {useTranslation} from 'react-i18next';
 import {AccountCard} from './partials/AccountCard';
 import {AppearanceRow} from './partials/AppearanceRow';
 import {DeleteAllDataRow} from './partials/DeleteAllDataRow';
+import {UnitRow} from './partials/UnitRow';
 
 export function SettingsScreen() {
   const {t} = useTranslation();
@@ -50,6 +51,7 @@ export function SettingsScreen() {
           value={String(ruleCount)}
           onPress={() => navigation.navigate('Minimums')}
         />
+        <UnitRow />
         <AppearanceRow />
       </ListCard>
       <SectionHeader title={t('settings.sections.data')} />

@@ -1,0 +1,26 @@
+import {useRuntime} from '@hooks/useRuntime';
+import {useStore} from 'zustand';
+import {describeUnitError} from './describeUnitError';
+import {useRefreshAfterSync} from './useRefreshAfterSync';
+
+export interface LoadStatus {
+  isLoading: boolean;
+  /** Why the latest request failed. */
+  errorMessage: string | null;
+  retry(): Promise<void>;
+}
+
+/** Returns the latest board of the commanded unit, and keeps it fresh while the screen is visible. */
+export function useBoard() {
+  const {boardCache} = useRuntime();
+  const {board, isLoading, error} = useStore(boardCache.store);
+  const refreshBoard = () => boardCache.refreshBoard();
+  useRefreshAfterSync(refreshBoard);
+
+  const loadStatus: LoadStatus = {
+    isLoading,
+    errorMessage: error === null ? null : describeUnitError(error),
+    retry: refreshBoard,
+  };
+  return {board, loadStatus};
+}

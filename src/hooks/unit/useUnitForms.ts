@@ -1,0 +1,52 @@
+import {
+  createUnitRequestSchema,
+  JOIN_CODE_LENGTH,
+  joinUnitRequestSchema,
+} from '@bladetime/core';
+import {useShowToast} from '@components/organisms/Toast';
+import {useAccountForm} from '@hooks/account/useAccountForm';
+import {useProfile} from '@hooks/useProfile';
+import {useRuntime} from '@hooks/useRuntime';
+import {t} from '@i18n/i18n';
+import {useStackNavigation} from '@navigation/navigationHooks';
+import {z} from 'zod';
+import {describeUnitError} from './describeUnitError';
+
+const joinFormSchema = z.object({
+  code: joinUnitRequestSchema.shape.code
+    .overwrite(code => code.replace(/[\s-]/g, ''))
+    .length(JOIN_CODE_LENGTH),
+});
+const createFormSchema = createUnitRequestSchema.pick({name: true});
+
+export function useJoinUnitForm() {
+  const {unitActions} = useRuntime();
+  const {initials, rank} = useProfile();
+  const showToast = useShowToast();
+  return useAccountForm({
+    schema: joinFormSchema,
+    defaultValues: {code: ''},
+    describeError: describeUnitError,
+    async sendValues({code}) {
+      await unitActions.joinUnit({code, initials, rank});
+      showToast(t('unit.join.done'));
+    },
+  });
+}
+
+export function useCreateUnitForm() {
+  const {unitActions} = useRuntime();
+  const {initials, rank} = useProfile();
+  const navigation = useStackNavigation();
+  return useAccountForm({
+    schema: createFormSchema,
+    defaultValues: {name: ''},
+    describeError: describeUnitError,
+    async sendValues({name}) {
+      await unitActions.createUnit({name, initials, rank});
+      if (navigation.isFocused()) {
+        navigation.navigate('UnitBoard');
+      }
+    },
+  });
+}

@@ -1,0 +1,85 @@
+import type {Membership, RosterMember} from '@bladetime/core';
+import {Avatar} from '@components/atoms/Avatar';
+import {ListCardSlice} from '@components/molecules/ListCardSlice';
+import {ListRow} from '@components/molecules/ListRow';
+import {useContentPadding} from '@components/templates/ScreenFrame';
+import {useRoster} from '@hooks/unit/useRoster';
+import {useUnitChange} from '@hooks/unit/useUnitChange';
+import {useLogbook} from '@hooks/useLogbook';
+import {useRefreshControl} from '@hooks/useRefreshControl';
+import {joinTextParts} from '@screens/shared/statusMappers';
+import {LoadingState} from '@screens/shared/unit/LoadingState';
+import {UnitChangeDialog} from '@screens/shared/unit/UnitChangeDialog';
+import {formatMemberName, getRoleKey} from '@screens/shared/unit/unitMappers';
+import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MemberSheet} from './MemberSheet';
+import {RosterHeader} from './RosterHeader';
+
+export function Roster({membership}: {membership: Membership}) {
+  const {t} = useTranslation();
+  const contentPadding = useContentPadding({hasFooter: false});
+  const refreshControl = useRefreshControl();
+  const ownUserId = useLogbook(state => state.account?.userId);
+  const {members, loadStatus} = useRoster(membership.unit.id);
+  const unitChange = useUnitChange(membership.unit);
+  const [selectedMember, setSelectedMember] = useState<RosterMember | null>(
+    null,
+  );
+
+  function renderItem({item, index}: ListRenderItemInfo<RosterMember>) {
+    const isOwnRow = item.userId === ownUserId;
+    const isEditable = membership.isOwner && !isOwnRow;
+    return (
+      <ListCardSlice isFirst={index === 0} isLast={item === members?.at(-1)}>
+        <ListRow
+          leading={<Avatar initials={item.initials} size={40} />}
+          title={formatMemberName(item)}
+          subtitle={joinTextParts([
+            t(`unit.roles.${getRoleKey(item)}`),
+            t(`unit.manage.${item.shareStatus ? 'sharing' : 'notSharing'}`),
+          ])}
+          value={isOwnRow ? t('unit.manage.you') : undefined}
+          onPress={isEditable ? () => setSelectedMember(item) : undefined}
+        />
+      </ListCardSlice>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={members}
+        renderItem={renderItem}
+        keyExtractor={member => member.userId}
+        ListHeaderComponent={
+          <RosterHeader
+            membership={membership}
+            memberCount={members?.length}
+            loadStatus={loadStatus}
+            onSelectChange={unitChange.setChange}
+          />
+        }
+        ListEmptyComponent={
+          <LoadingState
+            loadStatus={loadStatus}
+            errorTitle={t('unit.manage.loadFailed')}
+          />
+        }
+        maintainVisibleContentPosition={{disabled: true}}
+        refreshControl={refreshControl}
+        contentContainerStyle={contentPadding}
+      />
+      <MemberSheet
+        member={selectedMember}
+        onSelectChange={change => {
+          setSelectedMember(null);
+          unitChange.setChange(change);
+        }}
+        onClose={() => setSelectedMember(null)}
+      />
+      <UnitChangeDialog {...unitChange} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import {Skeleton} from '@components/atoms/Skeleton';
+import {Column} from '@components/atoms/Stack';
+import {EmptyState} from '@components/molecules/EmptyState';
+import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
+import type {LoadStatus} from '@hooks/unit/useBoard';
+import {size} from '@theme/tokens';
+import {useTranslation} from 'react-i18next';
+
+interface LoadingStateProps {
+  loadStatus: LoadStatus;
+  errorTitle: string;
+}
+
+/** A skeleton until the first response, or the error with a retry. */
+export function LoadingState({
+  loadStatus: {isLoading, errorMessage, retry},
+  errorTitle,
+}: LoadingStateProps) {
+  const {t} = useTranslation();
+  return errorMessage === null ? (
+    <Column
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      gap="md">
+      <Skeleton height={size.row * 1.5} />
+      <Skeleton height={size.chip} width="70%" />
+      <Skeleton height={size.row * 5} />
+    </Column>
+  ) : (
+    <EmptyState
+      icon={faLinkSlash}
+      title={errorTitle}
+      message={errorMessage}
+      actions={[{label: t('common.retry'), isBusy: isLoading, onPress: retry}]}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import {Callout} from '@components/molecules/Callout';
+import {EmptyState} from '@components/molecules/EmptyState';
+import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
+import {useOpenSignIn} from '@hooks/account/useOpenSignIn';
+import {useLogbook} from '@hooks/useLogbook';
+import {useTranslation} from 'react-i18next';
+
+export function SignedOutState() {
+  const {t} = useTranslation();
+  const openSignIn = useOpenSignIn();
+  const isStopPending = useLogbook(state => state.isStopSharingPending);
+  return (
+    <>
+      {isStopPending && (
+        <Callout tone="amber" message={t('unit.signedOut.stopPending')} />
+      )}
+      <EmptyState
+        icon={faUsers}
+        title={t('unit.signedOut.title')}
+        message={t('unit.signedOut.message')}
+        actions={[{label: t('account.signIn'), onPress: openSignIn}]}
+      />
+    </>
+  );
+}
