@@ -9,8 +9,8 @@ import {
   type LogbookRecord,
   type RecordChange,
   type RestorePlan,
+  type ImportJob,
 } from '@bladetime/core';
-import type {ImportJob} from '@db/documents/importJobs';
 import type {StoredEntry} from '@db/storedRecord';
 import {v4 as generateUuid} from 'uuid';
 import type {Logbook} from './Logbook';

@@ -11,8 +11,8 @@ import {
   type ImportTotals,
   type ParsedImport,
   type RejectedRow,
+  type ImportJob,
 } from '@bladetime/core';
-import type {ImportJob} from '@db/documents/importJobs';
 import {v4 as generateUuid} from 'uuid';
 import {buildMissingAirframeDrafts} from './airframeDrafts';
 import type {Edit, Logbook} from './Logbook';

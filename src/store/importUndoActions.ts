@@ -3,8 +3,8 @@ import {
   type Airframe,
   type DraftChange,
   type Flight,
+  type ImportJob,
 } from '@bladetime/core';
-import type {ImportJob} from '@db/documents/importJobs';
 import type {Edit, Logbook} from './Logbook';
 import type {LogbookState} from './logbookState';
 

@@ -1,12 +1,7 @@
 import {utf8toString, utf8toStringLoose} from '@exodus/bytes/utf8.js';
 import {z} from 'zod';
-import {IMPORT_SOURCE_TYPES} from '../import';
-import {
-  getRecordKey,
-  recordChangeSchema,
-  recordIdSchema,
-  timestampSchema,
-} from '../records';
+import {importJobSchema} from '../import';
+import {getRecordKey, recordChangeSchema, timestampSchema} from '../records';
 
 const FORMAT_NAME = 'bladetime-backup';
 const FORMAT_VERSION = 1;
@@ -15,21 +10,6 @@ const SIGNATURE_BYTE_COUNT = 100;
 
 /** Several times the size of a 30,000-flight backup. */
 export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
-
-const rowCountSchema = z.int().min(0);
-
-const importJobSchema = z.object({
-  id: recordIdSchema,
-  sourceType: z.enum(IMPORT_SOURCE_TYPES),
-  fileName: z.string(),
-  rowsTotal: rowCountSchema,
-  rowsImported: rowCountSchema,
-  rowsDuplicate: rowCountSchema,
-  rowsError: rowCountSchema,
-  replacedFlightIds: z.array(recordIdSchema).readonly(),
-  addedAirframeIds: z.array(recordIdSchema).readonly(),
-  createdAt: timestampSchema,
-});
 
 const headerSchema = z.object({
   format: z.literal(FORMAT_NAME),

@@ -17,6 +17,7 @@ export {formatCsv} from './csv/formatCsv';
 export * from './csv/templates';
 export * from './file/ImportFileError';
 export * from './file/readImportTable';
+export * from './importJob';
 export * from './importOptions';
 export * from './plan/deriveFlightIds';
 export * from './plan/matchStoredFlights';

@@ -1,5 +1,5 @@
+import type {ImportJob} from '@bladetime/core';
 import type {AccountDocument} from './account';
-import type {ImportJob} from './importJobs';
 import {DEFAULT_PREFERENCES, type Preferences} from './preferences';
 import {DEFAULT_UNIT_DOCUMENTS, type UnitDocuments} from './unit';
 

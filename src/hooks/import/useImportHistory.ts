@@ -1,5 +1,5 @@
+import type {ImportJob} from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
-import type {ImportJob} from '@db/documents/importJobs';
 import {t} from '@i18n/i18n';
 import {undoImport} from '@store/importUndoActions';
 import {useState} from 'react';

@@ -1,5 +1,4 @@
-import {formatDate, toCalendarDate} from '@bladetime/core';
-import type {ImportJob} from '@db/documents/importJobs';
+import {formatDate, toCalendarDate, type ImportJob} from '@bladetime/core';
 import type {UndoTarget} from '@hooks/import/useImportHistory';
 import {t} from '@i18n/i18n';
 
