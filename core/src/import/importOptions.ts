@@ -21,12 +21,16 @@ export interface ImportOptions {
 }
 
 export function createImportOptions(table: ImportTable): ImportOptions {
+  const {headers, format} = table;
+  const mapping = inferConditionColumn(
+    table,
+    detectColumnMapping(headers, format),
+  );
+  const hasArmyLayout =
+    format.name === 'spreadsheet' && mapping.includes('condition');
   return {
-    sourceType: table.format.sourceType,
-    mapping: inferConditionColumn(
-      table,
-      detectColumnMapping(table.headers, table.format),
-    ),
+    sourceType: hasArmyLayout ? 'flightRecords' : format.sourceType,
+    mapping,
     dateOrder: null,
     defaultAirframe: null,
     simulatorAirframes: {},

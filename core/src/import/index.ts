@@ -9,7 +9,7 @@ export {
   type ImportSourceType,
 } from './columns/fileFormats';
 export {
-  findUnmappedHoursHeader,
+  findUnmappedHoursColumn,
   sampleColumnValues,
 } from './columns/columnValues';
 export {buildFlightCsvRows} from './csv/flightCsv';
@@ -29,4 +29,5 @@ export type {ParsedImport, RejectedRow} from './rows/parseImportRows';
 export type {RowErrorReason} from './rows/RowError';
 export {completeTask, type Task} from './task';
 export type {AmbiguousDate} from './values/detectDateOrder';
+export {truncateText} from './values/fitFreeText';
 export type {DateOrder} from './values/parseDate';

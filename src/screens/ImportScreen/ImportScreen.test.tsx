@@ -5,15 +5,10 @@ import {
   buildProfile,
 } from '../../../dev/testing/builders';
 import {buildPickedFile} from '../../../dev/testing/createTestDevice';
-import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
+import {renderApp} from '../../../dev/testing/renderApp';
+import {pressControl} from '../../../dev/testing/settingsScreenActions';
 
 const HEADER = 'Date,Aircraft,Mission,Day';
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await flushUpdates();
-  await flushUpdates();
-}
 
 async function openImport() {
   const device = await renderApp({
@@ -21,22 +16,22 @@ async function openImport() {
     airframes: [buildAirframe()],
     flights: [buildFlight()],
   });
-  await pressControl('Settings', 'tab');
-  await pressControl(/^Import/);
+  await pressControl('tab', 'Settings');
+  await pressControl('button', /^Import/);
   return device;
 }
 
 async function openFile(...lines) {
   const device = await openImport();
   device.files.pickedFile = buildPickedFile('flights.csv', lines.join('\n'));
-  await pressControl('Choose a file');
+  await pressControl('button', 'Choose a file');
   return device;
 }
 
 it('shares a blank template', async () => {
   const {files} = await openImport();
 
-  await pressControl('Share the Army flight records template');
+  await pressControl('button', 'Share the Army flight records template');
 
   expect(files.sharedFiles).toMatchObject([
     {
@@ -54,7 +49,7 @@ it('refuses an oversized file without reading it', async () => {
     readBytes: jest.fn(),
   };
 
-  await pressControl('Choose a file');
+  await pressControl('button', 'Choose a file');
 
   expect(screen.getByText(/larger than 20 MB/)).toBeTruthy();
   expect(files.pickedFile.readBytes).not.toHaveBeenCalled();
@@ -63,10 +58,10 @@ it('refuses an oversized file without reading it', async () => {
 it('previews once an unknown column is mapped', async () => {
   await openFile('Date,Aircraft,Tubes', '2026-04-07,UH-60M,1.5');
 
-  await pressControl('Match columns');
-  await pressControl(/^Tubes/);
-  await pressControl('NVG', 'radio');
-  await pressControl('Done');
+  await pressControl('button', 'Match columns');
+  await pressControl('button', /^Tubes/);
+  await pressControl('radio', 'NVG');
+  await pressControl('button', 'Done');
 
   expect(screen.getByText('NVG 1.5')).toBeTruthy();
 });
@@ -78,6 +73,22 @@ it('asks about an unknown column that holds hours', async () => {
   );
 
   expect(screen.getByText('Does “Tubes” hold flight time?')).toBeTruthy();
+});
+
+it('asks about a column of hours with no header', async () => {
+  await openFile('Date,Aircraft,Day,', '2026-04-07,UH-60M,1.0,1.5');
+
+  expect(screen.getByText('Does “Column 4” hold flight time?')).toBeTruthy();
+});
+
+it('imports a flight with long remarks and says that they are cut', async () => {
+  await openFile(
+    'Date,Aircraft,Day,Remarks',
+    `2026-04-07,UH-60M,1.0,${'x'.repeat(501)}`,
+  );
+
+  expect(screen.getByText(/remarks are cut to 500 characters/)).toBeTruthy();
+  expect(screen.getByRole('button', {name: 'Import 1 flight'})).toBeEnabled();
 });
 
 it('says what it adds, rounds and leaves out', async () => {
@@ -101,8 +112,8 @@ it('says what it adds, rounds and leaves out', async () => {
 it('switches the date order', async () => {
   await openFile(HEADER, '4/7/26,UH-60M,,1.5');
 
-  await pressControl(/^Dates are read month first/);
-  await pressControl(/^Day first/, 'radio');
+  await pressControl('button', /^Dates are read month first/);
+  await pressControl('radio', /^Day first/);
 
   expect(screen.getByText('4 Jul 2026 · UH-60M')).toBeTruthy();
 });
@@ -110,9 +121,9 @@ it('switches the date order', async () => {
 it('takes a typed airframe for rows with none', async () => {
   await openFile('Date,Day', '2026-04-07,1.5');
 
-  await pressControl(/^Which airframe for rows with none/);
+  await pressControl('button', /^Which airframe for rows with none/);
   fireEvent.changeText(screen.getByLabelText('Another airframe'), 'ch47f');
-  await pressControl('Use this airframe');
+  await pressControl('button', 'Use this airframe');
 
   expect(screen.getByText('7 Apr 2026 · CH-47F')).toBeTruthy();
 });
@@ -124,8 +135,8 @@ it('asks which person is the user', async () => {
     '12 May 26,UH-60M,PILOT B,NG,2.0',
   );
 
-  await pressControl(/^Which one is you/);
-  await pressControl('PILOT B', 'radio');
+  await pressControl('button', /^Which one is you/);
+  await pressControl('radio', 'PILOT B');
 
   expect(screen.getByText('NVG 2.0')).toBeTruthy();
   expect(screen.getByRole('button', {name: 'Import 1 flight'})).toBeEnabled();
@@ -137,8 +148,8 @@ it('imports a duplicate once it is ticked', async () => {
     screen.getByRole('button', {name: 'Nothing to import'}),
   ).toBeDisabled();
 
-  await pressControl(/Line 2/, 'checkbox');
-  await pressControl('Import 1 flight');
+  await pressControl('checkbox', /Line 2/);
+  await pressControl('button', 'Import 1 flight');
 
   expect(screen.getByText('1 imported, 0 duplicates, 0 errors')).toBeTruthy();
 });
@@ -146,8 +157,8 @@ it('imports a duplicate once it is ticked', async () => {
 it('replaces a day with the rows of the file on request', async () => {
   await openFile(HEADER, '2027-01-07,UH-60M,Training,2.0');
 
-  await pressControl('Use the file’s', 'radio');
-  await pressControl('Import 1 flight');
+  await pressControl('radio', 'Use the file’s');
+  await pressControl('button', 'Import 1 flight');
 
   expect(
     screen.getByText('One of your flights is replaced. Undo brings it back.'),
@@ -158,7 +169,7 @@ it('keeps the preview when the write fails', async () => {
   const {deviceStore} = await openFile(HEADER, '2026-04-07,UH-60M,,1.5');
   deviceStore.setState({isStorageFull: true});
 
-  await pressControl('Import 1 flight');
+  await pressControl('button', 'Import 1 flight');
 
   expect(screen.getByText(/could not be saved/)).toBeTruthy();
   expect(screen.getByRole('button', {name: 'Import 1 flight'})).toBeEnabled();

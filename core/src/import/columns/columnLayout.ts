@@ -1,3 +1,4 @@
+import {TIME_CATEGORIES, type TimeCategory} from '../../records';
 import {IMPORT_FIELDS, type ImportField} from './columnAliases';
 import {findColumns, type ColumnMapping} from './columnMapping';
 
@@ -8,6 +9,8 @@ export interface ColumnLayout {
   columns: ColumnIndexes;
   /** The duty, condition, hours and seat columns of each group. Empty when hours are by category. */
   conditionGroups: ColumnIndexes[];
+  /** The time categories that have a column of their own. */
+  mappedCategories: TimeCategory[];
 }
 
 export function buildColumnLayout(mapping: ColumnMapping): ColumnLayout {
@@ -30,6 +33,7 @@ export function buildColumnLayout(mapping: ColumnMapping): ColumnLayout {
         seat: selectColumn(seatColumns, groupIndex),
       }),
     ),
+    mappedCategories: TIME_CATEGORIES.filter(field => mapping.includes(field)),
   };
 }
 

@@ -58,6 +58,7 @@ it.each([
   [[null, 'total'], 'dateUnmapped'],
   [['date', 'condition'], 'hoursUnmapped'],
   [['date', 'condition', 'total', 'nvg'], 'conditionWithCategories'],
+  [['date', 'condition', 'total', 'simulator'], null],
   [['date', 'condition', 'total', 'condition'], 'unpairedHours'],
 ])('validates %j as %s', (mapping, code) => {
   expect(validateColumnMapping(mapping)).toBe(code);

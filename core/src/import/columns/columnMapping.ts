@@ -33,6 +33,10 @@ const CATEGORY_FIELDS: ColumnMapping = [
   ...TIME_CATEGORIES,
   'nightIncludingAided',
 ];
+const BASE_CONDITION_FIELDS: ColumnMapping = [
+  ...BASE_CONDITIONS,
+  'nightIncludingAided',
+];
 
 function indexAliases(
   ...aliasTables: FileFormat['aliases'][]
@@ -86,21 +90,15 @@ function matchHeaders(
   });
 }
 
-/** Maps columns by their headers. Hours come from a condition column or from category columns, never both. */
+/** Maps columns by their headers. Columns such as Day and NVG take precedence over a condition column. */
 export function detectColumnMapping(
   headers: readonly string[],
   format: FileFormat,
 ): ColumnMapping {
   const mapping = matchHeaders(headers, format);
-  if (!mapping.includes('condition')) {
-    return mapping;
-  }
-  const unusedFields: ColumnMapping = BASE_CONDITIONS.some(field =>
-    mapping.includes(field),
-  )
-    ? ['condition']
-    : CATEGORY_FIELDS;
-  return mapping.map(field => (unusedFields.includes(field) ? null : field));
+  return hasBaseConditionColumns(mapping)
+    ? mapping.map(field => (field === 'condition' ? null : field))
+    : mapping;
 }
 
 /** Assigns `field` to a column. A field that cannot repeat leaves the column that had it. */
@@ -130,22 +128,26 @@ export function findColumns(
   );
 }
 
-export function hasCategoryColumns(mapping: ColumnMapping): boolean {
-  return mapping.some(field => CATEGORY_FIELDS.includes(field));
+export function hasBaseConditionColumns(mapping: ColumnMapping): boolean {
+  return mapping.some(field => BASE_CONDITION_FIELDS.includes(field));
 }
 
 /** Returns why no flight can be read with `mapping`, or null. */
 export function validateColumnMapping(
   mapping: ColumnMapping,
 ): MappingErrorCode | null {
-  const hasCategories = hasCategoryColumns(mapping);
+  const hasCategories = mapping.some(field => CATEGORY_FIELDS.includes(field));
   const conditionCount = findColumns(mapping, 'condition').length;
   const totalCount = findColumns(mapping, 'total').length;
 
   if (!mapping.includes('date')) {
     return 'dateUnmapped';
   }
-  if (conditionCount > 0 && hasCategories) {
+  // A column such as Hood or Sim cannot be assigned to one of several condition groups.
+  if (
+    (conditionCount === 1 && hasBaseConditionColumns(mapping)) ||
+    (conditionCount > 1 && hasCategories)
+  ) {
     return 'conditionWithCategories';
   }
   if (totalCount === 0) {

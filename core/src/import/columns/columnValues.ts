@@ -3,39 +3,27 @@ import {parseConditionSymbol} from '../values/armySymbols';
 import {readCell} from './columnLayout';
 import {
   findHeaderField,
-  hasCategoryColumns,
+  hasBaseConditionColumns,
   remapColumn,
   type ColumnMapping,
 } from './columnMapping';
 
-const SAMPLE_ROW_COUNT = 200;
+const SAMPLE_ROW_COUNT = 300;
 
 /** Whole numbers are left out, because they are usually counts of landings or approaches. */
 const FRACTIONAL_HOURS = /^\d?[.,:]\d\d?$/;
 
-/** Returns a column's distinct non-blank values in the first rows. */
+/** Returns a column's distinct non-blank values, from rows spread over the whole table. */
 export function sampleColumnValues(
   {rows}: ImportTable,
   columnIndex: number,
 ): string[] {
-  const values = rows
-    .slice(0, SAMPLE_ROW_COUNT)
-    .map(({cells}) => readCell(cells, columnIndex));
-  return [...new Set(values)].filter(Boolean);
-}
-
-/** Returns the index of the first unmapped column with an unknown header and matching values, or -1. */
-function findUnknownColumn(
-  table: ImportTable,
-  mapping: ColumnMapping,
-  isMatch: (values: string[]) => boolean,
-): number {
-  return table.headers.findIndex(
-    (header, index) =>
-      mapping[index] === null &&
-      !findHeaderField(header) &&
-      isMatch(sampleColumnValues(table, index)),
-  );
+  const step = Math.ceil(rows.length / SAMPLE_ROW_COUNT);
+  const values = new Set<string>();
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += step) {
+    values.add(readCell(rows[rowIndex]?.cells ?? [], columnIndex));
+  }
+  return [...values].filter(Boolean);
 }
 
 /** A lone letter proves nothing: a column of N can mean "no". */
@@ -48,25 +36,36 @@ export function inferConditionColumn(
   table: ImportTable,
   mapping: ColumnMapping,
 ): ColumnMapping {
-  if (mapping.includes('condition') || hasCategoryColumns(mapping)) {
+  if (mapping.includes('condition') || hasBaseConditionColumns(mapping)) {
     return mapping;
   }
-  const columnIndex = findUnknownColumn(table, mapping, areConditionSymbols);
+  const columnIndex = table.headers.findIndex(
+    (header, index) =>
+      mapping[index] === null &&
+      !findHeaderField(header) &&
+      areConditionSymbols(sampleColumnValues(table, index)),
+  );
   return columnIndex === -1
     ? mapping
     : remapColumn(mapping, columnIndex, 'condition');
 }
 
-/** Returns the first unknown header of a hand-made spreadsheet whose column looks like hours. */
-export function findUnmappedHoursHeader(
+/** Returns the index of the first column that looks like hours and is not imported, or -1. */
+export function findUnmappedHoursColumn(
   table: ImportTable,
   mapping: ColumnMapping,
-): string | undefined {
-  if (table.format.name !== 'spreadsheet') {
-    return undefined;
+): number {
+  // A logbook app's other columns, such as PIC and cross-country, repeat the total.
+  const {name, sourceType} = table.format;
+  if (sourceType === 'otherLogbook' && name !== 'spreadsheet') {
+    return -1;
   }
-  const columnIndex = findUnknownColumn(table, mapping, values =>
-    values.some(value => FRACTIONAL_HOURS.test(value)),
+  return table.headers.findIndex(
+    (header, index) =>
+      mapping[index] === null &&
+      findHeaderField(header) !== 'total' &&
+      sampleColumnValues(table, index).some(value =>
+        FRACTIONAL_HOURS.test(value),
+      ),
   );
-  return table.headers[columnIndex] || undefined;
 }

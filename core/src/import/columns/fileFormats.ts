@@ -24,7 +24,10 @@ export interface FileFormat {
   aliases: Partial<Record<ImportField, string[]>>;
 }
 
-/** In order of precedence. */
+/**
+ * In order of precedence. `Aircraft ID` and `Total Time` alone identify no app: an aviator's own
+ * spreadsheet can have both, and its Night is unaided.
+ */
 const FILE_FORMATS: FileFormat[] = [
   {
     name: 'bladetime',
@@ -55,7 +58,7 @@ const FILE_FORMATS: FileFormat[] = [
     name: 'logTen',
     sourceType: 'otherLogbook',
     signatures: [
-      ['Aircraft Type', 'Total Time', 'Aircraft ID'],
+      ['Aircraft Type', 'Total Time', 'Aircraft ID', 'NVG'],
       ['Aircraft Type', 'Total Time', 'Sim Inst'],
       ['Aircraft Type', 'Total Time', 'Actual Inst'],
       ['flight_totalTime'],
@@ -76,7 +79,11 @@ const FILE_FORMATS: FileFormat[] = [
   {
     name: 'foreFlight',
     sourceType: 'otherLogbook',
-    signatures: [['AircraftID', 'TotalTime']],
+    signatures: [
+      ['AircraftID', 'TotalTime', 'NVG'],
+      ['AircraftID', 'TotalTime', 'SimulatedFlight'],
+      ['AircraftID', 'TotalTime', 'PilotComments'],
+    ],
     aliases: {
       tail: ['AircraftID'],
       total: ['TotalTime'],

@@ -1,6 +1,6 @@
 import {formatCsv} from './formatCsv';
 
-const FORM_2408_GROUP = ['DS', 'FS', 'HR', 'S'];
+export const FORM_2408_GROUP = ['DS', 'FS', 'HR', 'S'];
 
 const TEMPLATE_HEADERS = {
   flightRecords: [

@@ -5,6 +5,7 @@ import {completeTask, type Task} from '../task';
 import {ImportFileError} from './ImportFileError';
 import {locateTable} from './locateTable';
 import {readAircraftTable} from './readAircraftTable';
+import {splitHeader} from './splitHeader';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 const MAX_ROW_COUNT = 50_000;
@@ -62,9 +63,9 @@ export function* readImportTable(bytes: Uint8Array): Task<ImportTable> {
     startIndex,
     MAX_ROW_COUNT + 2,
   );
-  const headers =
-    tableRows[0]?.cells.map(cell => (hasHeader ? cell.trim() : '')) ?? [];
-  const rows = hasHeader ? tableRows.slice(1) : tableRows;
+  const {headers, rows} = hasHeader
+    ? splitHeader(tableRows)
+    : {headers: tableRows[0]?.cells.map(() => '') ?? [], rows: tableRows};
   if (rows.length === 0 || rows.length > MAX_ROW_COUNT) {
     throw new ImportFileError(
       rows.length === 0 ? 'noRows' : 'tooManyRows',

@@ -12,6 +12,7 @@ export interface ImportTotals {
   durationTenths: DurationTenths;
   airframeNames: AirframeNames;
   addsInstrumentToDay: boolean;
+  truncatedRemarksCount: number;
 }
 
 export function summarizeCandidates(
@@ -39,5 +40,8 @@ export function summarizeCandidates(
     addsInstrumentToDay: candidates.some(
       candidate => candidate.addsInstrumentToDay,
     ),
+    truncatedRemarksCount: candidates.filter(
+      candidate => candidate.hasTruncatedRemarks,
+    ).length,
   };
 }

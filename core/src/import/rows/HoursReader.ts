@@ -1,3 +1,4 @@
+import {readCell} from '../columns/columnLayout';
 import {parseHours} from '../values/parseHours';
 import {RowError} from './RowError';
 
@@ -6,6 +7,11 @@ export class HoursReader {
   /** How many of the cells read so far were rounded to a tenth. */
   roundedCount = 0;
   private readonly cache = new Map<string, ReturnType<typeof parseHours>>();
+  private readonly headers: readonly string[];
+
+  constructor(headers: readonly string[]) {
+    this.headers = headers;
+  }
 
   /** Returns null for a blank cell or an unmapped field. Throws a `RowError` for other text. */
   readTenths(
@@ -22,7 +28,8 @@ export class HoursReader {
       this.cache.set(cell, hours);
     }
     if (hours === 'invalid') {
-      throw new RowError({code: 'hoursInvalid', text: cell.trim()});
+      const header = readCell(this.headers, columnIndex);
+      throw new RowError({code: 'hoursInvalid', text: cell.trim(), header});
     }
     if (hours === 'blank') {
       return null;

@@ -1,8 +1,7 @@
 import type {CalendarDate} from '../../calendar';
 import type {TimeCategory} from '../../records';
 
-export type LimitedTextField =
-  'airframe' | 'tail' | 'mission' | 'dutyPosition' | 'tag' | 'remarks';
+export type LimitedTextField = 'airframe' | 'tail' | 'dutyPosition' | 'tag';
 
 /** Why a row cannot be imported. Screens translate it. */
 export type RowErrorReason =
@@ -21,12 +20,12 @@ export type RowErrorReason =
       code:
         | 'dateInvalid'
         | 'dateOrderMismatch'
-        | 'hoursInvalid'
         | 'conditionInvalid'
         | 'conditionWithoutHours'
         | 'simulatorUnassigned';
       text: string;
     }
+  | {code: 'hoursInvalid'; text: string; header: string}
   | {code: 'dateInFuture' | 'dateTooOld'; date: CalendarDate}
   | {
       code: 'durationOutOfRange';

@@ -4,8 +4,6 @@ import {
   getTotalTenths,
   MAX_AIRFRAME_NAME_LENGTH,
   MAX_DUTY_POSITION_LENGTH,
-  MAX_MISSION_LENGTH,
-  MAX_REMARKS_LENGTH,
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
   MAX_TAIL_LENGTH,
@@ -18,10 +16,8 @@ import {RowError, type LimitedTextField, type RowErrorReason} from './RowError';
 const MAX_LENGTHS: Record<LimitedTextField, number> = {
   airframe: MAX_AIRFRAME_NAME_LENGTH,
   tail: MAX_TAIL_LENGTH,
-  mission: MAX_MISSION_LENGTH,
   dutyPosition: MAX_DUTY_POSITION_LENGTH,
   tag: MAX_TAG_LENGTH,
-  remarks: MAX_REMARKS_LENGTH,
 };
 
 function toRowErrorReason(
@@ -69,9 +65,7 @@ export function assertValidCandidate(
   }
   assertTextLength('airframe', airframeName);
   assertTextLength('tail', flight.tail ?? '');
-  assertTextLength('mission', flight.mission);
   assertTextLength('dutyPosition', flight.dutyPosition);
-  assertTextLength('remarks', flight.remarks);
   flight.tags.forEach(tag => assertTextLength('tag', tag));
   if (flight.tags.length > MAX_TAG_COUNT) {
     throw new RowError({code: 'tooManyTags', tagCount: flight.tags.length});

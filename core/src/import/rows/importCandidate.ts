@@ -24,6 +24,7 @@ export interface ImportCandidate {
   importHash: string;
   /** The file lists hood or weather beside day, and `flight` also counts it as day. */
   addsInstrumentToDay: boolean;
+  hasTruncatedRemarks: boolean;
 }
 
 /**

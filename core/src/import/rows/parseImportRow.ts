@@ -4,6 +4,7 @@ import {readCell} from '../columns/columnLayout';
 import {hasText, type CsvRow} from '../csv/parseCsvLines';
 import {parseTagList} from '../csv/tagList';
 import {parseMissionSymbol} from '../values/armySymbols';
+import {fitFreeText} from '../values/fitFreeText';
 import {parseTail} from '../values/parseTail';
 import {assertValidCandidate} from './assertValidCandidate';
 import {
@@ -65,6 +66,10 @@ export function parseImportRow(
     options.sourceType === 'otherLogbook'
       ? undefined
       : parseMissionSymbol(missionText);
+  const {mission, remarks, hasTruncatedRemarks} = fitFreeText(
+    missionSymbol?.mission ?? missionText,
+    readText(cells, columns.remarks, context),
+  );
   const rowTags = airframe.seatTags.concat(
     missionSymbol?.tag ?? [],
     parseTagList(readText(cells, columns.tags, context)),
@@ -88,12 +93,12 @@ export function parseImportRow(
       date,
       airframeId: airframe.id,
       tail: (context.isVerbatim ? tail : parseTail(tail)) || null,
-      mission: missionSymbol?.mission ?? missionText,
+      mission,
       dutyPosition: segment.dutyPosition,
       durationTenths,
       simulatorCondition: segment.simulatorCondition,
       tags: normalizeTags(rowTags.concat(segment.tags)),
-      remarks: readText(cells, columns.remarks, context),
+      remarks,
     };
     const candidate: ImportCandidate = {
       line,
@@ -102,6 +107,7 @@ export function parseImportRow(
       airframeName: airframe.name,
       importHash: computeImportHash(flight),
       addsInstrumentToDay: segment.addsInstrumentToDay ?? false,
+      hasTruncatedRemarks,
     };
     assertValidCandidate(candidate, context.dateLimits);
     return candidate;

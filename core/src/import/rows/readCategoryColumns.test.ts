@@ -13,6 +13,12 @@ describe('spreadsheets', () => {
       {day: 15, nightUnaided: 5, nvg: 10},
     ],
     [
+      'reads Night as unaided beside headers that logbook apps also use',
+      'Aircraft ID,Total Time,Night,NG',
+      '20001,2.0,0.5,1.5',
+      {nightUnaided: 5, nvg: 15},
+    ],
+    [
       'adds hood and weather to reach the total',
       'Day,Hood,Wx,Total',
       '0.5,1.2,0.3,2.0',

@@ -147,3 +147,32 @@ describe('DA Form 2408-12', () => {
     ).toHaveLength(3);
   });
 });
+
+it.each([
+  ['NG,1.5,1.5,', {simulator: 15}, 'nvg'],
+  ['H,,2.0,', {simulator: 20}, 'hood'],
+  ['D,1.5,,0.5', {day: 15, hood: 5}, null],
+])(
+  'reads the Sim and Hood columns beside a condition in %s',
+  (cells, duration, simulatorCondition) => {
+    const {flights} = previewLines([
+      'Date,Aircraft,Condition,Hours,Sim,Hood',
+      `2026-04-07,UH-60M,${cells}`,
+    ]);
+
+    expect(flights).toMatchObject([
+      {durationTenths: createDuration(duration), simulatorCondition},
+    ]);
+  },
+);
+
+it('expands mission symbols in a spreadsheet with a condition column', () => {
+  const {flights} = previewLines([
+    'Date,Aircraft,Mode,Mission,Hours',
+    '2026-04-07,UH-60M,NG,C,1.5',
+  ]);
+
+  expect(flights).toMatchObject([
+    {mission: 'Combat', durationTenths: {combat: 15}},
+  ]);
+});

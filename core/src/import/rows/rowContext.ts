@@ -39,7 +39,8 @@ export function* buildRowContext(
   options: ImportOptions,
   today: CalendarDate,
 ): Task<RowContext> {
-  const {columns, conditionGroups} = buildColumnLayout(options.mapping);
+  const layout = buildColumnLayout(options.mapping);
+  const {columns} = layout;
   const datesByText = new Map<string, ParsedDate | null>();
   const peopleByKey = new Map<string, string>();
 
@@ -57,17 +58,16 @@ export function* buildRowContext(
   const {dateOrder, ambiguousDate} = detectDateOrder(datesByText);
   const isVerbatim = table.format.name === 'bladetime';
   return {
+    ...layout,
     table,
     options,
-    columns,
-    conditionGroups,
     isVerbatim,
     dateLimits: getFlightDateLimits(today),
     datesByText,
     dateOrder: (ambiguousDate && options.dateOrder) ?? dateOrder,
     ambiguousDate,
     people: peopleByKey.size > 1 ? [...peopleByKey.values()] : [],
-    hoursReader: new HoursReader(),
+    hoursReader: new HoursReader(table.headers),
     airframeResolver: new AirframeResolver(options, isVerbatim),
   };
 }

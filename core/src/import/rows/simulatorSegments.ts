@@ -17,12 +17,17 @@ const CONDITIONS_BY_PRECEDENCE: readonly Condition[] = [
   'day',
 ];
 
-/** Drops the aircraft time of `segment`. A condition is kept only when it covers the whole session. */
-export function keepSimulatorTime(segment: FlightSegment): FlightSegment {
-  const {durationTenths, simulatorCondition} = segment;
+/** Drops a segment's aircraft time. A condition is kept only when it covers the whole session. */
+export function keepSimulatorTime({
+  dutyPosition,
+  durationTenths,
+  simulatorCondition,
+  tags,
+}: FlightSegment): FlightSegment {
   const {simulator} = durationTenths;
   return {
-    ...segment,
+    dutyPosition,
+    tags,
     durationTenths: createDuration({simulator}),
     simulatorCondition:
       simulatorCondition ??

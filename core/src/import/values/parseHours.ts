@@ -6,9 +6,11 @@ interface ParsedHours {
 const BLANK_HOURS = /^(?:[-\u2010-\u2015]*|n\/?a)$/i;
 const DECIMAL_HOURS =
   /^((?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]0?\d)?)\s*(?:h|hrs?|hours?)?$/i;
-/** `1:30`, `1:30:00`, `1+30` and `1h 30m`. */
-const HOURS_AND_MINUTES =
-  /^(\d*)(?:[:+]|\s?h\s?)([0-5]\d)(?::([0-5]\d)|\s?m|\s?min)?$/i;
+/** `1:30`, `1:30:00`, `1+30` and `1h30`. */
+const CLOCK_HOURS = /^(\d*)(?:[:+]|\s?h\s?)([0-5]\d)(?::([0-5]\d))?$/i;
+/** `1h 6m` and `48m`, which is how Numbers saves a duration. */
+const HOURS_WITH_UNITS =
+  /^(?:(\d+)\s?h(?:rs?)?\s?)?(\d+)\s?m(?:ins?)?(?:\s?(\d+)s)?$/i;
 
 const MAX_HOURS_LENGTH = 30;
 const SECONDS_PER_TENTH = 360;
@@ -30,9 +32,9 @@ export function parseHours(text: string): ParsedHours | 'blank' | 'invalid' {
   if (decimal) {
     return roundTenths(Number(decimal.replace(',', '.')) * 10);
   }
-  const match = HOURS_AND_MINUTES.exec(text);
+  const match = CLOCK_HOURS.exec(text) ?? HOURS_WITH_UNITS.exec(text);
   if (match) {
-    const [, hours, minutes, seconds = 0] = match;
+    const [, hours = 0, minutes, seconds = 0] = match;
     const totalSeconds =
       Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
     return roundTenths(totalSeconds / SECONDS_PER_TENTH);

@@ -6,7 +6,7 @@ import {
 } from '@bladetime/core';
 import type {Option} from '@components/molecules/option';
 import {t} from '@i18n/i18n';
-import {truncateText} from './rowErrorMappers';
+import {truncateCell} from './rowErrorMappers';
 
 const SAMPLE_VALUE_COUNT = 2;
 
@@ -18,18 +18,23 @@ const DESCRIBED_FIELDS = [
   'person',
 ] as const;
 
-/** Returns each column's header and first values. */
+export function getColumnTitle({headers}: ImportTable, index: number): string {
+  return (
+    truncateCell(headers[index] ?? '') ||
+    t('import.columns.unnamed', {number: index + 1})
+  );
+}
+
+/** Returns each column's title and sample values. */
 export function describeColumns(
   table: ImportTable,
 ): {title: string; sample: string}[] {
-  return table.headers.map((header, index) => {
+  return table.headers.map((_header, index) => {
     const values = sampleColumnValues(table, index);
     return {
-      title:
-        truncateText(header) ||
-        t('import.columns.unnamed', {number: index + 1}),
+      title: getColumnTitle(table, index),
       sample:
-        truncateText(values.slice(0, SAMPLE_VALUE_COUNT).join(' · ')) ||
+        truncateCell(values.slice(0, SAMPLE_VALUE_COUNT).join(' · ')) ||
         t('import.columns.empty'),
     };
   });

@@ -1,14 +1,19 @@
-import type {Airframe, ColumnMapping, ImportTable} from '@bladetime/core';
+import {
+  MAX_REMARKS_LENGTH,
+  type Airframe,
+  type ColumnMapping,
+  type ImportTable,
+} from '@bladetime/core';
 import type {PlannedImport} from '@hooks/import/useImportReview';
 import {t} from '@i18n/i18n';
-import {truncateText} from './rowErrorMappers';
+import {truncateCell} from './rowErrorMappers';
 
 const MAX_LISTED_NAME_COUNT = 6;
 
 function formatNames(allNames: readonly string[]): string {
   const names = allNames
     .slice(0, MAX_LISTED_NAME_COUNT)
-    .map(name => truncateText(name))
+    .map(name => truncateCell(name))
     .join(', ');
   const count = allNames.length - MAX_LISTED_NAME_COUNT;
   return count > 0 ? t('import.listWithMore', {names, count}) : names;
@@ -45,6 +50,14 @@ export function listNotices(
     plan.addedCandidates.length > plan.importedRowCount &&
       t('import.notice.splitRows'),
     totals.addsInstrumentToDay && t('import.notice.instrumentAddedToDay'),
+    mapping.includes('nightIncludingAided') &&
+      totals.durationTenths.nvg + totals.durationTenths.nvs > 0 &&
+      t('import.notice.nightIncludesAided'),
+    totals.truncatedRemarksCount > 0 &&
+      t('import.notice.truncated', {
+        count: totals.truncatedRemarksCount,
+        max: MAX_REMARKS_LENGTH,
+      }),
     preview.roundedValueCount > 0 &&
       t('import.notice.rounded', {count: preview.roundedValueCount}),
     preview.otherPersonRowCount > 0 &&

@@ -12,7 +12,7 @@ it.each([
   ],
   ['2026-04-07,,1.0', 'This row has no airframe.'],
   ['2026-04-07,UH-60M,26.0', 'Day is 26.0. The most is 24.0.'],
-  ['2026-04-07,UH-60M,-1', '“-1” is not a number of hours.'],
+  ['2026-04-07,UH-60M,-1', '“-1” under Day is not a number of hours.'],
   ['2026-04-07,UH-60M,0', 'This row has no hours.'],
   [
     '2026-04-07,UH-60M,2.0,,,3.5',
@@ -24,8 +24,8 @@ it.each([
   ],
   ['2026-04-07,UH-60M,1.0,,1.5', 'Combat is 1.5, more than the total of 1.0.'],
   [
-    `2026-04-07,UH-60M,1.0,,,,${'x'.repeat(61)}`,
-    'The mission has 61 characters. The most is 60.',
+    `2026-04-07,${'X'.repeat(21)},1.0`,
+    'The airframe has 21 characters. The most is 20.',
   ],
   [
     '2026-04-07,UH-60M,1,5,,,,Hoist',

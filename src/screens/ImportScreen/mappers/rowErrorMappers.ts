@@ -4,6 +4,7 @@ import {
   MAX_FLIGHT_AGE_YEARS,
   MAX_FLIGHT_TENTHS,
   MAX_TAG_COUNT,
+  truncateText,
   type RejectedRow,
   type RowErrorReason,
 } from '@bladetime/core';
@@ -13,11 +14,8 @@ const MAX_CELL_LENGTH = 40;
 const MAX_ROW_TEXT_LENGTH = 160;
 
 /** A cell can be as long as the file. */
-export function truncateText(
-  text: string,
-  maxLength = MAX_CELL_LENGTH,
-): string {
-  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+export function truncateCell(cell: string): string {
+  return truncateText(cell, MAX_CELL_LENGTH);
 }
 
 export function formatRowText({cells}: RejectedRow): string {
@@ -33,6 +31,13 @@ export function describeRowError(reason: RowErrorReason): string {
         date: formatDate(reason.date),
         years: MAX_FLIGHT_AGE_YEARS,
       });
+    case 'hoursInvalid':
+      return t(
+        reason.header
+          ? 'import.rowError.hoursInvalidInColumn'
+          : 'import.rowError.hoursInvalid',
+        {text: truncateCell(reason.text), header: truncateCell(reason.header)},
+      );
     case 'durationOutOfRange':
       return t('import.rowError.durationOutOfRange', {
         category: t(`common.category.${reason.category}`),
@@ -58,7 +63,7 @@ export function describeRowError(reason: RowErrorReason): string {
       });
     default:
       return 'text' in reason
-        ? t(`import.rowError.${reason.code}`, {text: truncateText(reason.text)})
+        ? t(`import.rowError.${reason.code}`, {text: truncateCell(reason.text)})
         : t(`import.rowError.${reason.code}`);
   }
 }

@@ -1,4 +1,4 @@
-import {findUnmappedHoursHeader} from '@bladetime/core';
+import {findUnmappedHoursColumn} from '@bladetime/core';
 import {ListCard} from '@components/molecules/ListCard';
 import {faDesktop} from '@fortawesome/free-solid-svg-icons/faDesktop';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
@@ -6,7 +6,7 @@ import {faTableColumns} from '@fortawesome/free-solid-svg-icons/faTableColumns';
 import type {ImportReview, PlannedImport} from '@hooks/import/useImportReview';
 import {useLogbook} from '@hooks/useLogbook';
 import {useTranslation} from 'react-i18next';
-import {truncateText} from '../mappers/rowErrorMappers';
+import {getColumnTitle} from '../mappers/columnMappers';
 import {AirframeQuestion} from './AirframeQuestion';
 import {DateOrderQuestion} from './DateOrderQuestion';
 import {PersonQuestion} from './PersonQuestion';
@@ -32,12 +32,10 @@ export function QuestionsCard({
   const {preview, totals} = plannedImport;
   const {people, hasRowsWithoutAirframe, simulatorModels, ambiguousDate} =
     preview.questions;
-  const unmappedHeader = findUnmappedHoursHeader(
-    review.file.table,
-    options.mapping,
-  );
+  const {table} = review.file;
+  const unmappedColumnIndex = findUnmappedHoursColumn(table, options.mapping);
   if (
-    !unmappedHeader &&
+    unmappedColumnIndex === -1 &&
     people.length === 0 &&
     simulatorModels.length === 0 &&
     !hasRowsWithoutAirframe &&
@@ -91,11 +89,11 @@ export function QuestionsCard({
           onChange={dateOrder => updateOptions({dateOrder})}
         />
       )}
-      {unmappedHeader !== undefined && (
+      {unmappedColumnIndex !== -1 && (
         <QuestionRow
           icon={faTableColumns}
           title={t('import.questions.unmappedHours', {
-            header: truncateText(unmappedHeader),
+            header: getColumnTitle(table, unmappedColumnIndex),
           })}
           answer={t('import.questions.unmappedHoursAnswer')}
           isAssumed
