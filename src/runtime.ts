@@ -5,6 +5,7 @@ import {AccountSession} from '@sync/AccountSession';
 import {SyncEngine} from '@sync/SyncEngine';
 import {createSyncStore, type SyncStore} from '@sync/syncStore';
 import {startSyncTriggers} from '@sync/syncTriggers';
+import {startReminderScheduler} from './reminders/reminderScheduler';
 import {BoardCache} from '@sync/unit/BoardCache';
 import {UnitActions} from '@sync/unit/UnitActions';
 
@@ -43,6 +44,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
   const subscriptions = [
     trackToday(todayStore, services),
     startSyncTriggers(runtime),
+    startReminderScheduler(runtime),
     boardCache.trackCommandedUnit(),
     // A subscription, because the recovery screen can load the logbook again.
     logbook.store.subscribe(({status}, previousState) => {
