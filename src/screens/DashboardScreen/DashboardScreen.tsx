@@ -7,11 +7,14 @@ import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
 import {useDashboard} from '@hooks/currency/useDashboard';
 import {useIsCommander} from '@hooks/unit/useIsCommander';
+import {useReminderSettings} from '@hooks/planning/useReminderSettings';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {useStackNavigation} from '@navigation/navigationHooks';
+import {PermissionCallout} from '@screens/shared/reminders/PermissionCallout';
 import {SyncIndicator} from '@screens/shared/SyncIndicator';
 import {useTranslation} from 'react-i18next';
 import {AirframeCard} from './partials/AirframeCard';
+import {DeadlinesCard} from './partials/DeadlinesCard';
 import {InactiveAirframesCard} from './partials/InactiveAirframesCard';
 import {OwnLogbookCard} from './partials/OwnLogbookCard';
 import {ReadinessCard} from './partials/ReadinessCard';
@@ -21,6 +24,7 @@ export function DashboardScreen() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const refreshControl = useRefreshControl();
+  const reminderSettings = useReminderSettings();
   const isCommander = useIsCommander();
   const {
     today,
@@ -31,6 +35,7 @@ export function DashboardScreen() {
     hasAirframes,
     needsFirstFlight,
   } = useDashboard();
+  const hasContent = hasAirframes || items.length > 0;
 
   return (
     <ScrollScreen
@@ -45,7 +50,7 @@ export function DashboardScreen() {
         </ScreenHeader>
       }
       refreshControl={refreshControl}>
-      {(hasAirframes || items.length > 0) && (
+      {hasContent && (
         <ReadinessCard
           items={items}
           totals={totals}
@@ -54,9 +59,11 @@ export function DashboardScreen() {
         />
       )}
       {isCommander && <UnitCard />}
+      <PermissionCallout settings={reminderSettings} />
       {activeGroups.map(group => (
         <AirframeCard key={group.airframeId} group={group} today={today} />
       ))}
+      {hasContent && <DeadlinesCard items={items} today={today} />}
       {inactiveGroups.length > 0 && (
         <InactiveAirframesCard groups={inactiveGroups} today={today} />
       )}

@@ -4,6 +4,7 @@ import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import {faFileExport} from '@fortawesome/free-solid-svg-icons/faFileExport';
 import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
@@ -17,6 +18,7 @@ import {useTranslation} from 'react-i18next';
 import {AccountCard} from './partials/AccountCard';
 import {AppearanceRow} from './partials/AppearanceRow';
 import {DeleteAllDataRow} from './partials/DeleteAllDataRow';
+import {PlanningSection} from './partials/PlanningSection';
 import {UnitRow} from './partials/UnitRow';
 
 export function SettingsScreen() {
@@ -51,9 +53,15 @@ export function SettingsScreen() {
           value={String(ruleCount)}
           onPress={() => navigation.navigate('Minimums')}
         />
+        <ListRow
+          icon={faClockRotateLeft}
+          title={t('planning.totals.title')}
+          onPress={() => navigation.navigate('OpeningTotals')}
+        />
         <UnitRow />
         <AppearanceRow />
       </ListCard>
+      <PlanningSection />
       <SectionHeader title={t('settings.sections.data')} />
       <ListCard>
         <ListRow

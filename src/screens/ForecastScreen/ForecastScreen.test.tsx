@@ -1,0 +1,52 @@
+import {screen} from '@testing-library/react-native';
+import {
+  buildAirframe,
+  buildDeadline,
+  buildFlight,
+  buildProfile,
+  buildRule,
+} from '../../../dev/testing/builders';
+import {renderApp} from '../../../dev/testing/renderApp';
+import {
+  pressButtons,
+  pressControl,
+} from '../../../dev/testing/settingsScreenActions';
+
+async function openForecast(seed = {}) {
+  await renderApp({
+    profile: buildProfile(),
+    airframes: [buildAirframe()],
+    rules: [buildRule()],
+    flights: [buildFlight({date: '2026-11-29', durationTenths: {nvg: 10}})],
+    ...seed,
+  });
+  await pressButtons('Forecast');
+}
+
+it.each([
+  ['14 days', 'Nothing lapses'],
+  ['30 days', '1 item will lapse'],
+])('answers for %s without flying', async (absence, expectedHeadline) => {
+  await openForecast();
+  await pressControl('radio', absence);
+  expect(screen.getByText(expectedHeadline)).toBeOnTheScreen();
+});
+
+it('reports an existing lapse when nothing more lapses', async () => {
+  await openForecast({deadlines: [buildDeadline({dueDate: '2026-12-31'})]});
+  await pressControl('radio', '14 days');
+  expect(screen.getByText('Nothing more lapses')).toBeOnTheScreen();
+  expect(screen.getByText(/^1 item is already not current/)).toBeOnTheScreen();
+});
+
+it('opens the detail of a timeline entry', async () => {
+  await openForecast();
+  await pressButtons(/^NVG, UH-60M/);
+  expect(screen.getByText('20 days left')).toBeOnTheScreen();
+});
+
+it('shows an empty state when no rule needs flying', async () => {
+  await openForecast({rules: [], deadlines: [buildDeadline()]});
+  await pressControl('radio', 'Still to fly');
+  expect(screen.getByText('No hours outstanding')).toBeOnTheScreen();
+});
