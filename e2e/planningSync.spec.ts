@@ -1,0 +1,81 @@
+import type {Page} from '@playwright/test';
+import {buildAirframe, buildProfile} from '../dev/testing/builders';
+import {
+  expectSyncStatus,
+  getField,
+  registerDevice,
+  signInDevice,
+} from './support/accountActions';
+import {
+  chooseFile,
+  getButton,
+  openTab,
+  saveSharedFile,
+  setDeviceState,
+} from './support/deviceActions';
+import {expect, test} from './support/fixtures';
+import {fillFields} from './support/planningActions';
+import {openSetting} from './support/setupActions';
+
+const seed = {profile: buildProfile(), airframes: [buildAirframe()]};
+
+async function enterRecords(page: Page, amberDays: string, dayHours: string) {
+  await openSetting(page, 'Deadlines');
+  await getButton(page, 'Add Flight physical').click();
+  await fillFields(page, {'Amber days': amberDays});
+  await getButton(page, 'Save deadline').click();
+  await getButton(page, 'Back').click();
+
+  await openSetting(page, 'Opening totals');
+  await getButton(page, /^UH-60M/).click();
+  await fillFields(page, {Day: dayHours, Hood: '70'});
+  await getButton(page, 'Save opening total').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Dashboard');
+}
+
+async function expectRecords(page: Page, expectedDayHours: string) {
+  await expect(getButton(page, /^Flight physical, Current/)).toBeVisible();
+  await openSetting(page, 'Opening totals');
+  await getButton(page, /^UH-60M/).click();
+  await expect(getField(page, 'Day')).toHaveValue(expectedDayHours);
+}
+
+test('a deadline and an opening total sync, and show both versions in a conflict', async ({
+  openDevice,
+}) => {
+  const firstPage = await openDevice({seed});
+  const secondPage = await openDevice();
+  await signInDevice(secondPage, await registerDevice(firstPage));
+  await setDeviceState(secondPage, {isAirplaneMode: true});
+  await enterRecords(firstPage, '60', '800');
+  await enterRecords(secondPage, '45', '900');
+  await expectSyncStatus(firstPage, 'Synced');
+
+  await setDeviceState(secondPage, {isAirplaneMode: false});
+  for (const difference of [
+    /This device: 45\sdays\. Other device: 60\sdays/,
+    /This device: 970\.0\. Other device: 870\.0/,
+  ]) {
+    await expect(secondPage.getByLabel(difference).first()).toBeVisible();
+    await getButton(secondPage, /^Keep (the )?other/).click();
+  }
+
+  await expectSyncStatus(secondPage, 'Synced');
+  await expectRecords(secondPage, '800.0');
+});
+
+test('a backup restores a deadline and an opening total', async ({
+  openDevice,
+}) => {
+  const sourcePage = await openDevice({seed});
+  await enterRecords(sourcePage, '60', '800');
+  await openSetting(sourcePage, 'Export all');
+  await getButton(sourcePage, 'Save backup').click();
+  const {fileName, content} = await saveSharedFile(sourcePage);
+
+  const page = await openDevice();
+  await chooseFile(getButton(page, 'Restore a backup'), fileName, content);
+
+  await expectRecords(page, '800.0');
+});

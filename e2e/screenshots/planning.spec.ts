@@ -1,0 +1,116 @@
+import {buildPreviewLogbook} from '../../dev/sample/buildSampleLogbook';
+import {
+  buildAirframe,
+  buildDeadline,
+  buildFlight,
+  buildOpeningTotal,
+  buildProfile,
+  buildRule,
+} from '../../dev/testing/builders';
+import {getButton, setDeviceState} from '../support/deviceActions';
+import {test, TODAY} from '../support/fixtures';
+import {fillFields} from '../support/planningActions';
+import {openSetting} from '../support/setupActions';
+import {captureScreen} from './captureScreen';
+
+const LONG_NAME = 'Underwater egress and sea survival class';
+
+function buildLongTextSeed() {
+  const airframe = buildAirframe({name: 'MH-60M DAP BLOCK III'});
+  const airframeId = airframe.id;
+  return {
+    profile: buildProfile(),
+    airframes: [airframe],
+    rules: [buildRule({airframeId, name: LONG_NAME, dutyPositions: ['PC']})],
+    flights: [buildFlight({airframeId, durationTenths: {nvg: 10}})],
+    deadlines: [buildDeadline({name: LONG_NAME, dueDate: '2025-11-30'})],
+    openingTotals: [
+      buildOpeningTotal({
+        airframeId,
+        durationTenths: {day: 123_456, nvg: 45_678, hood: 9876, combat: 23_456},
+      }),
+    ],
+  };
+}
+
+test('forecast', async ({openDevice}) => {
+  const page = await openDevice({seed: buildPreviewLogbook(TODAY)});
+  await getButton(page, 'Forecast').waitFor();
+  await captureScreen(page, 'planning-dashboard');
+  await getButton(page, 'Forecast').click();
+  await captureScreen(page, 'planning-forecast');
+  await getButton(page, /^NVG evaluation/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'planning-forecast-timeline');
+  await page.getByText('Still to fly').click();
+  await captureScreen(page, 'planning-forecast-requirements');
+});
+
+test('deadlines', async ({openDevice}) => {
+  const page = await openDevice({seed: buildPreviewLogbook(TODAY)});
+  await getButton(page, /^NVG evaluation/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'planning-dashboard-deadlines');
+  await getButton(page, 'Manage deadlines').click();
+  await captureScreen(page, 'planning-deadlines');
+  await getButton(page, /^Flight physical/).click();
+  await captureScreen(page, 'planning-deadline');
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'planning-deadline-editor');
+});
+
+test('reminders', async ({openDevice}) => {
+  const page = await openDevice({seed: buildPreviewLogbook(TODAY)});
+  await openSetting(page, 'Reminders');
+  await page.getByRole('switch').click();
+  await captureScreen(page, 'planning-reminders');
+  await setDeviceState(page, {
+    isForeground: false,
+    hasNotificationPermission: false,
+  });
+  await setDeviceState(page, {isForeground: true});
+  await captureScreen(page, 'planning-reminders-blocked');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'planning-settings');
+});
+
+test('opening totals', async ({openDevice}) => {
+  const page = await openDevice({seed: buildPreviewLogbook(TODAY)});
+  await openSetting(page, 'Opening totals');
+  await captureScreen(page, 'planning-totals');
+  await getButton(page, /^UH-72A/).click();
+  await fillFields(page, {Hood: '42.5', Day: '310.2'});
+  await captureScreen(page, 'planning-total-editor');
+  await fillFields(page, {Combat: '400'});
+  await getButton(page, 'Save opening total').click();
+  await page.getByText(/^Combat cannot/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'planning-total-error');
+});
+
+test('empty states', async ({openDevice}) => {
+  const page = await openDevice({
+    seed: {profile: buildProfile(), airframes: [buildAirframe()]},
+  });
+  await getButton(page, 'Forecast').click();
+  await captureScreen(page, 'planning-forecast-empty');
+  await getButton(page, 'Reminders').click();
+  await captureScreen(page, 'planning-reminders-empty');
+  await getButton(page, 'Add deadlines').click();
+  await captureScreen(page, 'planning-deadlines-empty');
+});
+
+test('long deadline and rule names', async ({openDevice}) => {
+  const page = await openDevice({seed: buildLongTextSeed()});
+  await getButton(page, 'Forecast').click();
+  await captureScreen(page, 'planning-long-forecast');
+  await getButton(page, /Lapsed/).click();
+  await captureScreen(page, 'planning-long-deadline');
+  await getButton(page, 'Mark done').click();
+  await captureScreen(page, 'planning-long-mark-done');
+});
+
+test('long airframe name and large totals', async ({openDevice}) => {
+  const page = await openDevice({seed: buildLongTextSeed()});
+  await openSetting(page, 'Opening totals');
+  await captureScreen(page, 'planning-long-totals');
+  await getButton(page, /^MH-60M/).click();
+  await captureScreen(page, 'planning-long-total-editor');
+});
