@@ -75,6 +75,22 @@ describe('bad input', () => {
   );
 });
 
+it.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'ignores the content type %s on a request with no body',
+  async contentType => {
+    const api = createApi();
+    const {token} = await api.registerUser();
+
+    const {statusCode} = await api.server.inject({
+      method: 'POST',
+      url: '/auth/logout',
+      headers: {authorization: `Bearer ${token}`, 'content-type': contentType},
+    });
+
+    expect(statusCode).toBe(204);
+  },
+);
+
 it('hashes the password of an unknown email, to match the time of a known one', async () => {
   const passwordHasher = {hashPassword: jest.fn(), verifyPassword: jest.fn()};
   const {anonymous} = createApi({passwordHasher});

@@ -11,6 +11,7 @@ import {
 } from 'fastify-type-provider-zod';
 import {ApiError} from './ApiError';
 import type {Dependencies} from './dependencies';
+import {ignoreEmptyBody} from './http/emptyBody';
 import {sendError} from './http/errorHandler';
 import {createLoggerOptions, type LogStream} from './http/logging';
 import {accountRoutes} from './routes/accountRoutes';
@@ -72,6 +73,7 @@ export function buildServer({
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.removeContentTypeParser('text/plain');
+  server.addHook('onRequest', ignoreEmptyBody);
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(async () => {
     throw new ApiError('notFound', 'No route matches this method and path');

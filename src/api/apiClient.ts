@@ -78,11 +78,7 @@ async function fetchResponseBody(
       url: path,
       method,
       data: body,
-      headers: {
-        Authorization: token && `Bearer ${token}`,
-        // `false` stops axios from labelling an empty POST as a form.
-        'Content-Type': body ? 'application/json' : false,
-      },
+      headers: {Authorization: token && `Bearer ${token}`},
       signal,
       timeout: REQUEST_TIMEOUT_MS,
       transitional: {clarifyTimeoutError: true},
