@@ -31,7 +31,11 @@ describeWithDatabase('migrations', () => {
             url,
             'select name from kysely_migration order by name',
           ),
-        ).toEqual([{name: '001_tables'}, {name: '002_rowLevelSecurity'}]);
+        ).toEqual([
+          {name: '001_tables'},
+          {name: '002_rowLevelSecurity'},
+          {name: '003_memberColumns'},
+        ]);
       }
     } finally {
       await Promise.all(databases.map(database => database.drop()));

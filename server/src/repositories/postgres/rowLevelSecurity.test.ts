@@ -123,6 +123,14 @@ describePostgresApi('row-level security', api => {
     ).rejects.toThrow('row-level security');
   });
 
+  it("refuses an owner's update of a member's share_status", async () => {
+    const statement = `update memberships set share_status = true where user_id = '${users.member.userId}'`;
+
+    await expect(queryAs(users.owner, statement)).rejects.toThrow(
+      'Only the member can update share_status',
+    );
+  });
+
   it('refuses a membership without the join code', async () => {
     const statement = `insert into memberships (user_id, unit_id, role, initials, joined_at)
       values (get_caller_id(), '${unit.id}', 'member', '', now())`;
