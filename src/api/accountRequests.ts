@@ -2,7 +2,7 @@ import {
   sessionSchema,
   sessionWithRecoveryCodeSchema,
   type ChangePasswordRequest,
-  type DeleteAccountRequest,
+  type PasswordConfirmation,
   type LoginRequest,
   type RecoverRequest,
   type RegisterRequest,
@@ -61,7 +61,7 @@ export function buildChangePasswordRequest(
 }
 
 export function buildDeleteAccountRequest(
-  body: DeleteAccountRequest,
+  body: PasswordConfirmation,
 ): ApiRequest<unknown> {
   return {
     method: 'DELETE',

@@ -32,20 +32,21 @@ export const changePasswordRequestSchema = z.object({
   password: existingPasswordSchema,
   newPassword: newPasswordSchema,
 });
-export const deleteAccountRequestSchema = z.object({
+export const passwordConfirmationSchema = z.object({
   password: existingPasswordSchema,
 });
 
 export const sessionSchema = z.object({token: z.string(), userId: z.string()});
-export const sessionWithRecoveryCodeSchema = sessionSchema.extend({
-  recoveryCode: z.string(),
-});
+export const recoveryCodeResponseSchema = z.object({recoveryCode: z.string()});
+export const sessionWithRecoveryCodeSchema = sessionSchema.extend(
+  recoveryCodeResponseSchema.shape,
+);
 
 export type RegisterRequest = z.infer<typeof registerRequestSchema>;
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 export type RecoverRequest = z.infer<typeof recoverRequestSchema>;
 export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
-export type DeleteAccountRequest = z.infer<typeof deleteAccountRequestSchema>;
+export type PasswordConfirmation = z.infer<typeof passwordConfirmationSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type SessionWithRecoveryCode = z.infer<
   typeof sessionWithRecoveryCodeSchema

@@ -36,8 +36,26 @@ describeApiContract('account', api => {
     );
   });
 
+  it('accepts only the latest recovery code', async () => {
+    const {email, password, recoveryCode, fetchBody} = await api.registerUser();
+    const recoverAccount = code =>
+      api.anonymous.fetchStatus('POST', '/auth/recover', {
+        email,
+        newPassword,
+        recoveryCode: code,
+      });
+
+    const response = await fetchBody('POST', '/account/recovery-code', {
+      password,
+    });
+
+    expect(await recoverAccount(recoveryCode)).toBe('401 invalidCredentials');
+    expect(await recoverAccount(response.recoveryCode)).toBe('200');
+  });
+
   it.each([
     ['PUT', '/account/password'],
+    ['POST', '/account/recovery-code'],
     ['DELETE', '/account'],
   ])('changes nothing on %s %s with a wrong password', async (method, url) => {
     const user = await api.registerUser();

@@ -1,10 +1,19 @@
 import {
   changePasswordRequestSchema,
-  deleteAccountRequestSchema,
+  passwordConfirmationSchema,
+  recoveryCodeResponseSchema,
 } from '@bladetime/core';
-import {changePassword, deleteAccount} from '../services/account';
+import {
+  changePassword,
+  deleteAccount,
+  replaceRecoveryCode,
+} from '../services/account';
 import {revokeToken} from '../services/tokens';
-import {noContentResponses, type RoutePlugin} from './routeSupport';
+import {
+  errorResponses,
+  noContentResponses,
+  type RoutePlugin,
+} from './routeSupport';
 
 export const accountRoutes: RoutePlugin = async (server, dependencies) => {
   server.route({
@@ -32,11 +41,23 @@ export const accountRoutes: RoutePlugin = async (server, dependencies) => {
   });
 
   server.route({
+    method: 'POST',
+    url: '/account/recovery-code',
+    schema: {
+      summary: 'Replace the recovery code',
+      body: passwordConfirmationSchema,
+      response: {200: recoveryCodeResponseSchema, ...errorResponses},
+    },
+    handler: ({caller, body}) =>
+      replaceRecoveryCode(dependencies, caller, body.password),
+  });
+
+  server.route({
     method: 'DELETE',
     url: '/account',
     schema: {
       summary: 'Delete the account and all of its data',
-      body: deleteAccountRequestSchema,
+      body: passwordConfirmationSchema,
       response: noContentResponses,
     },
     async handler({caller, body}, reply) {

@@ -1,9 +1,13 @@
 import type {ChangePasswordRequest} from '@bladetime/core';
 import {ApiError} from '../ApiError';
 import type {Dependencies} from '../dependencies';
-import type {Account} from '../repositories/types';
+import type {Account, UserTransaction} from '../repositories/types';
 import {limitFailedAttempts} from '../security/attemptLimit';
-import {computeSha256} from '../security/secrets';
+import {
+  computeSha256,
+  generateRecoveryCode,
+  hashRecoveryCode,
+} from '../security/secrets';
 import {runWithAccountLock} from './locks';
 import type {Caller} from './tokens';
 import {releaseOwnership} from './unitAdministration';
@@ -38,10 +42,22 @@ async function confirmPassword(
   return confirmedAccount;
 }
 
-function assertPasswordUnchanged(confirmed: Account, locked: Account): void {
-  if (confirmed.passwordHash !== locked.passwordHash) {
-    throw createPasswordError();
-  }
+/** Runs `task` under the account lock, unless the password changed after `confirmPassword`. */
+function runWithConfirmedAccount(
+  dependencies: Dependencies,
+  account: Account,
+  task: (transaction: UserTransaction) => Promise<void>,
+): Promise<void> {
+  return runWithAccountLock(
+    dependencies,
+    account.id,
+    (transaction, {passwordHash}) => {
+      if (passwordHash !== account.passwordHash) {
+        throw createPasswordError();
+      }
+      return task(transaction);
+    },
+  );
 }
 
 export async function changePassword(
@@ -52,15 +68,25 @@ export async function changePassword(
   const account = await confirmPassword(dependencies, caller, password);
   const passwordHash =
     await dependencies.passwordHasher.hashPassword(newPassword);
-  await runWithAccountLock(
-    dependencies,
-    caller.userId,
-    async ({accounts}, lockedAccount) => {
-      assertPasswordUnchanged(account, lockedAccount);
-      await accounts.updateCredentials({passwordHash});
-      await accounts.deleteOtherTokens(caller.tokenHash);
-    },
+  await runWithConfirmedAccount(dependencies, account, async ({accounts}) => {
+    await accounts.updateCredentials({passwordHash});
+    await accounts.deleteOtherTokens(caller.tokenHash);
+  });
+}
+
+export async function replaceRecoveryCode(
+  dependencies: Dependencies,
+  caller: Caller,
+  password: string,
+): Promise<{recoveryCode: string}> {
+  const account = await confirmPassword(dependencies, caller, password);
+  const recoveryCode = generateRecoveryCode();
+  await runWithConfirmedAccount(dependencies, account, ({accounts}) =>
+    accounts.updateCredentials({
+      recoveryCodeHash: hashRecoveryCode(recoveryCode),
+    }),
   );
+  return {recoveryCode};
 }
 
 export async function deleteAccount(
@@ -72,13 +98,8 @@ export async function deleteAccount(
   await dependencies.repositories.attempts.deleteAttempts(
     [account.email, account.id, caller.tokenHash].map(computeSha256),
   );
-  await runWithAccountLock(
-    dependencies,
-    caller.userId,
-    async (transaction, lockedAccount) => {
-      assertPasswordUnchanged(account, lockedAccount);
-      await releaseOwnership(transaction);
-      await transaction.accounts.deleteAccount();
-    },
-  );
+  await runWithConfirmedAccount(dependencies, account, async transaction => {
+    await releaseOwnership(transaction);
+    await transaction.accounts.deleteAccount();
+  });
 }

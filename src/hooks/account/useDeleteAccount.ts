@@ -1,4 +1,4 @@
-import {deleteAccountRequestSchema} from '@bladetime/core';
+import {passwordConfirmationSchema} from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
@@ -18,7 +18,7 @@ export function useDeleteAccount() {
   const [isConfirming, setIsConfirming] = useState(false);
 
   const accountForm = useAccountForm({
-    schema: deleteAccountRequestSchema,
+    schema: passwordConfirmationSchema,
     defaultValues: {password: ''},
     async sendValues({password}) {
       setIsConfirming(false);
