@@ -1,9 +1,9 @@
 import type {FastifyServerOptions} from 'fastify';
-import ipaddr from 'ipaddr.js';
 import {readFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {createSecureContext} from 'node:tls';
 import {z} from 'zod';
+import {isLoopbackAddress} from './security/clientNetwork';
 
 type Environment = Record<string, string | undefined>;
 
@@ -78,13 +78,6 @@ function readTlsFiles({
   }
 }
 
-function isLoopbackHost(host: string): boolean {
-  return (
-    host === 'localhost' ||
-    (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback')
-  );
-}
-
 /** An empty variable counts as unset. */
 export function readSettings(environment: Environment): Settings {
   const settings = {
@@ -94,7 +87,11 @@ export function readSettings(environment: Environment): Settings {
     tls: readTlsFiles(environment),
     trustProxy: parseTrustProxy(environment.TRUST_PROXY || 'false'),
   };
-  if (!settings.tls && !settings.trustProxy && !isLoopbackHost(settings.host)) {
+  if (
+    !settings.tls &&
+    !settings.trustProxy &&
+    !isLoopbackAddress(settings.host)
+  ) {
     throw new Error(
       `HOST must be a loopback address unless TLS_CERT_FILE and TLS_KEY_FILE, or TRUST_PROXY, are set, received ${settings.host}`,
     );

@@ -5,6 +5,7 @@ import {
   sessionSchema,
   sessionWithRecoveryCodeSchema,
 } from '@bladetime/core';
+import {limitRegistrations} from '../security/attemptLimit';
 import {getClientNetwork} from '../security/clientNetwork';
 import {createSession, recoverAccount, registerAccount} from '../services/auth';
 import {errorResponses, type RoutePlugin} from './routeSupport';
@@ -19,8 +20,10 @@ export const authRoutes: RoutePlugin = async (server, dependencies) => {
       body: registerRequestSchema,
       response: {201: sessionWithRecoveryCodeSchema, ...errorResponses},
     },
-    handler: async ({body}, reply) =>
-      reply.code(201).send(await registerAccount(dependencies, body)),
+    async handler({body, ip}, reply) {
+      await limitRegistrations(dependencies, ip);
+      return reply.code(201).send(await registerAccount(dependencies, body));
+    },
   });
 
   server.route({

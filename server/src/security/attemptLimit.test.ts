@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {describeApiContract} from '../../../dev/testing/server/describeServer';
 
 const WINDOW_MS = 15 * 60_000;
@@ -27,6 +28,7 @@ describeApiContract('failed attempt limit', api => {
     ['POST', '/auth/login', '401 invalidCredentials'],
     ['POST', '/auth/recover', '401 invalidCredentials'],
     ['PUT', '/account/password', '403 wrongPassword'],
+    ['POST', '/account/recovery-code', '403 wrongPassword'],
     ['DELETE', '/account', '403 wrongPassword'],
     ['POST', '/units/join', '404 codeNotFound'],
   ])(
@@ -90,4 +92,24 @@ describeApiContract('failed attempt limit', api => {
       expect(await signIn()).toBe('429 rateLimited');
     },
   );
+});
+
+describeApiContract('registration limit', api => {
+  const registerAccount = remoteAddress =>
+    api.createClient({remoteAddress}).fetchStatus('POST', '/auth/register', {
+      email: `${randomUUID()}@example.com`,
+      password: '0123456789',
+    });
+
+  it('admits 200 registrations for each address and window', async () => {
+    const statuses = await runInParallel(200, () =>
+      registerAccount('192.0.2.1'),
+    );
+
+    expect(statuses).toEqual(Array(200).fill('201'));
+    expect(await registerAccount('192.0.2.1')).toBe('429 rateLimited');
+    expect(await registerAccount('192.0.2.2')).toBe('201');
+    api.clock.advanceTime(WINDOW_MS);
+    expect(await registerAccount('192.0.2.1')).toBe('201');
+  });
 });

@@ -1,5 +1,6 @@
 import {ApiError} from '../ApiError';
 import type {Dependencies} from '../dependencies';
+import {getClientNetwork, isLoopbackAddress} from './clientNetwork';
 import {computeSha256} from './secrets';
 
 const WINDOW_MINUTES = 15;
@@ -7,6 +8,8 @@ const MAX_FAILURE_COUNT = 10;
 /** Above this many failures for one subject or from one source, the reduced limit applies. */
 const REDUCED_LIMIT_THRESHOLD = 100;
 const REDUCED_MAX_FAILURE_COUNT = 2;
+/** High enough for a battalion that registers from one address. */
+const MAX_REGISTRATION_COUNT = 200;
 
 interface Attempt {
   action: 'login' | 'recover' | 'checkPassword' | 'joinUnit';
@@ -14,6 +17,37 @@ interface Attempt {
   subject: string;
   /** The client network or token hash that the attempt comes from. */
   source: string;
+}
+
+function startWindow(now: Date) {
+  return {now, expiresAt: new Date(now.getTime() + WINDOW_MINUTES * 60_000)};
+}
+
+function createRateLimitError(): ApiError {
+  return new ApiError(
+    'rateLimited',
+    `Too many attempts; retry in ${WINDOW_MINUTES} minutes`,
+  );
+}
+
+/** Counts a registration from `clientAddress`, and throws when it exceeds the limit. */
+export async function limitRegistrations(
+  {repositories: {attempts}, clock}: Dependencies,
+  clientAddress: string,
+): Promise<void> {
+  // Loopback is the operator, or a local proxy whose clients would all share one limit.
+  if (isLoopbackAddress(clientAddress)) {
+    return;
+  }
+  const subjectHash = computeSha256(getClientNetwork(clientAddress));
+  const [registrationCount = 0] = await attempts.addAttempts(
+    [{subjectHash, scope: 'register/source'}],
+    1,
+    startWindow(clock.getNow()),
+  );
+  if (registrationCount > MAX_REGISTRATION_COUNT) {
+    throw createRateLimitError();
+  }
 }
 
 /**
@@ -33,14 +67,14 @@ export async function limitFailedAttempts<Result>(
     {subjectHash, scope: `${action}/subject`},
     {subjectHash: sourceHash, scope: `${action}/source`},
   ];
-  const now = clock.getNow();
-  const expiresAt = new Date(now.getTime() + WINDOW_MINUTES * 60_000);
+  const window = startWindow(clock.getNow());
 
   // Counting before `task` runs keeps parallel attempts within the limit.
-  const [pairCount = 0, ...totalCounts] = await attempts.addAttempts(keys, 1, {
-    now,
-    expiresAt,
-  });
+  const [pairCount = 0, ...totalCounts] = await attempts.addAttempts(
+    keys,
+    1,
+    window,
+  );
   const maxFailureCount =
     Math.max(...totalCounts) > REDUCED_LIMIT_THRESHOLD
       ? REDUCED_MAX_FAILURE_COUNT
@@ -49,17 +83,14 @@ export async function limitFailedAttempts<Result>(
   let hasFailed = false;
   try {
     if (pairCount > maxFailureCount) {
-      throw new ApiError(
-        'rateLimited',
-        `Too many failed attempts; retry in ${WINDOW_MINUTES} minutes`,
-      );
+      throw createRateLimitError();
     }
     const result = await task();
     hasFailed = result === undefined;
     return result;
   } finally {
     if (!hasFailed) {
-      await attempts.addAttempts(keys, -1, {now, expiresAt});
+      await attempts.addAttempts(keys, -1, window);
     }
   }
 }

@@ -11,3 +11,10 @@ export function getClientNetwork(clientAddress: string): string {
     ? address.toString()
     : ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString();
 }
+
+export function isLoopbackAddress(address: string): boolean {
+  return (
+    address === 'localhost' ||
+    (ipaddr.isValid(address) && ipaddr.process(address).range() === 'loopback')
+  );
+}
