@@ -55,3 +55,8 @@ export function isDateInRange(date: CalendarDate, range: DateRange): boolean {
 export function getMonthKey(date: CalendarDate): string {
   return date.slice(0, 7);
 }
+
+/** Returns 1 to 12. */
+export function getMonthNumber(date: CalendarDate): number {
+  return Number(date.slice(5, 7));
+}

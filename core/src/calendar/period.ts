@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   addCalendarMonths,
   getMonthKey,
+  getMonthNumber,
   type CalendarDate,
   type DateRange,
 } from './calendarDate';
@@ -25,7 +26,7 @@ export function getPeriod(
   kind: PeriodKind = 'semiannual',
 ): DateRange {
   const monthCount = PERIOD_MONTH_COUNTS[kind];
-  const month = Number(date.slice(5, 7));
+  const month = getMonthNumber(date);
   const elapsedMonthCount = (month - periodStartMonth + 12) % monthCount;
   return getMonthRange(addCalendarMonths(date, -elapsedMonthCount), monthCount);
 }

@@ -5,6 +5,7 @@ export type {FlightCredit} from './flightCredit';
 export * from './flightEffects';
 export * from './hourTotals';
 export * from './nextStep';
+export * from './orphanedOverrides';
 export * from './periodOverrides';
 export * from './periodPace';
 export {computePeriodResult, type PeriodResult} from './periodStatus';

@@ -1,4 +1,5 @@
 import {
+  getMonthNumber,
   getPeriod,
   shiftPeriod,
   type CalendarDate,
@@ -6,6 +7,7 @@ import {
 } from '../calendar';
 import type {Draft, PeriodOverride, PeriodRule} from '../records';
 import {listFlightCredits, sumCredits} from './flightCredit';
+import {findOrphanedOverrides} from './orphanedOverrides';
 import {
   deriveStatusDates,
   getShortfall,
@@ -20,6 +22,17 @@ const PERIOD_AMBER_DAYS = 44;
 export interface PeriodResult extends StatusAmounts {
   period: DateRange;
   override: PeriodOverride | null;
+}
+
+/** An orphaned override can raise the periods that it overlaps, and never lowers them. */
+function getDefaultRequirement(
+  rule: Draft<PeriodRule>,
+  {start, end}: DateRange,
+): number {
+  const orphanedAmounts = findOrphanedOverrides(rule, getMonthNumber(start))
+    .filter(({period}) => period.start <= end && period.end >= start)
+    .map(({requiredAmount}) => requiredAmount);
+  return Math.max(rule.requiredAmount, ...orphanedAmounts);
 }
 
 /** Returns what was flown in `period`, through `today`, against that period's requirement. */
@@ -41,7 +54,8 @@ export function computePeriodResult(
     period,
     override,
     completedAmount: sumCredits(rule, credits),
-    requiredAmount: override?.requiredAmount ?? rule.requiredAmount,
+    requiredAmount:
+      override?.requiredAmount ?? getDefaultRequirement(rule, period),
   };
 }
 

@@ -3,11 +3,13 @@ import {
   computePeriodHistory,
   computeRuleItem,
   findCountedFlights,
+  findOrphanedOverrides,
   type AirframeNames,
   type CalendarDate,
   type CountedFlights,
   type MinimumRule,
   type NextStep,
+  type OrphanedOverride,
   type PeriodResult,
   type ReadinessItem,
 } from '@bladetime/core';
@@ -24,6 +26,7 @@ export interface CurrencyDetail extends CountedFlights {
   nextStep: NextStep | null;
   /** Newest first; empty for a rolling rule. */
   periodHistory: PeriodResult[];
+  orphanedOverrides: OrphanedOverride[];
 }
 
 /** Returns null when the rule is deleted, which can happen while its screen is open. */
@@ -49,6 +52,7 @@ export function useCurrencyDetail(ruleId: string): CurrencyDetail | null {
       periodHistory: isRolling
         ? []
         : computePeriodHistory(rule, flights, context),
+      orphanedOverrides: findOrphanedOverrides(rule, context.periodStartMonth),
     };
   }, [rule, flights, airframeNames, context]);
 }

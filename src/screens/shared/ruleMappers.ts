@@ -89,7 +89,7 @@ export function formatQualifyingAmount(
     tag !== null && t('currency.qualifying.tag', {tag}),
     dutyPositions.length > 0 &&
       t('currency.qualifying.duty', {
-        duties: dutyPositions.join(t('currency.qualifying.dutySeparator')),
+        duties: dutyPositions.join(t('currency.qualifying.or')),
       }),
   ]
     .filter(Boolean)

@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatNextStep, formatRuleScope} from '../guidanceMappers';
 import {MissedPeriodCard} from './MissedPeriodCard';
+import {OrphanedOverrideCallout} from './OrphanedOverrideCallout';
 import {PeriodList} from './PeriodList';
 import {StatusCard} from './StatusCard';
 
@@ -29,6 +30,13 @@ export function DetailOverview({detail}: {detail: CurrencyDetail}) {
           message={nextStep}
         />
       )}
+      {detail.orphanedOverrides.map(override => (
+        <OrphanedOverrideCallout
+          key={override.periodStart}
+          rule={rule}
+          override={override}
+        />
+      ))}
       {item.missedAmount > 0 && previousResult && (
         <MissedPeriodCard rule={rule} result={previousResult} />
       )}
