@@ -23,10 +23,10 @@ it('keeps effectiveDate and periodOverrides when the amount changes', () => {
 });
 
 it.each([{kind: 'annual'}, {measurementUnit: 'events'}])(
-  'resets effectiveDate and periodOverrides for %j',
+  'keeps effectiveDate and resets periodOverrides for %j',
   changes => {
     expect(editRule(buildPeriodRule(history), changes)).toMatchObject({
-      effectiveDate: '2027-01-08',
+      effectiveDate: '2026-02-10',
       periodOverrides: [],
     });
   },

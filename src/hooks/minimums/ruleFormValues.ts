@@ -58,11 +58,17 @@ export function toRuleDraft(
   if (kind === 'currency') {
     return {...fields, kind, windowDays, amberDays};
   }
+  if (openedRule.kind === 'currency') {
+    return {...fields, kind, effectiveDate: today, periodOverrides: []};
+  }
   // An override's dates and amount have no meaning in another kind or unit.
-  const {effectiveDate, periodOverrides} =
+  const keepsOverrides =
     openedRule.kind === kind &&
-    openedRule.measurementUnit === values.measurementUnit
-      ? openedRule
-      : {effectiveDate: today, periodOverrides: []};
-  return {...fields, kind, effectiveDate, periodOverrides};
+    openedRule.measurementUnit === values.measurementUnit;
+  return {
+    ...fields,
+    kind,
+    effectiveDate: openedRule.effectiveDate,
+    periodOverrides: keepsOverrides ? openedRule.periodOverrides : [],
+  };
 }
