@@ -14,14 +14,18 @@ import {listDurationLabels} from './durationMappers';
 interface DeleteFlightDialogProps {
   /** null hides the dialog. */
   flight: Draft<Flight> | null;
+  /** Called before the write. */
+  onConfirm?(): void;
   onDeleted(): void;
   onCancel(): void;
+  onHidden?(): void;
 }
 
 export function DeleteFlightDialog({
   flight,
+  onConfirm,
   onDeleted,
-  onCancel,
+  ...dialogProps
 }: DeleteFlightDialogProps) {
   const {t} = useTranslation();
   const airframeNames = useLogbook(state => state.airframeNames);
@@ -33,6 +37,13 @@ export function DeleteFlightDialog({
         hours: listDurationLabels(flight.durationTenths).join(', '),
       })
     : '';
+  function confirmDeletion() {
+    if (flight) {
+      onConfirm?.();
+      void deletion.run(flight);
+    }
+  }
+
   return (
     <Dialog
       isVisible={flight !== null}
@@ -44,10 +55,10 @@ export function DeleteFlightDialog({
         {
           label: t('flights.deletion.confirm'),
           isBusy: deletion.isBusy,
-          onPress: () => flight && deletion.run(flight),
+          onPress: confirmDeletion,
         },
       ]}
-      onCancel={onCancel}
+      {...dialogProps}
     />
   );
 }

@@ -27,6 +27,7 @@ import {
   toListItems,
   type FlightListItem,
 } from '../mappers';
+import {AnimatedCell, IsRemovingRowContext} from './AnimatedCell';
 import {SwipeableFlightRow} from './SwipeableFlightRow';
 
 // The default anchors the first visible row, which would hide a flight inserted above it.
@@ -56,6 +57,7 @@ export function MonthList({
   const listRef = useRef<FlashListRef<FlightListItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [flightToDelete, setFlightToDelete] = useState<Flight | null>(null);
+  const [isRemovingRow, setIsRemovingRow] = useState(false);
   const items = useMemo(() => toListItems(months), [months]);
 
   const scrollToFlight = useEffectEvent((flightId: string | undefined) => {
@@ -75,6 +77,11 @@ export function MonthList({
     }
   }, [isLoaded, filter, savedFlightId]);
 
+  const requestDeletion = useCallback((flight: Flight) => {
+    setFlightToDelete(flight);
+    setIsRemovingRow(true);
+  }, []);
+
   const renderItem = useCallback(
     ({item, index}: ListRenderItemInfo<FlightListItem>) =>
       isFlightItem(item) ? (
@@ -82,7 +89,7 @@ export function MonthList({
           isFirst={!isFlightItem(items[index - 1])}
           isLast={!isFlightItem(items[index + 1])}
           isPadded={false}>
-          <SwipeableFlightRow flight={item} onDelete={setFlightToDelete} />
+          <SwipeableFlightRow flight={item} onDelete={requestDeletion} />
         </ListCardSlice>
       ) : (
         <View style={styles.monthHeader}>
@@ -92,17 +99,18 @@ export function MonthList({
           />
         </View>
       ),
-    [items],
+    [items, requestDeletion],
   );
 
   return (
-    <>
+    <IsRemovingRowContext value={isRemovingRow}>
       <FlashList
         ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        CellRendererComponent={AnimatedCell}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
@@ -114,10 +122,12 @@ export function MonthList({
       />
       <DeleteFlightDialog
         flight={flightToDelete}
+        onConfirm={() => listRef.current?.prepareForLayoutAnimationRender()}
         onDeleted={() => setFlightToDelete(null)}
         onCancel={() => setFlightToDelete(null)}
+        onHidden={() => setIsRemovingRow(false)}
       />
-    </>
+    </IsRemovingRowContext>
   );
 }
 
