@@ -6,8 +6,10 @@ import {RadioChips} from '@components/molecules/RadioChips';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
 import {useAirframePicker} from '@hooks/flights/useAirframePicker';
+import {spacing} from '@theme/tokens';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 export function AirframeField({control}: {control: FlightFormControl}) {
   const {t} = useTranslation();
@@ -18,7 +20,7 @@ export function AirframeField({control}: {control: FlightFormControl}) {
   );
   const hasOptions = options.length > 0;
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.field}>
       {!hasOptions && <Text isSecondary>{t('flights.airframe.none')}</Text>}
       <RadioChips
         label={t('common.airframe')}
@@ -39,3 +41,6 @@ export function AirframeField({control}: {control: FlightFormControl}) {
     </Column>
   );
 }
+
+// Absorbs the empty part of the chips' touch targets.
+const styles = StyleSheet.create({field: {marginVertical: -spacing.xs}});

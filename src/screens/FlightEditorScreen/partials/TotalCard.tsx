@@ -6,8 +6,11 @@ import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
+import {spacing} from '@theme/tokens';
+import {useIsCompact} from '@theme/useIsCompact';
 import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {AirframeField} from './AirframeField';
 import {DateField} from './DateField';
 
@@ -20,7 +23,7 @@ export function TotalCard({control, hasDateShortcut}: TotalCardProps) {
   const {errors} = useFormState({control});
   return (
     <SummaryCard hasWatermark={false}>
-      <Row justify="space-between" isWrapping>
+      <Row justify="space-between" isWrapping style={styles.header}>
         <LiveTotal control={control} />
         <DateField control={control} hasShortcut={hasDateShortcut} />
       </Row>
@@ -34,20 +37,29 @@ export function TotalCard({control, hasDateShortcut}: TotalCardProps) {
 
 function LiveTotal({control}: {control: FlightFormControl}) {
   const {t} = useTranslation();
+  const FigureStack = useIsCompact() ? Column : Row;
   const duration = useWatch({control, name: 'durationTenths'});
   return (
     <Column accessible aria-live="polite">
       <Text variant="overline" color="accent">
         {t('common.category.total')}
       </Text>
-      <Hours tenths={getTotalTenths(duration)} variant="hero" />
-      <Text variant="caption" isSecondary>
-        {duration.simulator > 0
-          ? t('flights.editor.hoursWithSimulator', {
-              hours: formatHours(duration.simulator),
-            })
-          : t('flights.editor.hours')}
-      </Text>
+      <FigureStack align="baseline" style={styles.figure}>
+        <Hours tenths={getTotalTenths(duration)} variant="hero" />
+        <Text variant="caption" isSecondary>
+          {duration.simulator > 0
+            ? t('flights.editor.hoursWithSimulator', {
+                hours: formatHours(duration.simulator),
+              })
+            : t('flights.editor.hours')}
+        </Text>
+      </FigureStack>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips' touch targets use the card's padding and gap.
+  header: {marginVertical: -spacing.sm},
+  figure: {columnGap: spacing.xs},
+});
