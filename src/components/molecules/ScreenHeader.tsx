@@ -1,5 +1,5 @@
 import {IconButton} from '@components/atoms/IconButton';
-import {Row} from '@components/atoms/Stack';
+import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
@@ -11,6 +11,7 @@ import {StyleSheet} from 'react-native';
 
 interface ScreenHeaderProps {
   title: string;
+  subtitle?: string;
   /** Omitted on a tab, whose title is large. */
   onBack?(): void;
   /** `close` for an editor. */
@@ -21,12 +22,14 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  subtitle,
   onBack,
   backKind = 'back',
   children,
 }: ScreenHeaderProps) {
   const {t} = useTranslation();
   const tabTitleVariant = useIsCompact() ? 'figure' : 'title';
+  const stackTitleVariant = subtitle ? 'subheading' : 'heading';
   return (
     <Row gap="md" align="flex-start" style={styles.header}>
       {onBack && (
@@ -37,12 +40,18 @@ export function ScreenHeader({
         />
       )}
       <Row isFlexible isWrapping justify="space-between" style={styles.content}>
-        <Text
-          role="heading"
-          variant={onBack ? 'heading' : tabTitleVariant}
-          style={styles.title}>
-          {title}
-        </Text>
+        <Column style={styles.title}>
+          <Text
+            role="heading"
+            variant={onBack ? stackTitleVariant : tabTitleVariant}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" isSecondary>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
         <Row gap="sm">{children}</Row>
       </Row>
     </Row>

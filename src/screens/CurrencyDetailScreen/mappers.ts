@@ -33,12 +33,12 @@ interface Headline {
   subtitle: string;
 }
 
-/** A long title breaks before the airframe, whose name would otherwise wrap at its hyphen. */
-export function formatTitle({name, airframeName}: ReadinessItem): string {
+/** The airframe becomes the subtitle when both names do not fit on one line. */
+export function mapHeaderTitle({name, airframeName}: ReadinessItem) {
   const title = joinTextParts([name, airframeName]);
   return title.length > MAX_SINGLE_LINE_TITLE_LENGTH
-    ? `${name}\n${airframeName}`
-    : title;
+    ? {title: name, subtitle: airframeName ?? undefined}
+    : {title};
 }
 
 function mapRollingHeadline(

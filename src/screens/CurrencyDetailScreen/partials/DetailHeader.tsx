@@ -8,7 +8,7 @@ import {spacing} from '@theme/tokens';
 import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {formatTitle} from '../mappers';
+import {mapHeaderTitle} from '../mappers';
 
 interface DetailHeaderProps {
   item: ReadinessItem;
@@ -31,7 +31,7 @@ export function DetailHeader({
   return (
     <Row align="flex-start">
       <Column isFlexible>
-        <ScreenHeader title={formatTitle(item)} onBack={onBack} />
+        <ScreenHeader {...mapHeaderTitle(item)} onBack={onBack} />
       </Column>
       <Column style={styles.action}>
         {isCompact ? (
