@@ -5,8 +5,12 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {recordPressPosition} from './DoubleTapGuard';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPressIn'
+> {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,6 +23,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      onPressIn={recordPressPosition}
       style={({pressed}) => [style, pressed && {opacity: opacity.pressed}]}
       {...pressableProps}
     />

@@ -1,3 +1,4 @@
+import {DoubleTapGuard} from '@components/atoms/DoubleTapGuard';
 import {LayerContext} from '@theme/layer';
 import {useAnimationDurationMs} from '@theme/motion';
 import {createThemedStyles} from '@theme/theme';
@@ -54,12 +55,15 @@ export function ModalLayer({
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={1}
       customBackdrop={
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={() => onClose()}
-          style={styles.backdrop}
-        />
+        <>
+          <Pressable
+            accessible={false}
+            focusable={false}
+            onPress={() => onClose()}
+            style={styles.backdrop}
+          />
+          <DoubleTapGuard />
+        </>
       }
       // The default is the window height, which can exclude Android's system bars.
       deviceHeight={Math.max(
@@ -83,6 +87,7 @@ export function ModalLayer({
         <LayerContext value="surface">{visibleChildren}</LayerContext>
       </KeyboardAvoidingView>
       {isTopmost && isShown && <ToastOutlet />}
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -1,3 +1,4 @@
+import {DoubleTapGuard} from '@components/atoms/DoubleTapGuard';
 import {TAB_BAR_COVERED_HEIGHT} from '@components/organisms/TabBar';
 import {useBottomPadding} from '@components/organisms/useBottomPadding';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
@@ -46,6 +47,7 @@ export function ScreenFrame({header, footer, children}: ScreenFrameProps) {
           <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
         </LayerContext>
       )}
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }
