@@ -1,8 +1,8 @@
 import type {Flight} from '@bladetime/core';
-import {Logbook} from '@store/Logbook';
 import {fireEvent, screen} from '@testing-library/react-native';
 import type {TestDevice} from './createTestDevice';
 import {flushUpdates} from './renderApp';
+import {readStoredState} from './settingsScreenActions';
 
 /** Presses the control with each label in turn. Of several with one label, it takes the last. */
 export async function pressLabels(
@@ -25,7 +25,5 @@ export async function enterText(label: string, text: string): Promise<void> {
 export async function readStoredFlights(
   device: TestDevice,
 ): Promise<readonly Flight[]> {
-  const logbook = new Logbook(device);
-  await logbook.load();
-  return logbook.getState().flights;
+  return (await readStoredState(device)).flights;
 }

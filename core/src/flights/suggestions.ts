@@ -1,5 +1,6 @@
 import {
   DUTY_POSITIONS,
+  isAh64,
   normalizeTags,
   SEAT_TAGS,
   type Flight,
@@ -41,9 +42,7 @@ function suggestTags(
   recentFlights: readonly Flight[],
   rules: readonly MinimumRule[],
 ): string[] {
-  const seatTags = airframeId.startsWith('AH64')
-    ? Object.values(SEAT_TAGS)
-    : [];
+  const seatTags = isAh64(airframeId) ? Object.values(SEAT_TAGS) : [];
   const ruleTags = rules
     .filter(rule => rule.airframeId === airframeId)
     .flatMap(rule => rule.tag ?? []);

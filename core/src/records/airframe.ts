@@ -23,6 +23,11 @@ export function formatAirframeName(name: string): string {
     : name.trim().replace(/\s+/g, ' ').toUpperCase();
 }
 
+/** Returns true for every AH-64 model. */
+export function isAh64(airframeId: string): boolean {
+  return airframeId.startsWith('AH64');
+}
+
 export const airframeNameSchema = createTextSchema(
   MAX_AIRFRAME_NAME_LENGTH,
 ).refine(

@@ -1,4 +1,5 @@
 import type {CalendarDate} from '../calendar';
+import {isAh64} from './airframe';
 import {
   deriveStarterRuleId,
   type MinimumRule,
@@ -72,7 +73,7 @@ function createRuleFields(id: string, airframeId: string) {
 }
 
 function getSemiannualTenths(airframeId: string): Record<1 | 2, number> {
-  if (airframeId.startsWith('AH64')) {
+  if (isAh64(airframeId)) {
     return {1: 700, 2: 500};
   }
   return airframeId.startsWith('CH47') ? {1: 450, 2: 330} : {1: 480, 2: 300};
@@ -97,7 +98,7 @@ function listDefinitions({
     ];
   }
 
-  const nightCategory = airframeId.startsWith('AH64') ? 'nvs' : 'nvg';
+  const nightCategory = isAh64(airframeId) ? 'nvs' : 'nvg';
   const defineNightRule = (category: 'nvg' | 'nvs'): StarterDefinition => ({
     key: category,
     isEnabled: category === nightCategory,

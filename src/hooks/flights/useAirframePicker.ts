@@ -1,4 +1,4 @@
-import {getAirframeName} from '@bladetime/core';
+import {useAirframeOptions} from '@hooks/minimums/useAirframeOptions';
 import {useLogbook} from '@hooks/useLogbook';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {useIsFocused} from '@react-navigation/native';
@@ -10,10 +10,9 @@ export function useAirframePicker(
 ) {
   const navigation = useStackNavigation();
   const airframes = useLogbook(state => state.airframes);
-  const airframeNames = useLogbook(state => state.airframeNames);
   // A flight of a deleted airframe keeps that airframe as an option.
   const [openedId] = useState(selectedId);
-  const liveIds = airframes.map(airframe => airframe.id);
+  const options = useAirframeOptions([openedId, selectedId].filter(Boolean));
 
   // Set only while AddAirframe is open: an airframe that a sync delivers must not change the selection.
   const idsBeforeAddingRef = useRef<string[] | null>(null);
@@ -30,11 +29,9 @@ export function useAirframePicker(
   }, [isFocused, airframes, onSelect]);
 
   return {
-    options: [...new Set([...liveIds, openedId, selectedId])]
-      .filter(Boolean)
-      .map(id => ({value: id, label: getAirframeName(airframeNames, id)})),
+    options,
     openAddAirframe() {
-      idsBeforeAddingRef.current = liveIds;
+      idsBeforeAddingRef.current = airframes.map(({id}) => id);
       navigation.navigate('AddAirframe');
     },
   };

@@ -47,6 +47,8 @@ export function useFlightEditor({
   const form = useForm<FlightFormValues>({
     defaultValues: toFormValues(entry.openedFlight),
     resolver,
+    // `onInvalid` scrolls to the first error, which may not be in a text field.
+    shouldFocusError: false,
   });
   const {isDirty} = form.formState;
   const discardGuard = useDiscardGuard(isDirty);

@@ -7,10 +7,9 @@ import {
   type Flight,
   type FlightEffect,
 } from '@bladetime/core';
+import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
 import {useLogbook} from '@hooks/useLogbook';
-import {useProfile} from '@hooks/useProfile';
 import {useRuntime} from '@hooks/useRuntime';
-import {useToday} from '@hooks/useToday';
 import {useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {applyFormValues, type FlightFormControl} from './flightForm';
@@ -27,11 +26,10 @@ export function useFlightEffects(
   // Read once, or the save would change the effects to none while the editor closes.
   const [allFlights] = useState(() => logbook.getState().flights);
   const rules = useLogbook(state => state.rules);
-  const today = useToday();
-  const {periodStartMonth} = useProfile();
+  const context = useCurrencyContext();
   const flights = useMemo(
-    () => selectEffectFlights(allFlights, rules, {today, periodStartMonth}),
-    [allFlights, rules, today, periodStartMonth],
+    () => selectEffectFlights(allFlights, rules, context),
+    [allFlights, rules, context],
   );
   const flight = useWatch({
     control,
@@ -39,7 +37,7 @@ export function useFlightEffects(
       applyFormValues(openedFlight, {...values, ...BLANK_TEXT}),
   });
 
-  return validateFlight(flight, getFlightDateLimits(today)).length === 0
-    ? computeFlightEffects({flight, flights, rules}, {today, periodStartMonth})
+  return validateFlight(flight, getFlightDateLimits(context.today)).length === 0
+    ? computeFlightEffects({flight, flights, rules}, context)
     : null;
 }

@@ -64,9 +64,7 @@ it('previews the status of the edited rule', async () => {
   await enterText('Window in days', '120');
 
   expect(
-    screen.getByText(
-      '1.0 h of NVG time in 120 days. You are current through 27 Feb.',
-    ),
+    screen.getByText('1.0 h NVG in 120 days. You are current through 27 Feb.'),
   ).toBeTruthy();
 });
 

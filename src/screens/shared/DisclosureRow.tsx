@@ -1,11 +1,12 @@
 import {Icon} from '@components/atoms/Icon';
-import {ListRow} from '@components/molecules/ListRow';
+import {ListRow, type ListRowProps} from '@components/molecules/ListRow';
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {faChevronUp} from '@fortawesome/free-solid-svg-icons/faChevronUp';
 
-interface DisclosureRowProps {
-  title: string;
-  subtitle?: string;
+interface DisclosureRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon'
+> {
   isExpanded: boolean;
   onChange(isExpanded: boolean): void;
 }

@@ -12,6 +12,7 @@ import {Stepper} from '@components/molecules/Stepper';
 import {DiscardDialog} from '@components/organisms/DiscardDialog';
 import {Sheet} from '@components/organisms/Sheet';
 import {usePeriodOverrideForm} from '@hooks/currency/usePeriodOverrideForm';
+import {useSheetDiscardGuard} from '@hooks/useSheetDiscardGuard';
 import {ControlledTextField} from '@screens/shared/ControlledTextField';
 import {formatDateRange} from '@screens/shared/dateRangeMappers';
 import {formatAmount} from '@screens/shared/ruleMappers';
@@ -28,16 +29,16 @@ interface OverrideSheetProps {
 /** Edits one period's minimum, by proration or directly. It opens when it mounts. */
 export function OverrideSheet({rule, result, onHidden}: OverrideSheetProps) {
   const {t} = useTranslation();
-  const [state, setState] = useState<
-    'editing' | 'confirmingDiscard' | 'closed'
-  >('editing');
-  const form = usePeriodOverrideForm(rule, result, () => setState('closed'));
+  const [isVisible, setIsVisible] = useState(true);
+  const closeSheet = () => setIsVisible(false);
+  const form = usePeriodOverrideForm(rule, result, closeSheet);
+  const discardGuard = useSheetDiscardGuard(form.isDirty, closeSheet);
   const {periodMonthCount, monthCount, requiredAmount} = form;
   const {measurementUnit} = rule;
 
   return (
     <Sheet
-      isVisible={state !== 'closed'}
+      isVisible={isVisible}
       title={t('currency.override.title')}
       subtitle={formatDateRange(result.period)}
       footer={
@@ -47,7 +48,7 @@ export function OverrideSheet({rule, result, onHidden}: OverrideSheetProps) {
           onPress={form.saveOverride}
         />
       }
-      onClose={() => setState(form.isDirty ? 'confirmingDiscard' : 'closed')}
+      onClose={discardGuard.requestClose}
       onHidden={onHidden}>
       <DividedList>
         <Stepper
@@ -108,11 +109,7 @@ export function OverrideSheet({rule, result, onHidden}: OverrideSheetProps) {
           onPress={form.removeOverride}
         />
       )}
-      <DiscardDialog
-        isVisible={state === 'confirmingDiscard'}
-        onDiscard={() => setState('closed')}
-        onCancel={() => setState('editing')}
-      />
+      <DiscardDialog {...discardGuard.dialogProps} />
     </Sheet>
   );
 }

@@ -3,10 +3,11 @@ import {Chip} from '@components/atoms/Chip';
 import {Column} from '@components/atoms/Stack';
 import {RadioChips} from '@components/molecules/RadioChips';
 import {SectionHeader} from '@components/molecules/SectionHeader';
-import {TextField, type TextFieldProps} from '@components/molecules/TextField';
+import type {TextFieldProps} from '@components/molecules/TextField';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
-import {useFlightTextField} from '@hooks/flights/useFlightTextField';
+import {ControlledTextField} from '@screens/shared/ControlledTextField';
 import {useState} from 'react';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 interface ChoiceFieldProps extends Pick<
@@ -29,19 +30,16 @@ export function ChoiceField({
   ...inputProps
 }: ChoiceFieldProps) {
   const {t} = useTranslation();
-  const textField = useFlightTextField(control, name);
+  const {field} = useController({control, name});
   const [isExpanded, setIsExpanded] = useState(false);
   const title = t(`flights.${name}.title`);
 
   const visibleOptions = isExpanded
     ? options
-    : normalizeTags([
-        ...options.slice(0, collapsedOptionCount),
-        textField.value,
-      ]);
+    : normalizeTags([...options.slice(0, collapsedOptionCount), field.value]);
   const selectedOption =
     visibleOptions.find(
-      option => getTagKey(option) === getTagKey(textField.value),
+      option => getTagKey(option) === getTagKey(field.value),
     ) ?? '';
 
   return (
@@ -52,7 +50,7 @@ export function ChoiceField({
         options={visibleOptions.map(option => ({value: option, label: option}))}
         value={selectedOption}
         onChange={option =>
-          textField.onChangeText(option === selectedOption ? '' : option)
+          field.onChange(option === selectedOption ? '' : option)
         }>
         {!isExpanded && (
           <Chip
@@ -63,15 +61,15 @@ export function ChoiceField({
         )}
       </RadioChips>
       {isExpanded && (
-        <TextField
+        <ControlledTextField
+          control={control}
+          name={name}
           label={t(`flights.${name}.custom`)}
           placeholder={t(`flights.${name}.custom`)}
           isLabelHidden
-          autoCorrect={false}
-          enterKeyHint="done"
+          invalidMessage={t('flights.errors.invalidText')}
           selectTextOnFocus
           {...inputProps}
-          {...textField}
         />
       )}
     </Column>

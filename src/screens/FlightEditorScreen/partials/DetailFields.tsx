@@ -6,12 +6,11 @@ import {
 } from '@bladetime/core';
 import {Column} from '@components/atoms/Stack';
 import {RadioChips} from '@components/molecules/RadioChips';
-import {TextField} from '@components/molecules/TextField';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
 import type {RegisterAnchor} from '@hooks/flights/useFieldScroll';
 import {useFlightSuggestions} from '@hooks/flights/useFlightSuggestions';
-import {useFlightTextField} from '@hooks/flights/useFlightTextField';
-import {useWatch} from 'react-hook-form';
+import {ControlledTextField} from '@screens/shared/ControlledTextField';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChoiceField} from './ChoiceField';
@@ -25,6 +24,7 @@ interface DetailFieldsProps {
 }
 
 export function DetailFields({control, registerAnchor}: DetailFieldsProps) {
+  const {t} = useTranslation();
   const suggestions = useFlightSuggestions(
     useWatch({control, name: 'airframeId'}),
   );
@@ -57,7 +57,18 @@ export function DetailFields({control, registerAnchor}: DetailFieldsProps) {
         <TagsField control={control} suggestedTags={suggestions.tags} />
       </View>
       <View {...registerAnchor('remarks')}>
-        <RemarksField control={control} />
+        <ControlledTextField
+          control={control}
+          name="remarks"
+          label={t('flights.editor.remarks')}
+          placeholder={t('flights.editor.optional')}
+          hint={t('common.sensitiveTextReminder')}
+          invalidMessage={t('flights.errors.invalidText')}
+          maxLength={MAX_REMARKS_LENGTH}
+          multiline
+          autoCorrect
+          enterKeyHint="enter"
+        />
       </View>
     </Column>
   );
@@ -71,41 +82,26 @@ function TailField({
   recentTails: readonly string[];
 }) {
   const {t} = useTranslation();
-  const textField = useFlightTextField(control, 'tail');
+  const {field} = useController({control, name: 'tail'});
   return (
     <Column gap="xs">
-      <TextField
+      <ControlledTextField
+        control={control}
+        name="tail"
         label={t('flights.tail.title')}
         placeholder={t('flights.editor.optional')}
         maxLength={MAX_TAIL_LENGTH}
         autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
-        {...textField}
+        invalidMessage={t('flights.errors.invalidText')}
       />
       {recentTails.length > 0 && (
         <RadioChips
           label={t('flights.tail.recent')}
           options={recentTails.map(tail => ({value: tail, label: tail}))}
-          value={textField.value}
-          onChange={textField.onChangeText}
+          value={field.value}
+          onChange={field.onChange}
         />
       )}
     </Column>
-  );
-}
-
-function RemarksField({control}: {control: FlightFormControl}) {
-  const {t} = useTranslation();
-  const textField = useFlightTextField(control, 'remarks');
-  return (
-    <TextField
-      label={t('flights.editor.remarks')}
-      placeholder={t('flights.editor.optional')}
-      hint={t('common.sensitiveTextReminder')}
-      maxLength={MAX_REMARKS_LENGTH}
-      multiline
-      {...textField}
-    />
   );
 }

@@ -5,15 +5,15 @@ import {
   normalizeTags,
 } from '@bladetime/core';
 import {Chip} from '@components/atoms/Chip';
+import {FieldError} from '@components/atoms/FieldError';
 import {IconButton} from '@components/atoms/IconButton';
 import {Column} from '@components/atoms/Stack';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {SectionHeader} from '@components/molecules/SectionHeader';
-import {TextField} from '@components/molecules/TextField';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
-import {useFlightTextField} from '@hooks/flights/useFlightTextField';
+import {ControlledTextField} from '@screens/shared/ControlledTextField';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -26,7 +26,7 @@ interface TagsFieldProps {
 export function TagsField({control, suggestedTags}: TagsFieldProps) {
   const {t} = useTranslation();
   const {field, fieldState} = useController({control, name: 'tags'});
-  const pendingTagField = useFlightTextField(control, 'pendingTag');
+  const pendingTagField = useController({control, name: 'pendingTag'}).field;
   const tags = field.value;
   // A tag that the flight was opened with keeps its chip when it is switched off.
   const [openedTags] = useState(tags);
@@ -41,7 +41,7 @@ export function TagsField({control, suggestedTags}: TagsFieldProps) {
 
   function addPendingTag() {
     field.onChange(normalizeTags([...tags, pendingTagField.value]));
-    pendingTagField.onChangeText('');
+    pendingTagField.onChange('');
   }
 
   return (
@@ -58,13 +58,15 @@ export function TagsField({control, suggestedTags}: TagsFieldProps) {
           />
         ))}
       </ChipGroup>
-      <TextField
-        {...pendingTagField}
+      <FieldError message={fieldState.error?.message} />
+      <ControlledTextField
+        control={control}
+        name="pendingTag"
         label={t('flights.tags.new')}
         placeholder={t('flights.tags.new')}
         isLabelHidden
         icon={faTag}
-        error={pendingTagField.error ?? fieldState.error?.message}
+        invalidMessage={t('flights.errors.invalidText')}
         maxLength={MAX_TAG_LENGTH}
         autoCorrect={false}
         enterKeyHint="done"

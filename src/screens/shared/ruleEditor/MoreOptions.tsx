@@ -4,20 +4,17 @@ import {
   type RuleDraft,
 } from '@bladetime/core';
 import {Chip} from '@components/atoms/Chip';
-import {Icon} from '@components/atoms/Icon';
 import {Column} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {ChipGroup} from '@components/molecules/ChipGroup';
-import {ListRow} from '@components/molecules/ListRow';
 import type {Option} from '@components/molecules/option';
 import {SectionHeader} from '@components/molecules/SectionHeader';
-import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import {faChevronUp} from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import type {RuleControl} from '@hooks/minimums/useRuleEditor';
 import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {DisclosureRow} from '../DisclosureRow';
 import {RuleStepper} from './RuleStepper';
 
 const SIMULATOR_CREDIT_STEP_TENTHS = 5;
@@ -41,18 +38,12 @@ export function MoreOptions(props: MoreOptionsProps) {
   );
   return (
     <>
-      <ListRow
+      <DisclosureRow
         icon={faSliders}
         title={t('minimums.editor.moreOptions')}
         subtitle={t('minimums.editor.moreOptionsHint')}
-        aria-expanded={isExpanded}
-        trailing={
-          <Icon
-            icon={isExpanded ? faChevronUp : faChevronDown}
-            color="textSecondary"
-          />
-        }
-        onPress={() => setIsExpanded(!isExpanded)}
+        isExpanded={isExpanded}
+        onChange={setIsExpanded}
       />
       {isExpanded && <OptionFields {...props} />}
     </>

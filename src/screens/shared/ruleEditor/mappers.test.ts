@@ -9,7 +9,7 @@ import {describeOutcome, describeRule} from './mappers';
 const today = '2027-01-08';
 
 it.each([
-  ['1.0 h of NVG time in 60 days.', buildRule()],
+  ['1.0 h NVG in 60 days.', buildRule()],
   ['48.0 h each semiannual period.', buildPeriodRule()],
   [
     '1 flight each annual period.',

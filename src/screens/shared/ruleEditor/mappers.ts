@@ -7,7 +7,11 @@ import {
   type RuleDraft,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
-import {formatAmount, formatProgress} from '../ruleMappers';
+import {
+  formatAmount,
+  formatProgress,
+  formatQualifyingAmount,
+} from '../ruleMappers';
 import {formatCompactDate} from '../statusMappers';
 
 const RULE_KINDS = ['currency', 'semiannual', 'annual'] as const;
@@ -29,42 +33,17 @@ export function listKindOptions() {
   }));
 }
 
-function describeAmount({
-  category,
-  measurementUnit,
-  requiredAmount,
-}: RuleDraft): string {
-  const amount = formatAmount(requiredAmount, measurementUnit);
-  return category === 'total'
-    ? amount
-    : t(`minimums.sentence.${measurementUnit}`, {
-        amount,
-        count: requiredAmount,
-        category: t(`minimums.sentence.category.${category}`),
-      });
-}
-
 /** Returns "2 NVG flights tagged Hoist in 90 days." */
 export function describeRule(
   rule: RuleDraft,
   airframeNames: AirframeNames,
 ): string {
-  const {tag, dutyPositions, minEventTenths, simulatorCreditTenths} = rule;
-  const separator = t('minimums.sentence.or');
+  const {simulatorCreditTenths} = rule;
   const names = rule.similarAirframeIds
     .map(id => getAirframeName(airframeNames, id))
-    .join(separator);
+    .join(t('currency.qualifying.or'));
   return [
-    describeAmount(rule),
-    minEventTenths > 1 &&
-      t('minimums.sentence.minEvent', {
-        amount: formatAmount(minEventTenths, 'hours'),
-      }),
-    tag && t('minimums.sentence.tag', {tag}),
-    dutyPositions.length > 0 &&
-      t('minimums.sentence.duty', {
-        dutyPositions: dutyPositions.join(separator),
-      }),
+    formatQualifyingAmount(rule, rule.requiredAmount),
     rule.kind === 'currency'
       ? t('minimums.sentence.currency', {count: rule.windowDays})
       : t(`minimums.sentence.${rule.kind}`),
