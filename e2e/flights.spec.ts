@@ -165,6 +165,26 @@ test('deletes a flight after a swipe and a confirmation', async ({
   await expect(getButton(page, 'Date: 5 Jan 2027')).toBeVisible();
 });
 
+test('filters the list by a preset and by a custom date range', async ({
+  openDevice,
+}) => {
+  const flights = ['2027-01-07', '2027-01-02', '2026-07-31'].map(date =>
+    buildFlight({date}),
+  );
+  const page = await openDevice({seed: {...seed, flights}});
+  await openTab(page, 'Flights');
+
+  await getButton(page, 'Dates: All dates').click();
+  await getButton(page, 'From: 1 Jan 2027').click();
+  await getButton(page, '5 Jan 2027').click();
+  await getButton(page, 'Use these dates').click();
+  await expect(getFlightRows(page)).toHaveAccessibleName(/^7 Jan 2027/);
+
+  await getButton(page, 'Dates: 5 Jan 2027 to 8 Jan 2027').click();
+  await page.getByRole('radio', {name: /^Last period/}).click();
+  await expect(getFlightRows(page)).toHaveAccessibleName(/^31 Jul 2026/);
+});
+
 test('shows a new flight in a list that was searched and scrolled', async ({
   openDevice,
 }) => {

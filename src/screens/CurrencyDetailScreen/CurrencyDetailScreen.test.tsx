@@ -6,7 +6,11 @@ import {
   buildProfile,
   buildRule,
 } from '../../../dev/testing/builders';
-import {enterText, pressLabels} from '../../../dev/testing/flightScreenActions';
+import {
+  enterText,
+  pressLabels,
+  readStoredFlights,
+} from '../../../dev/testing/flightScreenActions';
 import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
 
 const buildNvgFlight = (date, nvg = 10) =>
@@ -81,6 +85,18 @@ describe('a rolling rule', () => {
     expect(screen.getByText(/^Counts through/)).toHaveTextContent(
       'Counts through 8 Jan',
     );
+  });
+
+  it("preselects the rule's airframe, category and tag for a new flight", async () => {
+    const device = await openDetail(
+      buildRule({airframeId: 'UH72A', tag: 'Hoist'}),
+    );
+
+    await pressLabels('Log an NVG flight', '1.5', 'Save flight');
+
+    expect(await readStoredFlights(device)).toMatchObject([
+      {airframeId: 'UH72A', durationTenths: {nvg: 15}, tags: ['Hoist']},
+    ]);
   });
 
   it('opens a listed flight in the editor', async () => {
