@@ -35,7 +35,10 @@ export const COLUMN_ALIASES = {
     'Night vision goggles', 'Night vision goggle', 'Night aided', 'Aided',
   ]),
   nvs: addUnitSuffixes(['NVS', 'NS', 'Night system', 'Night systems', 'Night NVS', 'Night vision system', 'FLIR']),
-  hood: addUnitSuffixes(['Hood', 'Hooded', 'Simulated instrument', 'Sim instrument', 'Sim inst', 'H']),
+  hood: addUnitSuffixes([
+    'Hood', 'Hooded', 'Simulated instrument', 'Sim instrument', 'Sim inst', 'Instrument simulated',
+    'Instrument sim', 'H',
+  ]),
   actualInstrument: addUnitSuffixes(['Actual instrument', 'Actual inst', 'Actual', 'IMC', 'Wx', 'Weather', 'W']),
   combat: addUnitSuffixes(['Combat', 'CBT']),
   simulator: addUnitSuffixes(['Simulator', 'Sim', 'Flight simulator', 'Ground simulator', 'SFTS']),

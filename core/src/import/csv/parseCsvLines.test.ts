@@ -35,3 +35,15 @@ it.each(['a,"b\nc,d\ne,f', 'a,"b\nc,d\ne,"f"', 'a,"b" c\nc,d\ne,"f"'])(
     ]);
   },
 );
+
+it('keeps the dated rows between two ditto marks', () => {
+  const rows = parseText('4/7/26,1.0,"\n4/8/26,1.1,\n4/9/26,1.2,"');
+
+  expect(rows.map(row => row.hasUnmatchedQuote)).toEqual([true, false, true]);
+});
+
+it('keeps a multi-line cell that precedes the date', () => {
+  expect(parseText('"a\nb",4/7/26,1.0')).toMatchObject([
+    {cells: ['a\nb', '4/7/26', '1.0']},
+  ]);
+});

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import type {Task} from '../task';
+import {parseDate} from '../values/parseDate';
 
 const MAX_BATCH_LINE_COUNT = 512;
 
@@ -12,6 +13,37 @@ export interface CsvRow {
 
 export function hasText(cell: string): boolean {
   return cell.trim() !== '';
+}
+
+/** Two stray quotes, such as ditto marks, make the rows between them one valid cell. */
+function containsQuotedRow(
+  cells: readonly string[],
+  delimiter: string,
+): boolean {
+  const lines = cells.join(delimiter).split('\n', 2);
+  return (
+    lines.length === 2 &&
+    lines
+      .map(line => line.split(delimiter))
+      .every(
+        lineCells =>
+          lineCells.length === cells.length && lineCells.some(parseDate),
+      )
+  );
+}
+
+function parseBatch(text: string, delimiter: string) {
+  const {data, errors} = Papa.parse<string[]>(text, {delimiter, newline: '\n'});
+  const [papaError] = errors;
+  const row = text.includes('"')
+    ? data
+        .slice(0, papaError?.row)
+        .findIndex(cells => containsQuotedRow(cells, delimiter))
+    : -1;
+  return {
+    data,
+    quoteError: row === -1 ? papaError : {code: 'InvalidQuotes', row},
+  };
 }
 
 /**
@@ -30,11 +62,10 @@ export function* parseCsvLines(
 
   while (lineIndex < lines.length && rows.length < maxRowCount) {
     const endIndex = lineIndex + batchLineCount;
-    const {data, errors} = Papa.parse<string[]>(
+    const {data, quoteError} = parseBatch(
       lines.slice(lineIndex, endIndex).join('\n'),
-      {delimiter, newline: '\n'},
+      delimiter,
     );
-    const [quoteError] = errors;
 
     for (const cells of data.slice(0, quoteError?.row)) {
       if (cells.some(hasText)) {

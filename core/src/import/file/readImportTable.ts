@@ -56,12 +56,12 @@ export function* readImportTable(bytes: Uint8Array): Task<ImportTable> {
   }
 
   const {delimiter, startIndex, hasHeader} = location;
-  // The header and one row over the limit are enough to refuse the file.
+  // Two header lines and one row over the limit are enough to refuse the file.
   const tableRows = yield* parseCsvLines(
     lines,
     delimiter,
     startIndex,
-    MAX_ROW_COUNT + 2,
+    MAX_ROW_COUNT + 3,
   );
   const {headers, rows} = hasHeader
     ? splitHeader(tableRows)

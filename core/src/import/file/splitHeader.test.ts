@@ -40,3 +40,13 @@ it.each([
     errors: [],
   });
 });
+
+it('does not take a line of units for a second header', () => {
+  const {flights} = previewLines([
+    'Date,Aircraft,Day,NVG',
+    ',,h,h',
+    '2026-04-07,UH-60M,1.0,0.5',
+  ]);
+
+  expect(flights[0].durationTenths).toEqual(createDuration({day: 10, nvg: 5}));
+});

@@ -8,10 +8,8 @@ import {FORM_2408_GROUP} from '../csv/templates';
 const COUNT_HEADING = /land|ldg|take.?off|t\/o|approach/i;
 
 function isSubheader(cells: readonly string[]): boolean {
-  const fields = cells.map(findHeaderField).filter(Boolean);
-  return (
-    fields.length > 1 && !fields.includes('date') && !/\d/.test(cells.join(''))
-  );
+  const fields = new Set(cells.map(findHeaderField).filter(Boolean));
+  return fields.size > 1 && !fields.has('date') && !/\d/.test(cells.join(''));
 }
 
 /** A spreadsheet saves a merged heading in the first of its columns, and leaves the others blank. */
@@ -31,6 +29,7 @@ function mergeSubheader(
     const joinedHeader = `${spanningHeading} ${subheader}`.trim();
     const needsHeading =
       findHeaderField(joinedHeader) ||
+      findHeaderField(subheader) === 'total' ||
       findHeaderField(spanningHeading) === 'simulator' ||
       COUNT_HEADING.test(spanningHeading);
     return needsHeading ? joinedHeader : subheader;

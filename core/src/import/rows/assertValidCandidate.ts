@@ -25,12 +25,19 @@ function toRowErrorReason(
   {date, durationTenths}: ImportedFlight,
 ): RowErrorReason {
   const totalTenths = getTotalTenths(durationTenths);
+  const instrumentTenths = getInstrumentTenths(durationTenths);
   switch (code) {
     case 'dateInFuture':
     case 'dateTooOld':
       return {code, date};
     case 'durationMissing':
-      return {code};
+      return instrumentTenths > 0
+        ? {
+            code: 'instrumentExceedsTotal',
+            tenths: instrumentTenths,
+            totalTenths,
+          }
+        : {code};
     case 'durationOutOfRange':
     case 'totalOutOfRange':
       return field === 'total' || field === 'date'
@@ -41,7 +48,7 @@ function toRowErrorReason(
             tenths: durationTenths[field],
           };
     case 'instrumentExceedsTotal':
-      return {code, tenths: getInstrumentTenths(durationTenths), totalTenths};
+      return {code, tenths: instrumentTenths, totalTenths};
     case 'combatExceedsTotal':
       return {code, tenths: durationTenths.combat, totalTenths};
   }

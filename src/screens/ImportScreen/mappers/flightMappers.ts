@@ -4,14 +4,11 @@ import {
   type ImportedFlight,
 } from '@bladetime/core';
 import {listDurationLabels} from '@screens/shared/durationMappers';
+import {joinTextParts} from '@screens/shared/statusMappers';
 
 /** Returns the total, or the simulator time of a simulator session. */
 export function getHeadlineTenths(duration: DurationTenths): number {
   return getTotalTenths(duration) || duration.simulator;
-}
-
-export function joinDetails(details: readonly (string | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function describeFlight({
@@ -20,7 +17,7 @@ export function describeFlight({
   durationTenths,
   tags,
 }: ImportedFlight): string {
-  return joinDetails([
+  return joinTextParts([
     mission,
     dutyPosition,
     ...listDurationLabels(durationTenths),

@@ -20,7 +20,11 @@ it.each([
   ],
   [
     '2026-04-07,UH-60M,1.0,1.5',
-    'Hood and actual instrument add up to 1.5, more than the total of 1.0.',
+    'Hood and actual instrument add up to 1.5, more than the total of 1.0. Include them in Day or Total.',
+  ],
+  [
+    '2026-04-07,UH-60M,,1.5',
+    'Hood and actual instrument add up to 1.5, more than the total of 0.0. Include them in Day or Total.',
   ],
   ['2026-04-07,UH-60M,1.0,,1.5', 'Combat is 1.5, more than the total of 1.0.'],
   [

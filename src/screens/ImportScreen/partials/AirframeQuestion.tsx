@@ -83,6 +83,7 @@ export function AirframeQuestion({
           onSubmitEditing={() => submitName()}
         />
         <Button
+          variant={field.value ? 'primary' : 'secondary'}
           label={t('import.questions.useAirframe')}
           onPress={submitName}
         />

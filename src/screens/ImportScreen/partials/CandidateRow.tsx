@@ -2,14 +2,11 @@ import {formatDate, type ImportCandidate} from '@bladetime/core';
 import {Hours} from '@components/atoms/Hours';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
+import {joinTextParts} from '@screens/shared/statusMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {
-  describeFlight,
-  getHeadlineTenths,
-  joinDetails,
-} from '../mappers/flightMappers';
+import {describeFlight, getHeadlineTenths} from '../mappers/flightMappers';
 
 interface CandidateRowProps {
   candidate: ImportCandidate;
@@ -24,10 +21,10 @@ export function CandidateRow({candidate, status}: CandidateRowProps) {
     <Row gap="md" style={styles.row}>
       <Column isFlexible>
         <Text variant="overline" isSecondary>
-          {joinDetails([t('import.line', {line}), status])}
+          {joinTextParts([t('import.line', {line}), status])}
         </Text>
         <Text variant="rowTitle">
-          {joinDetails([formatDate(flight.date), airframeName])}
+          {joinTextParts([formatDate(flight.date), airframeName])}
         </Text>
         <Text variant="caption" isSecondary>
           {describeFlight(flight)}

@@ -14,14 +14,11 @@ import {Text} from '@components/atoms/Text';
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import type {ImportReview} from '@hooks/import/useImportReview';
 import {useLogbook} from '@hooks/useLogbook';
+import {joinTextParts} from '@screens/shared/statusMappers';
 import {createThemedStyles} from '@theme/theme';
 import {radius, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
-import {
-  describeFlight,
-  getHeadlineTenths,
-  joinDetails,
-} from '../mappers/flightMappers';
+import {describeFlight, getHeadlineTenths} from '../mappers/flightMappers';
 import {ResolutionControl} from './ResolutionControl';
 
 interface ConflictCardProps {
@@ -33,7 +30,7 @@ export function ConflictCard({conflict, review}: ConflictCardProps) {
   const {t} = useTranslation();
   const airframeNames = useLogbook(state => state.airframeNames);
   const resolution = getDayResolution(review.decisions, conflict);
-  const title = joinDetails([
+  const title = joinTextParts([
     formatDate(conflict.date),
     getAirframeName(airframeNames, conflict.airframeId),
   ]);

@@ -12,12 +12,12 @@ import {
 } from '@components/templates/ScreenFrame';
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {useStackNavigation} from '@navigation/navigationHooks';
+import {joinTextParts} from '@screens/shared/statusMappers';
 import {FlashList} from '@shopify/flash-list';
 import type {ImportResult} from '@store/importActions';
 import {size, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {joinDetails} from '../mappers/flightMappers';
 import {formatRowCounts} from '../mappers/historyMappers';
 import {getSlicePosition} from '../mappers/listMappers';
 import {ErrorRow} from './ErrorRow';
@@ -77,7 +77,7 @@ function SummaryHeader({result}: {result: ImportResult}) {
           </Text>
           <Text isCentered>{formatRowCounts(job)}</Text>
           <Text variant="caption" isSecondary isCentered>
-            {joinDetails([
+            {joinTextParts([
               job.fileName,
               t('import.rowCount', {count: job.rowsTotal}),
             ])}
