@@ -6,12 +6,13 @@ import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {useColors} from '@theme/theme';
 import {radius, size, spacing} from '@theme/tokens';
 import {useRef, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {ChartSegment} from './chartSegment';
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH = 26;
+const VALUE_LABEL_WIDTH = 40;
 
 export interface Bar {
   /** The bar's text equivalent, unique within the chart. */
@@ -28,6 +29,13 @@ function sumSegments({segments}: Bar): number {
   return segments.reduce((sum, segment) => sum + segment.value, 0);
 }
 
+/** Fits a whole number of columns, because a clipped 221.8 would read as 21.8. */
+function computeColumnWidth(viewportWidth: number, fontScale: number): number {
+  const minWidth = Math.max(size.touchTarget, VALUE_LABEL_WIDTH * fontScale);
+  const columnCount = Math.floor(viewportWidth / minWidth);
+  return columnCount > 0 ? viewportWidth / columnCount : minWidth;
+}
+
 interface StackedBarChartProps {
   bars: readonly Bar[];
   /** Shown under the chart when it scrolls. */
@@ -37,8 +45,9 @@ interface StackedBarChartProps {
 /** Bars that do not fit scroll sideways, starting at the last one. */
 export function StackedBarChart({bars, overflowHint}: StackedBarChartProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
+  const {fontScale} = useWindowDimensions();
   const maxValue = Math.max(1, ...bars.map(sumSegments));
   return (
     <>
@@ -57,10 +66,11 @@ export function StackedBarChart({bars, overflowHint}: StackedBarChartProps) {
             key={bar.accessibilityLabel}
             bar={bar}
             maxValue={maxValue}
+            minWidth={computeColumnWidth(viewportWidth, fontScale)}
           />
         ))}
       </ScrollView>
-      {contentWidth - viewportWidth > spacing.xs && (
+      {viewportWidth > 0 && contentWidth - viewportWidth > spacing.xs && (
         <Row gap="xs">
           <Icon icon={faChevronLeft} color="textSecondary" size={10} />
           <Text variant="footnote" isSecondary>
@@ -72,14 +82,20 @@ export function StackedBarChart({bars, overflowHint}: StackedBarChartProps) {
   );
 }
 
-function BarColumn({bar, maxValue}: {bar: Bar; maxValue: number}) {
+interface BarColumnProps {
+  bar: Bar;
+  maxValue: number;
+  minWidth: number;
+}
+
+function BarColumn({bar, maxValue, minWidth}: BarColumnProps) {
   const colors = useColors();
   const height = (sumSegments(bar) / maxValue) * MAX_BAR_HEIGHT;
   return (
     <Touchable
       aria-label={bar.accessibilityLabel}
       onPress={bar.onPress}
-      style={styles.column}>
+      style={[styles.column, {minWidth}]}>
       <Text variant="captionBold">{bar.valueLabel}</Text>
       <View
         style={[styles.bar, {height, backgroundColor: colors.surfaceVariant}]}>
@@ -103,7 +119,6 @@ const styles = StyleSheet.create({
   content: {flexGrow: 1},
   column: {
     flexGrow: 1,
-    minWidth: size.touchTarget,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.xs,

@@ -1,4 +1,5 @@
 import {
+  CONDITIONS,
   formatDate,
   formatHours,
   getAirframeName,
@@ -19,6 +20,14 @@ function buildFlightRows(
   // date-fns and i18next are too slow on Hermes to call for each flight.
   const tagsPrefix = t('reports.pdf.tagsPrefix');
   const remarksPrefix = t('reports.pdf.remarksPrefix');
+  const simulatorLabels = new Map(
+    CONDITIONS.map(condition => [
+      condition,
+      t('reports.pdf.simulatorCondition', {
+        condition: t(`common.category.${condition}`),
+      }),
+    ]),
+  );
   const flightsByMonth = groupByKey(flights, ({date}) => getMonthKey(date));
 
   return [...flightsByMonth].flatMap(([monthKey, monthFlights]) => {
@@ -35,9 +44,13 @@ function buildFlightRows(
         ),
       ],
       details: [
-        flight.tags.length > 0 ? tagsPrefix + flight.tags.join(', ') : '',
-        includesRemarks && flight.remarks ? remarksPrefix + flight.remarks : '',
-      ].filter(Boolean),
+        flight.simulatorCondition &&
+          simulatorLabels.get(flight.simulatorCondition),
+        flight.tags.length > 0 && tagsPrefix + flight.tags.join(', '),
+        includesRemarks &&
+          flight.remarks !== '' &&
+          remarksPrefix + flight.remarks,
+      ].filter(detail => typeof detail === 'string'),
     }));
   });
 }

@@ -1,5 +1,6 @@
 import {computeSemiannualReport, computeSummaryReport} from '@bladetime/core';
 import {buildSampleLogbook} from '../../../dev/sample/buildSampleLogbook';
+import {buildFlight} from '../../../dev/testing/builders';
 import {previewLines} from '../../../dev/testing/importFile';
 import {formatReportCsv, renderReportHtml} from './reportFiles';
 
@@ -45,4 +46,14 @@ it('prints one page with a notice for a report with no flights', () => {
 
   expect(html).toContain('No flights were logged for this report.');
   expect(html).toContain('Page 1 of 1');
+});
+
+it('prints the condition of a simulator session in the flight log', () => {
+  const flight = buildFlight({
+    durationTenths: {simulator: 20},
+    simulatorCondition: 'nvg',
+  });
+  const report = computeSummaryReport({...records, flights: [flight]}, {});
+
+  expect(renderReportHtml(report, options)).toContain('Simulator: NVG');
 });

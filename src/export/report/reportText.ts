@@ -64,14 +64,7 @@ export function listCareerParts(
       }),
       durationTenths,
     })),
-    {
-      label: t(
-        openingTotals.length > 0
-          ? 'reports.career.added'
-          : 'reports.career.logged',
-      ),
-      durationTenths: addedDuration,
-    },
+    {label: t('reports.career.added'), durationTenths: addedDuration},
   ];
 }
 

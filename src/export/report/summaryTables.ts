@@ -109,7 +109,7 @@ export function buildSummaryTables(
 ): Table[] {
   const {career, timeline, totals} = report;
   return [
-    career && buildCareerTable(career, context),
+    career?.openingTotals.length ? buildCareerTable(career, context) : null,
     buildAirframeTable(report, context),
     buildBreakdownTable(
       {
