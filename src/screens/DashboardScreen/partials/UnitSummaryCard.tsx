@@ -1,30 +1,34 @@
 import {evaluateBoard} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
-import {Divider} from '@components/atoms/Divider';
-import {StatRow} from '@components/molecules/StatRow';
+import {Row} from '@components/atoms/Stack';
+import {StatusBadge} from '@components/atoms/StatusBadge';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
 import {useBoard} from '@hooks/unit/useBoard';
+import {useLogbook} from '@hooks/useLogbook';
 import {useToday} from '@hooks/useToday';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {joinTextParts} from '@screens/shared/statusMappers';
 import {UnitHeadline} from '@screens/shared/unit/UnitHeadline';
 import {
   formatSharingCount,
-  formatStatus,
   formatUpdateAge,
   STATUSES_BY_URGENCY,
 } from '@screens/shared/unit/unitMappers';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {UrgentMembersCard} from './UrgentMembersCard';
+
+const COUNT_KEYS = [...STATUSES_BY_URGENCY, 'none'] as const;
 
 export function UnitSummaryCard({unitName}: {unitName: string}) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const today = useToday();
+  const hasAirframes = useLogbook(state => state.airframes.length > 0);
   const {board, loadStatus} = useBoard();
-  const counts = useMemo(
-    () => (board?.snapshots.length ? evaluateBoard(board, today).counts : null),
+  const evaluation = useMemo(
+    () => (board?.snapshots.length ? evaluateBoard(board, today) : null),
     [board, today],
   );
   const message = board
@@ -33,30 +37,42 @@ export function UnitSummaryCard({unitName}: {unitName: string}) {
         formatUpdateAge(board.fetchedAt, today),
       ])
     : (loadStatus.errorMessage ?? t('common.loading'));
+  const openBoard = () => navigation.navigate('UnitBoard');
 
   return (
-    <SummaryCard>
-      <UnitHeadline
-        label={t('unit.dashboard.title')}
-        title={unitName}
-        message={message}
-      />
-      {counts && (
-        <>
-          <Divider />
-          <StatRow
-            stats={STATUSES_BY_URGENCY.map(status => ({
-              label: formatStatus(status),
-              text: t('common.number', {value: counts[status]}),
-            }))}
-          />
-        </>
+    <>
+      <SummaryCard>
+        <UnitHeadline
+          label={t('unit.dashboard.title')}
+          title={unitName}
+          message={message}
+        />
+        {evaluation && (
+          <Row gap="xs" isWrapping>
+            {COUNT_KEYS.filter(key => evaluation.counts[key] > 0).map(key => (
+              <StatusBadge
+                key={key}
+                tone={key === 'none' ? 'neutral' : key}
+                label={t(`unit.dashboard.counts.${key}`, {
+                  count: evaluation.counts[key],
+                })}
+              />
+            ))}
+          </Row>
+        )}
+        <Button
+          label={t('unit.board.open')}
+          icon={faUsers}
+          onPress={openBoard}
+        />
+      </SummaryCard>
+      {evaluation && !hasAirframes && (
+        <UrgentMembersCard
+          members={evaluation.members}
+          today={today}
+          onPress={openBoard}
+        />
       )}
-      <Button
-        label={t('unit.board.open')}
-        icon={faUsers}
-        onPress={() => navigation.navigate('UnitBoard')}
-      />
-    </SummaryCard>
+    </>
   );
 }

@@ -89,5 +89,5 @@ export function formatOmissions({board, unmatchedCount}: BoardView): string {
     notSharingCount > 0 && t('unit.board.notSharing', {count: notSharingCount}),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
