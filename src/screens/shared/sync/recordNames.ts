@@ -7,15 +7,16 @@ import {
 import type {StoredEntry} from '@db/storedRecord';
 import {t} from '@i18n/i18n';
 
+function toRecordChange({type, stored}: StoredEntry): RecordChange {
+  return {type, record: stored.record} as RecordChange;
+}
+
 /** Names a record of any type for the user, as `UH-60M on 7 Jan 2027`. */
 export function formatRecordName(
-  entry: StoredEntry,
+  change: RecordChange | StoredEntry,
   airframeNames: AirframeNames,
 ): string {
-  const {type, record} = {
-    type: entry.type,
-    record: entry.stored.record,
-  } as RecordChange;
+  const {type, record} = 'stored' in change ? toRecordChange(change) : change;
   const airframe =
     'airframeId' in record
       ? getAirframeName(airframeNames, record.airframeId)
