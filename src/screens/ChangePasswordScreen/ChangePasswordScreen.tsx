@@ -1,9 +1,8 @@
-import {Button} from '@components/atoms/Button';
-import {FieldError} from '@components/atoms/FieldError';
 import {Callout} from '@components/molecules/Callout';
 import {useChangePassword} from '@hooks/account/useChangePassword';
 import {PasswordField} from '@screens/shared/account/PasswordField';
 import {SignedInScreen} from '@screens/shared/account/SignedInScreen';
+import {SubmitButton} from '@screens/shared/account/SubmitButton';
 import {useTranslation} from 'react-i18next';
 
 export function ChangePasswordScreen() {
@@ -14,16 +13,19 @@ export function ChangePasswordScreen() {
     <SignedInScreen
       title={title}
       footer={
-        <>
-          <FieldError message={requestError} />
-          <Button label={title} isBusy={submit.isBusy} onPress={submit.run} />
-        </>
+        <SubmitButton
+          label={title}
+          isBusy={submit.isBusy}
+          onPress={submit.run}
+          error={requestError}
+        />
       }>
       <PasswordField
         control={form.control}
         name="password"
         label={t('account.fields.currentPassword')}
-        returnKeyType="next"
+        enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <PasswordField

@@ -1,5 +1,3 @@
-import {Button} from '@components/atoms/Button';
-import {FieldError} from '@components/atoms/FieldError';
 import {Callout} from '@components/molecules/Callout';
 import {ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
@@ -12,6 +10,7 @@ import {useDeleteAccount} from '@hooks/account/useDeleteAccount';
 import {useBackupExport} from '@hooks/backup/useBackupExport';
 import {PasswordField} from '@screens/shared/account/PasswordField';
 import {SignedInScreen} from '@screens/shared/account/SignedInScreen';
+import {SubmitButton} from '@screens/shared/account/SubmitButton';
 import {useTranslation} from 'react-i18next';
 
 export function DeleteAccountScreen() {
@@ -36,15 +35,13 @@ export function DeleteAccountScreen() {
     <SignedInScreen
       title={title}
       footer={
-        <>
-          <FieldError message={requestError} />
-          <Button
-            variant="danger"
-            label={title}
-            isBusy={submit.isBusy}
-            onPress={requestConfirmation}
-          />
-        </>
+        <SubmitButton
+          variant="danger"
+          label={title}
+          isBusy={submit.isBusy}
+          onPress={requestConfirmation}
+          error={requestError}
+        />
       }>
       <Callout tone="red" message={t('account.deleteAccount.warning')} />
       <ListCard>

@@ -1,9 +1,9 @@
 import {faEnvelope} from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
 import type {SignInMode, SignInValues} from '@hooks/account/useSignInForm';
+import {ControlledTextField} from '@screens/shared/ControlledTextField';
 import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AccountField} from './AccountField';
 import {PasswordField} from './PasswordField';
 
 interface CredentialFieldsProps {
@@ -21,30 +21,33 @@ export function CredentialFields({
   const isRecovery = mode === 'recover';
   return (
     <>
-      <AccountField
+      <ControlledTextField
         control={control}
         name="email"
         label={t('account.fields.email')}
         invalidMessage={t('account.fields.emailInvalid')}
         icon={faEnvelope}
+        autoCapitalize="none"
         inputMode="email"
         autoComplete="email"
         textContentType="username"
-        returnKeyType="next"
+        enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() =>
           setFocus(isRecovery ? 'recoveryCode' : 'password')
         }
       />
       {isRecovery && (
-        <AccountField
+        <ControlledTextField
           control={control}
           name="recoveryCode"
           label={t('account.fields.recoveryCode')}
           invalidMessage={t('account.fields.recoveryCodeMissing')}
           icon={faKey}
           autoCapitalize="characters"
-          autoComplete="off"
-          returnKeyType="next"
+
+          enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('password')}
         />
       )}

@@ -3,13 +3,13 @@ import {IconButton} from '@components/atoms/IconButton';
 import {faEye} from '@fortawesome/free-solid-svg-icons/faEye';
 import {faEyeSlash} from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
-import {useState} from 'react';
+import {ControlledTextField} from '@screens/shared/ControlledTextField';
+import {useState, type ComponentProps} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AccountField, type AccountFieldProps} from './AccountField';
 
 interface PasswordFieldProps<Values extends FieldValues> extends Omit<
-  AccountFieldProps<Values>,
+  ComponentProps<typeof ControlledTextField<Values, Values>>,
   'invalidMessage'
 > {
   /** A password that is being chosen, as opposed to one that is checked. */
@@ -24,8 +24,9 @@ export function PasswordField<Values extends FieldValues>({
   const [isRevealed, setIsRevealed] = useState(false);
   const count = MIN_PASSWORD_LENGTH;
   return (
-    <AccountField
+    <ControlledTextField
       icon={faLock}
+      autoCapitalize="none"
       secureTextEntry={!isRevealed}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       maxLength={MAX_PASSWORD_LENGTH}
@@ -37,7 +38,7 @@ export function PasswordField<Values extends FieldValues>({
           ? t('account.fields.passwordTooShort', {count})
           : t('account.fields.passwordMissing')
       }
-      returnKeyType="go"
+      enterKeyHint="go"
       trailing={
         <IconButton
           icon={isRevealed ? faEyeSlash : faEye}

@@ -2,10 +2,10 @@ import {ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {faServer} from '@fortawesome/free-solid-svg-icons/faServer';
 import type {SignInValues} from '@hooks/account/useSignInForm';
+import {ControlledTextField} from '@screens/shared/ControlledTextField';
 import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AccountField} from './AccountField';
 
 /** The server's address as a row, which becomes a field when it is pressed, missing or invalid. */
 export function ServerField({control}: {control: Control<SignInValues>}) {
@@ -17,15 +17,15 @@ export function ServerField({control}: {control: Control<SignInValues>}) {
   }
 
   return isEditing ? (
-    <AccountField
+    <ControlledTextField
       control={control}
       name="serverUrl"
       label={t('account.fields.serverUrl')}
       hint={t('account.fields.serverUrlHint')}
       invalidMessage={t('account.fields.serverUrlInvalid')}
       icon={faServer}
+      autoCapitalize="none"
       inputMode="url"
-      autoComplete="off"
     />
   ) : (
     <ListCard>

@@ -1,5 +1,4 @@
 import {Button} from '@components/atoms/Button';
-import {FieldError} from '@components/atoms/FieldError';
 import {Column} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
@@ -19,6 +18,7 @@ import {useTranslation} from 'react-i18next';
 import {CredentialFields} from './CredentialFields';
 import {EraseLogbookDialog} from './EraseLogbookDialog';
 import {ServerField} from './ServerField';
+import {SubmitButton} from './SubmitButton';
 
 interface SignInFormProps {
   mode: SignInMode;
@@ -49,10 +49,12 @@ export function SignInForm({
     <ScrollScreen
       header={<ScreenHeader title={title} onBack={navigation.goBack} />}
       footer={
-        <>
-          <FieldError message={requestError} />
-          <Button label={title} isBusy={submit.isBusy} onPress={submit.run} />
-        </>
+        <SubmitButton
+          label={title}
+          isBusy={submit.isBusy}
+          onPress={submit.run}
+          error={requestError}
+        />
       }>
       <SignInIntro mode={mode} />
       {modeControl}
