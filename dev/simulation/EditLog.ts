@@ -1,60 +1,78 @@
-import type {Flight} from '@bladetime/core';
+import {
+  getRecordKey,
+  type LogbookRecord,
+  type RecordChange,
+  type RecordType,
+} from '@bladetime/core';
 import assert from 'node:assert/strict';
 
-interface FlightHistory {
+interface RecordHistory {
   deviceIndexes: Set<number>;
   savedContents: Set<string>;
   /** Contents that a user saw and then edited, deleted or chose against. */
   replacedContents: Set<string>;
 }
 
-/** Every simulated edit writes unique remarks. */
-function getContent({deleted, remarks}: Flight): string {
-  return deleted ? 'deleted' : `remarks "${remarks}"`;
+/** Every simulated edit writes a unique value to one of these fields. */
+const CONTENT_FIELDS = ['remarks', 'name', 'rank', 'durationTenths', 'day'];
+
+function getContent(record: LogbookRecord): string {
+  return record.deleted ? 'deleted' : JSON.stringify(record, CONTENT_FIELDS);
 }
 
 /** What the users did, by content. It reads no `editIds`, so it is independent of the code under test. */
 export class EditLog {
-  private readonly historiesById = new Map<string, FlightHistory>();
+  private readonly historiesByKey = new Map<string, RecordHistory>();
 
   recordEdit(
     deviceIndex: number,
-    savedFlight: Flight,
-    replacedFlight?: Flight,
+    {type, record}: {type: RecordType; record: LogbookRecord},
+    replacedRecord?: LogbookRecord,
   ): void {
-    const history = this.historiesById.get(savedFlight.id) ?? {
-      deviceIndexes: new Set(),
-      savedContents: new Set(),
-      replacedContents: new Set(),
-    };
-    this.historiesById.set(savedFlight.id, history);
+    const history = this.getHistory(getRecordKey(type, record.id));
     history.deviceIndexes.add(deviceIndex);
-    history.savedContents.add(getContent(savedFlight));
-    if (replacedFlight) {
-      history.replacedContents.add(getContent(replacedFlight));
+    history.savedContents.add(getContent(record));
+    if (replacedRecord) {
+      history.replacedContents.add(getContent(replacedRecord));
     }
   }
 
-  assertConflictIsPossible(recordId: string): void {
-    const deviceCount =
-      this.historiesById.get(recordId)?.deviceIndexes.size ?? 0;
+  assertConflictIsPossible(type: RecordType, id: string): void {
+    const key = getRecordKey(type, id);
+    const {deviceIndexes, savedContents} = this.getHistory(key);
     assert.ok(
-      deviceCount > 1,
-      `record ${recordId} is in conflict but was edited on ${deviceCount} device(s)`,
+      deviceIndexes.size > 1 && savedContents.size > 1,
+      `${key} is in conflict, but ${deviceIndexes.size} device(s) saved ${savedContents.size} content(s)`,
     );
   }
 
   /** Each saved content must be the final one, unless a user replaced it. */
-  assertNoEditIsLost(finalFlights: readonly Flight[]): void {
-    for (const [id, {savedContents, replacedContents}] of this.historiesById) {
-      const finalFlight = finalFlights.find(flight => flight.id === id);
-      assert.ok(finalFlight, `flight ${id} is lost`);
+  assertNoEditIsLost(finalChanges: readonly RecordChange[]): void {
+    const finalContents = new Map(
+      finalChanges.map(({type, record}) => [
+        getRecordKey(type, record.id),
+        getContent(record),
+      ]),
+    );
+    for (const [key, {savedContents, replacedContents}] of this
+      .historiesByKey) {
+      assert.ok(finalContents.has(key), `${key} is lost`);
       for (const content of savedContents) {
         assert.ok(
-          content === getContent(finalFlight) || replacedContents.has(content),
-          `flight ${id} lost the edit ${content}`,
+          content === finalContents.get(key) || replacedContents.has(content),
+          `${key} lost the edit ${content}`,
         );
       }
     }
+  }
+
+  private getHistory(key: string): RecordHistory {
+    const history = this.historiesByKey.get(key) ?? {
+      deviceIndexes: new Set(),
+      savedContents: new Set(),
+      replacedContents: new Set(),
+    };
+    this.historiesByKey.set(key, history);
+    return history;
   }
 }

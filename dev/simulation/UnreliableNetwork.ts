@@ -1,3 +1,4 @@
+import {AxiosError} from 'axios';
 import assert from 'node:assert/strict';
 import type {Random} from '../sample/random';
 import type {
@@ -17,11 +18,16 @@ const OUTCOMES = [
   'delivered',
   'delivered',
   'delivered',
-  'delivered',
+  'shortPage',
   'requestLost',
   'responseLost',
   'unavailable',
 ] as const;
+
+/** Limits a pull to 2 records, so that other steps can run between its pages. */
+function limitPageSize(request: TestRequest): TestRequest {
+  return {...request, options: {...request.options, query: {limit: '2'}}};
+}
 
 /** Holds every request until the schedule decides its outcome. */
 export class UnreliableNetwork {
@@ -76,9 +82,13 @@ export class UnreliableNetwork {
     switch (outcome) {
       case 'delivered':
         return resolve(await this.network.deliverRequest(request));
+      case 'shortPage':
+        return resolve(
+          await this.network.deliverRequest(limitPageSize(request)),
+        );
       case 'responseLost':
         await this.network.deliverRequest(request);
-        return reject(new Error('Response lost'));
+        return reject(new AxiosError('Response lost', 'ETIMEDOUT'));
       case 'requestLost':
         return reject(new Error('Request lost'));
       case 'unavailable':

@@ -17,9 +17,9 @@ export function assertStepInvariants({
 }: Simulation): void {
   network.assertOneRequestPerDevice();
   for (const {app} of devices) {
-    for (const {stored} of selectUnsyncedEntries(app.logbook.getState())
+    for (const {type, stored} of selectUnsyncedEntries(app.logbook.getState())
       .conflicts) {
-      editLog.assertConflictIsPossible(stored.record.id);
+      editLog.assertConflictIsPossible(type, stored.record.id);
     }
   }
 }
@@ -65,6 +65,6 @@ export function assertFinalInvariants(
     type === 'flight' ? [record] : [],
   );
   devices.forEach(device => assertDeviceMatchesServer(device, serverChanges));
-  editLog.assertNoEditIsLost(flights);
+  editLog.assertNoEditIsLost(serverChanges);
   assertNoFlightIsDoubled(flights);
 }

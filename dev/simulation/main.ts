@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {buildMemoryServer} from '../testing/createTestNetwork';
 import {runSchedule} from './runSchedule';
 
-const USAGE = 'Usage: tsx dev/simulation/main.ts [scheduleCount] [firstSeed]';
+const USAGE = 'Usage: npm run simulate -- [scheduleCount] [firstSeed]';
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
 async function runSchedules(scheduleCount = 100, firstSeed = 1): Promise<void> {

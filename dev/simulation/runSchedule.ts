@@ -1,9 +1,13 @@
-import type {LoginRequest, PullResponse} from '@bladetime/core';
+import {
+  deriveStarterRuleId,
+  type LoginRequest,
+  type PullResponse,
+} from '@bladetime/core';
 import {selectUnsyncedCount} from '@sync/syncEntries';
 import type {FastifyInstance} from 'fastify';
 import {registerClient} from '../api/injectClient';
 import {createRandom} from '../sample/random';
-import {buildAirframe, buildProfile} from '../testing/builders';
+import {buildAirframe, buildProfile, buildRule} from '../testing/builders';
 import {
   createSyncDevice,
   flushPromises,
@@ -21,17 +25,25 @@ const DEVICE_COUNT = 3;
 const STEP_COUNT = 200;
 const MAX_CONVERGENCE_ROUND_COUNT = 10;
 
-/** Each device was set up offline, with a profile of its own and the same airframe. */
-async function createSimulatedDevice(index: number): Promise<SimulatedDevice> {
+/** Each device was set up offline, with a profile of its own and the same airframe and starter rule. */
+async function createSimulatedDevice(
+  index: number,
+  editLog: EditLog,
+): Promise<SimulatedDevice> {
+  const airframe = buildAirframe();
+  const rule = buildRule({id: deriveStarterRuleId(airframe.id, 'nvg')});
+  editLog.recordEdit(index, {type: 'airframe', record: airframe});
+  editLog.recordEdit(index, {type: 'minimumRule', record: rule});
   const app = await createSyncDevice({
     profile: buildProfile({periodStartMonth: index + 1}),
-    airframes: [buildAirframe()],
+    airframes: [airframe],
+    rules: [rule],
   });
   return {
     index,
     serverUrl: `https://device-${index}.test`,
     app,
-    openFlight: null,
+    openChange: null,
   };
 }
 
@@ -41,14 +53,15 @@ async function createSimulation(
   credentials: LoginRequest,
 ): Promise<Simulation> {
   const random = createRandom(seed);
+  const editLog = new EditLog();
   return {
     random,
     credentials,
     network: new UnreliableNetwork(createTestNetwork(server), random),
-    editLog: new EditLog(),
+    editLog,
     devices: await Promise.all(
       Array.from({length: DEVICE_COUNT}, (_, index) =>
-        createSimulatedDevice(index),
+        createSimulatedDevice(index, editLog),
       ),
     ),
     stepIndex: 0,

@@ -1,4 +1,4 @@
-import type {Flight, LoginRequest} from '@bladetime/core';
+import type {LoginRequest, RecordChange} from '@bladetime/core';
 import type {Random} from '../sample/random';
 import type {SyncDevice} from '../testing/createSyncDevice';
 import type {EditLog} from './EditLog';
@@ -9,8 +9,8 @@ export interface SimulatedDevice {
   serverUrl: string;
   /** Replaced at each restart. */
   app: SyncDevice;
-  /** The version that the flight editor was opened with. */
-  openFlight: Flight | null;
+  /** The version that an editor was opened with. */
+  openChange: RecordChange | null;
 }
 
 export interface Simulation {

@@ -1,15 +1,7 @@
 import {flushPromises, launchRuntime} from '../testing/createSyncDevice';
+import {addRecord, editRecord, openEditor, submitEditor} from './editSteps';
 import type {Step} from './simulationState';
-import {
-  addFlight,
-  createChoiceStep,
-  editFlight,
-  importFlights,
-  openEditor,
-  signIn,
-  signOut,
-  submitEditor,
-} from './userSteps';
+import {createChoiceStep, importFlights, signIn, signOut} from './userSteps';
 
 const MAX_CLOCK_SKEW_MS = 400 * 24 * 60 * 60_000;
 
@@ -17,7 +9,7 @@ const MAX_CLOCK_SKEW_MS = 400 * 24 * 60 * 60_000;
 export const restartApp: Step = async ({network}, device) => {
   device.app.stopRuntime();
   network.abandonRequests(device.serverUrl);
-  device.openFlight = null;
+  device.openChange = null;
   device.app = await launchRuntime(device.app);
 };
 
@@ -42,7 +34,7 @@ const completeRequestWithFullStorage: Step = async ({network}, {app}) => {
 /** An open editor covers the app, so the user's next action is to submit it. */
 function wrapUserStep(step: Step): Step {
   return (simulation, device) =>
-    (device.openFlight ? submitEditor : step)(simulation, device);
+    (device.openChange ? submitEditor : step)(simulation, device);
 }
 
 const STEP_WEIGHTS: [Step, number][] = [
@@ -53,8 +45,8 @@ const STEP_WEIGHTS: [Step, number][] = [
   [skewClock, 2],
   [changeConnectivity, 4],
   [restartApp, 3],
-  [wrapUserStep(addFlight), 3],
-  [wrapUserStep(editFlight), 12],
+  [wrapUserStep(addRecord), 4],
+  [wrapUserStep(editRecord), 14],
   [wrapUserStep(openEditor), 3],
   [wrapUserStep(importFlights), 2],
   [wrapUserStep(createChoiceStep('local')), 2],

@@ -1,14 +1,10 @@
 import {buildLoginRequest} from '@api/accountRequests';
-import type {Flight} from '@bladetime/core';
-import {saveFlight} from '@store/flightActions';
 import {
   getConflictVersion,
   resolveConflicts,
   type ConflictSide,
 } from '@sync/conflictActions';
 import {selectUnsyncedEntries} from '@sync/syncEntries';
-import type {Random} from '../sample/random';
-import {buildFlight} from '../testing/builders';
 import {importFile} from '../testing/importFile';
 import type {Step} from './simulationState';
 
@@ -22,51 +18,6 @@ export const IMPORT_ROWS = [
   {date: '2026-10-03', tail: 'IMPORT-3'},
 ];
 
-/** In several months, so that edits move flights between storage partitions. */
-function pickDate(random: Random): string {
-  return `2026-0${random.getInteger(1, 4)}-1${random.getInteger(0, 9)}`;
-}
-
-export const addFlight: Step = async (
-  {random, editLog, stepIndex},
-  {index, app},
-) => {
-  const flight = buildFlight({
-    date: pickDate(random),
-    tail: `STEP-${stepIndex}`,
-    editIds: [],
-  });
-  await saveFlight(app.logbook, flight);
-  editLog.recordEdit(index, flight);
-};
-
-export const openEditor: Step = ({random}, device) => {
-  const {flights} = device.app.logbook.getState();
-  device.openFlight = flights.length > 0 ? random.pickItem(flights) : null;
-};
-
-/** Edits or deletes the open flight, which a pull may have replaced since it was opened. */
-export const submitEditor: Step = async (
-  {random, editLog, stepIndex},
-  device,
-) => {
-  const {openFlight} = device;
-  if (!openFlight) {
-    return;
-  }
-  const flight = random.getBoolean(0.2)
-    ? {...openFlight, deleted: true}
-    : {...openFlight, date: pickDate(random), remarks: `Step ${stepIndex}`};
-  await saveFlight(device.app.logbook, flight);
-  editLog.recordEdit(device.index, flight, openFlight);
-  device.openFlight = null;
-};
-
-export const editFlight: Step = async (simulation, device) => {
-  await openEditor(simulation, device);
-  await submitEditor(simulation, device);
-};
-
 export const importFlights: Step = async (
   {random, editLog},
   {index, app: {logbook}},
@@ -75,17 +26,19 @@ export const importFlights: Step = async (
     0,
     random.getInteger(1, IMPORT_ROWS.length),
   ).map(({date, tail}) => `${date},UH-60M,${tail},1.5`);
-  const previousFlights = new Map(
-    logbook
-      .getState()
-      .storedRecords.flight.map(({record}) => [record.id, record]),
-  );
+  const previousRecords = logbook.getState().storedRecords;
   await importFile(logbook, [IMPORT_HEADER, ...lines].join('\n'), {
     today: '2027-01-08',
   });
-  for (const flight of logbook.getState().flights) {
-    if (flight !== previousFlights.get(flight.id)) {
-      editLog.recordEdit(index, flight, previousFlights.get(flight.id));
+  // An import also restores its airframe if that was deleted.
+  for (const type of ['airframe', 'flight'] as const) {
+    for (const {record} of logbook.getState().storedRecords[type]) {
+      const previous = previousRecords[type].find(
+        stored => stored.record.id === record.id,
+      );
+      if (record !== previous?.record) {
+        editLog.recordEdit(index, {type, record}, previous?.record);
+      }
     }
   }
 };
@@ -99,8 +52,8 @@ export function createChoiceStep(keptSide: ConflictSide): Step {
     for (const conflict of conflicts) {
       editLog.recordEdit(
         index,
-        getConflictVersion(conflict, keptSide) as Flight,
-        getConflictVersion(conflict, droppedSide) as Flight,
+        {type: conflict.type, record: getConflictVersion(conflict, keptSide)},
+        getConflictVersion(conflict, droppedSide),
       );
     }
   };
