@@ -56,6 +56,9 @@ test('account screens', async ({openDevice}) => {
   await getButton(page, 'Change password').click();
   await captureScreen(page, 'account-change-password');
   await getButton(page, 'Back').click();
+  await getButton(page, 'New recovery code').click();
+  await captureScreen(page, 'account-new-recovery-code');
+  await getButton(page, 'Back').click();
 
   await getButton(page, /^Sign out/).click();
   await getButton(page.getByRole('dialog'), 'Sign out').click();

@@ -40,6 +40,8 @@ test('sync sheet', async ({openDevice}) => {
   await expect(getVisibleText(page, /took too long/)).toBeVisible();
   await setDeviceState(page, {isAirplaneMode: true});
   await captureScreen(page, 'sync-pending');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'sync-indicator');
 });
 
 test('conflict sheet', async ({openDevice}) => {

@@ -1,4 +1,5 @@
 import {
+  recoveryCodeResponseSchema,
   sessionSchema,
   sessionWithRecoveryCodeSchema,
   type ChangePasswordRequest,
@@ -57,6 +58,17 @@ export function buildChangePasswordRequest(
     path: '/account/password',
     body,
     responseSchema: z.unknown(),
+  };
+}
+
+export function buildRecoveryCodeRequest(
+  body: PasswordConfirmation,
+): ApiRequest<{recoveryCode: string}> {
+  return {
+    method: 'POST',
+    path: '/account/recovery-code',
+    body,
+    responseSchema: recoveryCodeResponseSchema,
   };
 }
 

@@ -2,6 +2,7 @@ import {ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {Dialog} from '@components/organisms/Dialog';
+import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import {faServer} from '@fortawesome/free-solid-svg-icons/faServer';
@@ -43,6 +44,11 @@ export function AccountScreen() {
           icon={faLock}
           title={t('account.changePassword.title')}
           onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <ListRow
+          icon={faKey}
+          title={t('account.newRecoveryCode.title')}
+          onPress={() => navigation.navigate('NewRecoveryCode')}
         />
         <ListRow
           icon={faRightFromBracket}

@@ -3,8 +3,11 @@ import {Text} from '@components/atoms/Text';
 import {DividedList} from '@components/molecules/ListCard';
 import {useToday} from '@hooks/useToday';
 import {formatTimestamp} from '@screens/shared/sync/syncMappers';
-import {getNewerSide, type ConflictSide} from '@sync/conflictActions';
-import {getConflictVersion} from '@sync/conflictActions';
+import {
+  getConflictVersion,
+  getNewerSide,
+  type ConflictSide,
+} from '@sync/conflictActions';
 import type {ConflictEntry} from '@sync/syncEntries';
 import {createThemedStyles} from '@theme/theme';
 import {spacing} from '@theme/tokens';
