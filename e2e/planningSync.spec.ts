@@ -1,5 +1,9 @@
 import type {Page} from '@playwright/test';
-import {buildAirframe, buildProfile} from '../dev/testing/builders';
+import {
+  buildAirframe,
+  buildDeadline,
+  buildProfile,
+} from '../dev/testing/builders';
 import {
   expectSyncStatus,
   getField,
@@ -9,6 +13,7 @@ import {
 import {
   chooseFile,
   getButton,
+  getVisibleText,
   openTab,
   saveSharedFile,
   setDeviceState,
@@ -16,6 +21,13 @@ import {
 import {expect, test} from './support/fixtures';
 import {fillFields} from './support/planningActions';
 import {openSetting} from './support/setupActions';
+import {
+  clickButtons,
+  createUnit,
+  resumeApp,
+  submitJoinCode,
+  toggleSharing,
+} from './support/unitActions';
 
 const seed = {profile: buildProfile(), airframes: [buildAirframe()]};
 
@@ -78,4 +90,32 @@ test('a backup restores a deadline and an opening total', async ({
   await chooseFile(getButton(page, 'Restore a backup'), fileName, content);
 
   await expectRecords(page, '800.0');
+});
+
+test('a deadline is on the unit board until it is made private', async ({
+  openDevice,
+}) => {
+  const commander = await openDevice({seed});
+  await registerDevice(commander);
+  await clickButtons(commander, 'Unit');
+  const joinCode = await createUnit(commander, 'A Company');
+  const deadlines = [buildDeadline(), buildDeadline({name: 'Dunker'})];
+  const aviator = await openDevice({seed: {...seed, deadlines}});
+  await registerDevice(aviator);
+  await clickButtons(aviator, 'Unit');
+  await submitJoinCode(aviator, joinCode);
+  await toggleSharing(aviator);
+  await resumeApp(commander);
+  await clickButtons(commander, /^CW3 JRT/);
+  await expect(getVisibleText(commander, 'Flight physical')).toBeVisible();
+
+  await clickButtons(aviator, 'Back', /^Flight physical/, 'Edit');
+  await aviator.getByRole('switch', {name: 'Keep private'}).click();
+  const snapshotResponse = aviator.waitForResponse(/\/units\/snapshot/);
+  await clickButtons(aviator, 'Save deadline');
+  await snapshotResponse;
+  await resumeApp(commander);
+
+  await expect(getVisibleText(commander, 'Flight physical')).toBeHidden();
+  await expect(getVisibleText(commander, 'Dunker')).toBeVisible();
 });
