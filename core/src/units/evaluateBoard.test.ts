@@ -3,7 +3,11 @@ import {
   buildBoardSnapshot,
   buildNvgLogbook,
 } from '../../../dev/testing/buildBoard';
-import {buildDeadline, buildRule} from '../../../dev/testing/builders';
+import {
+  buildDeadline,
+  buildPeriodRule,
+  buildRule,
+} from '../../../dev/testing/builders';
 import {listBoardFilterValues} from './boardFilter';
 import {evaluateBoard} from './evaluateBoard';
 
@@ -43,6 +47,14 @@ it.each([
   );
 
   expect(listStatuses(board, {date})).toEqual([expected]);
+});
+
+it('returns red for a period missed in a time zone that is a day ahead', () => {
+  const board = buildBoard(
+    buildBoardSnapshot('A', {rules: [buildPeriodRule()]}, '2027-02-01'),
+  );
+
+  expect(listStatuses(board, {date: '2027-01-31'})).toEqual(['A red']);
 });
 
 it('sorts members by status, then by due date, with no rules last', () => {

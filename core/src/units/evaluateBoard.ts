@@ -6,7 +6,7 @@ import {
   getWorstStatus,
   type StatusColor,
 } from '../currency';
-import type {Board, BoardSnapshot} from '../protocol';
+import type {Board, BoardSnapshot, SnapshotItem} from '../protocol';
 import {filterSnapshotItems, type BoardFilter} from './boardFilter';
 
 export interface BoardEvaluation {
@@ -18,13 +18,22 @@ export interface BoardEvaluation {
 
 const EMPTY_FILTER: BoardFilter = {airframeName: null, itemName: null};
 
+function evaluateItem(item: SnapshotItem, date: CalendarDate): SnapshotItem {
+  // A missed period has no amber phase, so it would be green before `redStartDate`. That occurs
+  // when the member's time zone has reached the next period and the commander's has not.
+  const isMissedAfterDate =
+    item.amberStartDate === null && (item.redStartDate ?? date) > date;
+  const datedItem = isMissedAfterDate ? {...item, redStartDate: date} : item;
+  return {...datedItem, status: getStatusOnDate(datedItem, date)};
+}
+
 function evaluateSnapshot(
   snapshot: BoardSnapshot,
   date: CalendarDate,
   filter: BoardFilter,
 ): BoardSnapshot {
   const items = filterSnapshotItems(snapshot.items, filter)
-    .map(item => ({...item, status: getStatusOnDate(item, date)}))
+    .map(item => evaluateItem(item, date))
     .sort(compareItemsByUrgency);
   const worst = getWorstStatus(items.map(item => item.status));
   // Deadlines alone say nothing about flying currency, so they never make a member green.
