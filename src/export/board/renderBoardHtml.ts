@@ -25,7 +25,7 @@ function buildMemberTable(view: BoardView): Table {
       {label: t('unit.export.member'), widthPx: 90},
       {label: t('unit.export.status'), widthPx: 85},
       {label: t('unit.export.mostUrgent')},
-      {label: t('unit.export.lastUpdate'), widthPx: 205},
+      {label: t('unit.export.lastUpdate'), widthPx: 225},
     ],
     rows: view.members.map(member => {
       const [item] = member.items;
