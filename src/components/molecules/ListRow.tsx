@@ -5,6 +5,7 @@ import {Text} from '@components/atoms/Text';
 import {Touchable, type TouchableProps} from '@components/atoms/Touchable';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {size, spacing} from '@theme/tokens';
+import {useHasLargeText} from '@theme/useHasLargeText';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -36,6 +37,12 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
+  const valueText = value !== undefined && (
+    <Text variant="caption" isSecondary style={!hasLargeText && styles.value}>
+      {value}
+    </Text>
+  );
   const chevron = onPress && (
     <Icon icon={faChevronRight} color="textSecondary" size={13} />
   );
@@ -54,12 +61,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && valueText}
       </Column>
-      {value !== undefined && (
-        <Text variant="caption" isSecondary style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!hasLargeText && valueText}
       {trailing === undefined ? chevron : trailing}
     </>
   );

@@ -47,7 +47,7 @@ export function ScreenHeader({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" isSecondary>
+            <Text variant="caption" isSecondary maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           )}

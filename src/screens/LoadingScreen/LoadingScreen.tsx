@@ -1,10 +1,30 @@
+import {Card} from '@components/atoms/Card';
 import {Skeleton} from '@components/atoms/Skeleton';
-import {Column} from '@components/atoms/Stack';
+import {Column, Row} from '@components/atoms/Stack';
 import {
   ScreenFrame,
   useContentPadding,
 } from '@components/templates/ScreenFrame';
 import {useTranslation} from 'react-i18next';
+
+const ROW_WIDTHS = ['40%', '60%', '50%'] as const;
+
+function AirframeCardSkeleton() {
+  return (
+    <Card>
+      <Skeleton height={24} width="30%" />
+      {ROW_WIDTHS.map(width => (
+        <Row key={width} gap="md">
+          <Column gap="sm" isFlexible>
+            <Skeleton height={16} width={width} />
+            <Skeleton height={12} width="75%" />
+          </Column>
+          <Skeleton height={28} width={84} />
+        </Row>
+      ))}
+    </Card>
+  );
+}
 
 /** The Dashboard's outline, shown while the logbook loads. */
 export function LoadingScreen() {
@@ -20,8 +40,8 @@ export function LoadingScreen() {
         style={contentPadding}>
         <Skeleton height={40} width="50%" />
         <Skeleton height={176} />
-        <Skeleton height={240} />
-        <Skeleton height={240} />
+        <AirframeCardSkeleton />
+        <AirframeCardSkeleton />
       </Column>
     </ScreenFrame>
   );

@@ -36,25 +36,27 @@ export function WelcomeScreen() {
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}>
-          <Introduction />
-        </ScrollView>
-        <Column gap="sm" style={styles.actions}>
-          <Button
-            label={t('onboarding.welcome.useOffline')}
-            onPress={() => navigation.navigate('Setup')}
-          />
-          <Button
-            variant="secondary"
-            label={t('onboarding.welcome.signIn')}
-            onPress={openSignIn}
-          />
-          <Column>
-            <RestoreBackupButton />
-            <Text variant="caption" isSecondary isCentered>
-              {t('onboarding.welcome.terms')}
-            </Text>
+          <View style={styles.introduction}>
+            <Introduction />
+          </View>
+          <Column gap="sm">
+            <Button
+              label={t('onboarding.welcome.useOffline')}
+              onPress={() => navigation.navigate('Setup')}
+            />
+            <Button
+              variant="secondary"
+              label={t('onboarding.welcome.signIn')}
+              onPress={openSignIn}
+            />
+            <Column>
+              <RestoreBackupButton />
+              <Text variant="caption" isSecondary isCentered>
+                {t('onboarding.welcome.terms')}
+              </Text>
+            </Column>
           </Column>
-        </Column>
+        </ScrollView>
       </View>
     </LayerContext>
   );
@@ -67,11 +69,10 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.primaryContainer,
   },
   watermark: {position: 'absolute', top: -210, right: -240, opacity: 0.06},
-  content: {
+  content: {flexGrow: 1, paddingHorizontal: spacing.xxl},
+  introduction: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.md,
   },
-  actions: {paddingHorizontal: spacing.xxl},
 }));

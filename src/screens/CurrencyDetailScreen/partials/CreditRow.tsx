@@ -1,14 +1,10 @@
 import {formatDate, type Flight, type FlightCredit} from '@bladetime/core';
-import {DateTile} from '@components/atoms/DateTile';
 import {Hours} from '@components/atoms/Hours';
-import {Column, Row} from '@components/atoms/Stack';
-import {Tag} from '@components/atoms/Tag';
 import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
+import {DatedRow} from '@components/molecules/DatedRow';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
 import {formatAmountValue} from '@screens/shared/ruleMappers';
-import {spacing} from '@theme/tokens';
-import {StyleSheet} from 'react-native';
 import {mapCreditRow} from '../mappers';
 
 interface CreditRowProps {
@@ -27,43 +23,22 @@ export function CreditRow({credit, detail, onPress}: CreditRowProps) {
     .filter(Boolean)
     .join(', ');
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.row}>
-      <DateTile date={date} caption="shortMonth" />
-      <Column isFlexible>
-        <Text variant="rowTitle">{title}</Text>
-        {subtitle !== '' && (
-          <Text variant="caption" isSecondary>
-            {subtitle}
-          </Text>
-        )}
-        {tags.length > 0 && (
-          <Row gap="xs" isWrapping style={styles.tags}>
-            {tags.map(tag => (
-              <Tag key={tag} label={tag} />
-            ))}
-          </Row>
-        )}
-      </Column>
-      <Column align="flex-end">
-        {measurementUnit === 'hours' ? (
-          <Hours tenths={amount} />
-        ) : (
-          <Text variant="subheading">{amount}</Text>
-        )}
-        <Text variant="caption" isSecondary maxFontSizeMultiplier={1.3}>
-          {amountCaption}
-        </Text>
-      </Column>
+    <Touchable aria-label={label} onPress={() => onPress()}>
+      <DatedRow
+        date={date}
+        dateCaption="shortMonth"
+        title={title}
+        subtitle={subtitle}
+        amount={
+          measurementUnit === 'hours' ? (
+            <Hours tenths={amount} />
+          ) : (
+            <Text variant="subheading">{amount}</Text>
+          )
+        }
+        amountCaption={amountCaption}
+        tags={tags}
+      />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  tags: {marginTop: spacing.xs},
-});

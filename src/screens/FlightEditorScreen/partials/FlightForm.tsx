@@ -12,6 +12,7 @@ import {useFieldScroll} from '@hooks/flights/useFieldScroll';
 import {useFlightEditor} from '@hooks/flights/useFlightEditor';
 import {DeleteFlightDialog} from '@screens/shared/DeleteFlightDialog';
 import {spacing} from '@theme/tokens';
+import {useHasLargeText} from '@theme/useHasLargeText';
 import {useIsCompact} from '@theme/useIsCompact';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -29,6 +30,7 @@ interface FlightFormProps {
 export function FlightForm({entry, onAddAnother}: FlightFormProps) {
   const {t} = useTranslation();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const {
     scrollRef,
     contentRef,
@@ -77,6 +79,7 @@ export function FlightForm({entry, onAddAnother}: FlightFormProps) {
               label={t('common.delete')}
               icon={faTrash}
               tone="red"
+              isLabelHidden={hasLargeText}
               onPress={() => setIsDeleteRequested(true)}
             />
           )}
@@ -85,6 +88,7 @@ export function FlightForm({entry, onAddAnother}: FlightFormProps) {
               label={t('flights.editor.repeatLast')}
               icon={faRotateLeft}
               isAction
+              isLabelHidden={hasLargeText}
               onPress={editor.repeatLastFlight}
             />
           )}

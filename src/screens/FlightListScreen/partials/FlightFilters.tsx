@@ -8,6 +8,7 @@ import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingG
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {AirframeFilterChip} from '@screens/shared/AirframeFilterChip';
 import {DateRangeChip} from '@screens/shared/DateRangeChip';
+import {useHasLargeText} from '@theme/useHasLargeText';
 import {useTranslation} from 'react-i18next';
 import {listRemovableCriteria} from '../mappers';
 
@@ -25,12 +26,13 @@ export function FlightFilters({
   onFilterChange,
 }: FlightFiltersProps) {
   const {t} = useTranslation();
+  const placeholderKey = useHasLargeText() ? 'search' : 'searchPlaceholder';
   return (
     <Column gap="sm">
       <TextField
         label={t('flights.list.search')}
         isLabelHidden
-        placeholder={t('flights.list.searchPlaceholder')}
+        placeholder={t(`flights.list.${placeholderKey}`)}
         icon={faMagnifyingGlass}
         value={query}
         autoCapitalize="none"

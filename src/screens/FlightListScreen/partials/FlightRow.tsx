@@ -1,10 +1,7 @@
 import {getAirframeName, type Flight} from '@bladetime/core';
-import {DateTile} from '@components/atoms/DateTile';
 import {Hours} from '@components/atoms/Hours';
-import {Column, Row} from '@components/atoms/Stack';
-import {Tag} from '@components/atoms/Tag';
-import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
+import {DatedRow} from '@components/molecules/DatedRow';
 import {useLogbook} from '@hooks/useLogbook';
 import {createThemedStyles} from '@theme/theme';
 import {spacing} from '@theme/tokens';
@@ -38,33 +35,17 @@ export function FlightRow({flight, onPress, onDelete}: FlightRowProps) {
         }}
         onPress={onPress}
         style={styles.row}>
-        <DateTile date={flight.date} caption="weekday" />
-        <Column isFlexible>
-          <Row gap="md" style={styles.summary}>
-            <Column isFlexible>
-              <Text variant="rowTitle">{content.title}</Text>
-              <Text variant="caption" isSecondary>
-                {content.detail}
-              </Text>
-            </Column>
-            <Column align="flex-end">
-              <Hours tenths={content.tenths} variant="heading" />
-              {content.isSimulatorOnly && (
-                <Text variant="caption" isSecondary>
-                  {t('flights.list.simulator')}
-                </Text>
-              )}
-            </Column>
-          </Row>
-          {flight.tags.length > 0 && (
-            <Row gap="xs" isWrapping>
-              {flight.tags.map((tag, index) => (
-                // An index key lets a recycled row reuse its views.
-                <Tag key={index} label={tag} />
-              ))}
-            </Row>
-          )}
-        </Column>
+        <DatedRow
+          date={flight.date}
+          dateCaption="weekday"
+          title={content.title}
+          subtitle={content.detail}
+          amount={<Hours tenths={content.tenths} variant="heading" />}
+          amountCaption={
+            content.isSimulatorOnly ? t('flights.list.simulator') : undefined
+          }
+          tags={flight.tags}
+        />
       </Touchable>
     </View>
   );
@@ -73,12 +54,6 @@ export function FlightRow({flight, onPress, onDelete}: FlightRowProps) {
 const useStyles = createThemedStyles(colors => ({
   // Stays opaque over the delete action while the row is pressed.
   background: {backgroundColor: colors.surface},
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: {paddingHorizontal: spacing.lg},
   summary: {paddingVertical: spacing.xs},
 }));
