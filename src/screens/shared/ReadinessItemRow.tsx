@@ -7,9 +7,13 @@ import {Touchable} from '@components/atoms/Touchable';
 import {size, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {formatAmountValue, formatProgress} from './ruleMappers';
 import {mapItemStatus, type DisplayItem} from './statusMappers';
 
 const MIN_TEXT_WIDTH = 120;
+
+/** A longer subtitle goes under the badge, where it has the whole width. */
+const MAX_INLINE_SUBTITLE_LENGTH = 60;
 
 interface ReadinessItemRowProps {
   item: DisplayItem;
@@ -20,6 +24,20 @@ interface ReadinessItemRowProps {
   /** Replaces the line under the title. */
   description?: string;
   onPress?(): void;
+}
+
+/** Emphasizes the flown amount when `text` starts with the item's progress. */
+function Subtitle({item, text}: {item: DisplayItem; text: string}) {
+  const {completedAmount, measurementUnit} = item;
+  const flownText = text.startsWith(formatProgress(item, measurementUnit))
+    ? formatAmountValue(completedAmount, measurementUnit)
+    : '';
+  return (
+    <Text variant="caption" isSecondary>
+      {flownText !== '' && <Text variant="captionBold">{flownText}</Text>}
+      {text.slice(flownText.length)}
+    </Text>
+  );
 }
 
 /** A rule or deadline with its status badge and, for a period that is short, its progress. */
@@ -35,6 +53,7 @@ export function ReadinessItemRow({
   const view = mapItemStatus(item, date);
   const {status, badgeLabel, progress} = view;
   const subtitle = description ?? view.description;
+  const isSubtitleInline = subtitle.length <= MAX_INLINE_SUBTITLE_LENGTH;
   // A set, because the badge of a lapsed item repeats the status word.
   const statusTexts = new Set([t(`common.status.${status}`), badgeLabel]);
   const label = [title, ...statusTexts, subtitle, progress?.note]
@@ -46,12 +65,11 @@ export function ReadinessItemRow({
       <Row gap="sm" isWrapping>
         <Column isFlexible style={{minWidth}}>
           <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption" isSecondary>
-            {subtitle}
-          </Text>
+          {isSubtitleInline && <Subtitle item={item} text={subtitle} />}
         </Column>
         <StatusBadge tone={status} label={badgeLabel} />
       </Row>
+      {!isSubtitleInline && <Subtitle item={item} text={subtitle} />}
       {progress && (
         <>
           <ProgressBar
