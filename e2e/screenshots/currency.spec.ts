@@ -6,8 +6,9 @@ import {
   buildProfile,
   buildRule,
 } from '../../dev/testing/builders';
-import {getButton, getVisibleText} from '../support/deviceActions';
+import {getButton, getVisibleText, openTab} from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
+import {getRadio, openSetting} from '../support/setupActions';
 import {captureScreen} from './captureScreen';
 
 async function captureDetail(page, itemLabel, name) {
@@ -35,6 +36,26 @@ test('period adjustment', async ({openDevice}) => {
   await getButton(page, /^Aug 2026 to Jan 2027/).click();
   await getButton(page, 'Decrease Months available').click();
   await captureScreen(page, 'currency-adjust');
+});
+
+test('changed period dates', async ({openDevice}) => {
+  const periodOverrides = [
+    {periodStart: '2026-08-01', requiredAmount: 600, note: ''},
+  ];
+  const page = await openDevice({
+    seed: {
+      ...buildSampleLogbook(TODAY),
+      rules: [buildPeriodRule({periodOverrides})],
+    },
+  });
+  await openSetting(page, 'Profile');
+  await getRadio(page, 'October').click();
+  await getButton(page, 'Save profile').click();
+  await captureScreen(page, 'currency-period-change');
+
+  await getButton(page, 'Change dates').click();
+  await openTab(page, 'Dashboard');
+  await captureDetail(page, /^Semiannual hours/, 'orphaned-adjustment');
 });
 
 test('missed period', async ({openDevice}) => {

@@ -48,6 +48,10 @@ test('flight list', async ({openDevice}) => {
   await page.getByLabel('Search flights').click();
   await page.keyboard.type('Chinook');
   await captureScreen(page, 'flights-list-no-results');
+
+  await getButton(page, 'Show all flights').click();
+  await getButton(page, 'Dates: All dates').click();
+  await captureScreen(page, 'flights-list-date-range');
 });
 
 test('fresh profile after midnight', async ({openDevice}) => {
