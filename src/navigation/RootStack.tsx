@@ -1,10 +1,15 @@
+import {DoubleTapGuard} from '@components/atoms/DoubleTapGuard';
 import {useReminderPresses} from '@hooks/planning/useReminderPresses';
 import {useLogbook} from '@hooks/useLogbook';
 import {ProfileContext} from '@hooks/useProfile';
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useColors} from '@theme/theme';
-import {useMemo} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {MainTabs} from './MainTabs';
 import {accountRoutes} from './routes/accountRoutes';
 import {currencyRoutes} from './routes/currencyRoutes';
@@ -50,6 +55,22 @@ function renderScreens(routes: Partial<RouteTable<StackParams>>) {
   ));
 }
 
+/** Also guards a return to a mounted screen, which mounts no guard of its own. */
+function renderStackLayout({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}) {
+  return (
+    <>
+      {children}
+      <DoubleTapGuard key={state.routes[state.index]?.key} />
+    </>
+  );
+}
+
 /** Shows onboarding until the logbook has a profile. */
 export function RootStack() {
   const profile = useLogbook(state => state.profile);
@@ -62,7 +83,9 @@ export function RootStack() {
   return (
     <ProfileContext value={profile}>
       <NavigationContainer theme={theme}>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator
+          layout={renderStackLayout}
+          screenOptions={{headerShown: false}}>
           {renderScreens(profile ? logbookRoutes : onboardingRoutes)}
           {/* A changed navigationKey closes these screens when a profile arrives or is erased. */}
           <Stack.Group navigationKey={profile ? 'logbook' : 'onboarding'}>
