@@ -45,6 +45,12 @@ describe('the readiness card', () => {
     ).toBeTruthy();
   });
 
+  it('does not report all current for a deadline without rules', async () => {
+    await renderDashboard({deadlines: [buildDeadline()]});
+
+    expect(screen.getByText('No minimums yet')).toBeTruthy();
+  });
+
   it('adds opening totals to career hours', async () => {
     await renderDashboard({
       flights: [buildFlight()],

@@ -18,15 +18,13 @@ import {
 const MAX_NAMED_ITEM_COUNT = 2;
 const MAX_RELATIVE_DAYS = 90;
 
+function hasRuleItem(items: readonly ReadinessItem[]): boolean {
+  return items.some(({kind}) => kind !== 'deadline');
+}
+
 export function formatReadinessHeadline(
   items: readonly ReadinessItem[],
 ): string {
-  // Current deadlines alone say nothing about flight currency.
-  if (
-    items.every(({kind, status}) => kind === 'deadline' && status === 'green')
-  ) {
-    return t('currency.readiness.noItems');
-  }
   const redItems = items.filter(({status}) => status === 'red');
   const amberCount = items.filter(({status}) => status === 'amber').length;
   const redKey = redItems.some(({dueDate}) => dueDate === null)
@@ -37,7 +35,8 @@ export function formatReadinessHeadline(
     amberCount > 0 && t('currency.readiness.dueSoonCount', {count: amberCount}),
   ];
   return (
-    counts.filter(Boolean).join(', ') || t('currency.readiness.allCurrent')
+    counts.filter(Boolean).join(', ') ||
+    t(`currency.readiness.${hasRuleItem(items) ? 'allCurrent' : 'noItems'}`)
   );
 }
 
