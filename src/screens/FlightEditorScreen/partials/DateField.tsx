@@ -6,6 +6,7 @@ import type {FlightFormControl} from '@hooks/flights/flightForm';
 import {useRuntime} from '@hooks/useRuntime';
 import {useToday} from '@hooks/useToday';
 import {DateChip} from '@screens/shared/DateChip';
+import {useIsCompact} from '@theme/useIsCompact';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {formatFlightDate} from '../mappers';
@@ -26,6 +27,8 @@ export function DateField({control, hasShortcut}: DateFieldProps) {
   const today = useToday();
   const yesterday = addCalendarDays(today, -1);
   const isYesterday = field.value === yesterday;
+  // "Yesterday, 7 Jan" does not fit beside the total on a narrow phone.
+  const isLabelTooLong = useIsCompact() && isYesterday;
   const isYesterdayLikely =
     field.value === today && clock.getNow().getHours() < NIGHT_END_HOUR;
 
@@ -33,7 +36,9 @@ export function DateField({control, hasShortcut}: DateFieldProps) {
     <Column align="flex-end">
       <DateChip
         title={t('flights.date.title')}
-        label={formatFlightDate(field.value, today)}
+        label={
+          isLabelTooLong ? undefined : formatFlightDate(field.value, today)
+        }
         value={field.value}
         onChange={field.onChange}
       />

@@ -7,12 +7,13 @@ import {Text} from '@components/atoms/Text';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
 import {spacing} from '@theme/tokens';
-import {useIsCompact} from '@theme/useIsCompact';
 import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AirframeField} from './AirframeField';
 import {DateField} from './DateField';
+
+const MIN_TOTAL_WIDTH = 80;
 
 interface TotalCardProps {
   control: FlightFormControl;
@@ -23,7 +24,7 @@ export function TotalCard({control, hasDateShortcut}: TotalCardProps) {
   const {errors} = useFormState({control});
   return (
     <SummaryCard hasWatermark={false}>
-      <Row justify="space-between" isWrapping style={styles.header}>
+      <Row justify="flex-end" isWrapping style={styles.header}>
         <LiveTotal control={control} />
         <DateField control={control} hasShortcut={hasDateShortcut} />
       </Row>
@@ -37,23 +38,30 @@ export function TotalCard({control, hasDateShortcut}: TotalCardProps) {
 
 function LiveTotal({control}: {control: FlightFormControl}) {
   const {t} = useTranslation();
-  const FigureStack = useIsCompact() ? Column : Row;
+  const minWidth = MIN_TOTAL_WIDTH * useWindowDimensions().fontScale;
   const duration = useWatch({control, name: 'durationTenths'});
   return (
-    <Column accessible aria-live="polite">
+    <Column
+      accessible
+      aria-live="polite"
+      isFlexible
+      style={[styles.total, {minWidth}]}>
       <Text variant="overline" color="accent">
         {t('common.category.total')}
       </Text>
-      <FigureStack align="baseline" style={styles.figure}>
+      <Row align="baseline" isWrapping style={styles.figure}>
         <Hours tenths={getTotalTenths(duration)} variant="hero" />
         <Text variant="caption" isSecondary>
-          {duration.simulator > 0
-            ? t('flights.editor.hoursWithSimulator', {
-                hours: formatHours(duration.simulator),
-              })
-            : t('flights.editor.hours')}
+          {t('flights.editor.hours')}
         </Text>
-      </FigureStack>
+        {duration.simulator > 0 && (
+          <Text variant="caption" isSecondary>
+            {t('flights.editor.simulatorHours', {
+              hours: formatHours(duration.simulator),
+            })}
+          </Text>
+        )}
+      </Row>
     </Column>
   );
 }
@@ -61,5 +69,6 @@ function LiveTotal({control}: {control: FlightFormControl}) {
 const styles = StyleSheet.create({
   // The chips' touch targets use the card's padding and gap.
   header: {marginVertical: -spacing.sm},
+  total: {paddingTop: spacing.sm, paddingBottom: spacing.xs},
   figure: {columnGap: spacing.xs},
 });
