@@ -18,6 +18,7 @@ import {mapSyncSummary} from '@screens/shared/sync/syncMappers';
 import {SyncProgressView} from '@screens/shared/sync/SyncProgressView';
 import {SyncSheet} from '@screens/shared/sync/SyncSheet';
 import {size, spacing} from '@theme/tokens';
+import {useIsCompact} from '@theme/useIsCompact';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -65,6 +66,7 @@ function SyncStatusRow() {
   const {t} = useTranslation();
   const summary = useSyncSummary();
   const openSignIn = useOpenSignIn();
+  const Stack = useIsCompact() ? Column : Row;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {icon, title, lastSync, accessibilityLabel} = mapSyncSummary(
     summary,
@@ -72,7 +74,7 @@ function SyncStatusRow() {
   );
   return (
     <>
-      <Row gap="sm">
+      <Stack gap="sm">
         <Touchable
           aria-label={accessibilityLabel}
           onPress={() => setIsSheetVisible(true)}
@@ -97,7 +99,7 @@ function SyncStatusRow() {
         ) : (
           <Chip isSelected label={t('account.signIn')} onPress={openSignIn} />
         )}
-      </Row>
+      </Stack>
       {summary.problem && (
         <Text variant="caption" isSecondary>
           {summary.problem}
@@ -114,7 +116,8 @@ function SyncStatusRow() {
 
 const styles = StyleSheet.create({
   status: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: size.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
