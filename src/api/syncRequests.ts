@@ -1,6 +1,7 @@
 import {
   pullResponseSchema,
   pushResponseSchema,
+  type PageQuery,
   type PullResponse,
   type PushResponse,
 } from '@bladetime/core';
@@ -22,10 +23,13 @@ export function buildPushRequest(
   };
 }
 
-export function buildPullRequest(cursor: number): ApiRequest<PullResponse> {
+export function buildPullRequest({
+  since,
+  limit,
+}: PageQuery): ApiRequest<PullResponse> {
   return {
     method: 'GET',
-    path: `/sync/pull?since=${cursor}`,
+    path: `/sync/pull?since=${since}&limit=${limit}`,
     responseSchema: pullResponseSchema,
   };
 }

@@ -24,6 +24,8 @@ const editRemarks = (device, remarks) =>
   saveFlight(device.logbook, {...getStoredFlight(device).record, remarks});
 const buildFlights = flightCount =>
   generateFlights({flightCount, endDate: '2027-01-01'});
+const rejectWithTimeout = () =>
+  Promise.reject(new AxiosError('timeout', 'ETIMEDOUT'));
 
 async function createDeviceWithPending(flights) {
   const device = await createRegisteredDevice();
@@ -196,9 +198,7 @@ it("splits large records to stay within the server's body limit", async () => {
 
 it('pushes smaller batches after a timeout', async () => {
   const device = await createDeviceWithPending(buildFlights(120));
-  network.interceptOnce(PUSH, () =>
-    Promise.reject(new AxiosError('timeout', 'ETIMEDOUT')),
-  );
+  network.interceptOnce(PUSH, rejectWithTimeout);
 
   await syncDevices(device, device);
 
@@ -206,4 +206,16 @@ it('pushes smaller batches after a timeout', async () => {
   expect(
     pushes.map(({options}) => JSON.parse(options.payload).changes.length),
   ).toEqual([120, 50, 50, 20]);
+});
+
+it('pulls smaller pages after a timeout', async () => {
+  await createRegisteredDevice({flights: buildFlights(120)});
+  const device = await createSyncDevice();
+  const reports = collectProgress(device);
+  network.interceptOnce(PULL, rejectWithTimeout);
+
+  await syncDevices(await signInDevice(device));
+
+  expect([...reports].map(({recordCount}) => recordCount)).toEqual([50, 100]);
+  expect(device.logbook.getState().flights).toHaveLength(120);
 });

@@ -34,12 +34,15 @@ function storePage(
 
 /** Pulls every change after the cursor. Each page is stored with its cursor in one write. */
 export async function pullRecords(context: SyncContext): Promise<void> {
-  const {connection, reportProgress} = context;
+  const {connection, batchSize, reportProgress} = context;
   let recordCount = 0;
   let page: PullResponse;
   do {
     page = await connection.sendRequest(
-      buildPullRequest(connection.getAccount().cursor),
+      buildPullRequest({
+        since: connection.getAccount().cursor,
+        limit: batchSize,
+      }),
     );
     await storePage(context, page);
     recordCount += page.changes.length;

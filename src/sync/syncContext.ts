@@ -6,7 +6,7 @@ import type {SyncProgress} from './syncStore';
 export interface SyncContext {
   connection: Connection;
   logbook: Logbook;
-  /** The most records in one push. */
+  /** The most records in one push or pull. */
   batchSize: number;
   reportProgress(progress: SyncProgress): void;
 }
