@@ -130,3 +130,21 @@ test('changes the password only when the current one is right', async ({
   await expectSyncStatus(page, 'Synced');
   await signInDevice(await openDevice(), {email, password: 'another-password'});
 });
+
+test('issues a new recovery code and shows it again after a restart', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({seed: buildSeed()});
+  const {password, recoveryCode} = await registerDevice(page);
+  await openTab(page, 'Settings');
+  await getButton(page, /^Account: /).click();
+  await getButton(page, 'New recovery code').click();
+
+  await getField(page, 'Password').fill(password);
+  await getButton(page, 'Get a new code').dblclick();
+  await expect(getButton(page, 'I have saved it')).toBeVisible();
+  await restartApp(page);
+
+  expect(await saveRecoveryCode(page)).not.toBe(recoveryCode);
+  await expectSyncStatus(page, 'Synced');
+});

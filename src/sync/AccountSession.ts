@@ -11,6 +11,7 @@ import type {Services} from '@services/types';
 import type {Logbook} from '@store/Logbook';
 import {createTaskQueue} from '@store/taskQueue';
 import {Connection} from './Connection';
+import {readSecrets, writeSecrets} from './sessionSecrets';
 import {resetSyncStates} from './syncEntries';
 import type {SyncStore} from './syncStore';
 
@@ -52,8 +53,10 @@ export class AccountSession {
   restoreSession(): Promise<void> {
     return this.enqueueTask(async () => {
       const {account} = this.logbook.getState();
-      const token = await this.services.keychain.getToken();
-      if (account && token) {
+      const secrets = await readSecrets(this.services.keychain);
+      if (account && secrets) {
+        const {token, recoveryCode} = secrets;
+        this.syncStore.setState({recoveryCode});
         this.openConnection(this.validateServerUrl(account.serverUrl), token);
       } else {
         // The iOS keychain outlasts an uninstall, so a token can exist without its account.
@@ -82,10 +85,11 @@ export class AccountSession {
         );
       }
 
-      const {token, userId, recoveryCode} = await this.apiClient.sendRequest(
-        {serverUrl},
-        request,
-      );
+      const {
+        token,
+        userId,
+        recoveryCode = null,
+      } = await this.apiClient.sendRequest({serverUrl}, request);
       if (recoveryCode) {
         // The server returns a code once, so it is shown even if a write below fails.
         this.syncStore.setState({recoveryCode});
@@ -102,8 +106,19 @@ export class AccountSession {
           account: {userId, email, serverUrl, cursor: 0, lastSyncedAt: null},
         },
       }));
-      await this.services.keychain.setToken(token);
+      await writeSecrets(this.services.keychain, {token, recoveryCode});
       this.openConnection(serverUrl, token);
+    });
+  }
+
+  /** Shows `recoveryCode`, also after a restart, until it is set to null. */
+  setRecoveryCode(recoveryCode: string | null): Promise<void> {
+    this.syncStore.setState({recoveryCode});
+    return this.enqueueTask(async () => {
+      const secrets = await readSecrets(this.services.keychain);
+      if (secrets) {
+        await writeSecrets(this.services.keychain, {...secrets, recoveryCode});
+      }
     });
   }
 

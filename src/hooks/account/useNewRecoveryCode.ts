@@ -5,18 +5,17 @@ import {useStackNavigation} from '@navigation/navigationHooks';
 import {useAccountForm} from './useAccountForm';
 
 export function useNewRecoveryCode() {
-  const {session, syncStore} = useRuntime();
+  const {session} = useRuntime();
   const navigation = useStackNavigation();
 
   return useAccountForm({
     schema: passwordConfirmationSchema,
     defaultValues: {password: ''},
     async sendValues({password}) {
-      syncStore.setState(
-        await session
-          .getConnection()
-          .sendRequest(buildRecoveryCodeRequest({password})),
-      );
+      const {recoveryCode} = await session
+        .getConnection()
+        .sendRequest(buildRecoveryCodeRequest({password}));
+      await session.setRecoveryCode(recoveryCode);
       if (navigation.isFocused()) {
         navigation.goBack();
       }

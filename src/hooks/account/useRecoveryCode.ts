@@ -4,7 +4,7 @@ import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 
 export function useRecoveryCode() {
-  const {services, syncStore} = useRuntime();
+  const {services, session} = useRuntime();
   const code = useSyncStore(state => state.recoveryCode);
   const shareCode = useAsyncAction(
     () =>
@@ -13,9 +13,6 @@ export function useRecoveryCode() {
       ),
     () => t('account.recoveryCode.shareFailed'),
   );
-  return {
-    code,
-    shareCode,
-    dismissCode: () => syncStore.setState({recoveryCode: null}),
-  };
+  const dismissCode = useAsyncAction(() => session.setRecoveryCode(null));
+  return {code, shareCode, dismissCode};
 }

@@ -19,6 +19,9 @@ export function useConflictPrompt() {
   const {conflicts} = useLogbook(selectUnsyncedEntries);
   const postponedConflicts = useSyncStore(state => state.postponedConflicts);
   const hasOpenModal = useHasOpenModal();
+  const isRecoveryCodeSettled = useSyncStore(
+    state => state.sessionStatus !== 'restoring' && !state.recoveryCode,
+  );
   const [isVisible, setIsVisible] = useState(false);
   const [shouldApplyToAll, setShouldApplyToAll] = useState(false);
 
@@ -28,7 +31,7 @@ export function useConflictPrompt() {
   const [conflict] = openConflicts;
 
   // iOS cannot present a modal beside another, so the prompt waits until none is open.
-  if (conflict && !isVisible && !hasOpenModal) {
+  if (conflict && !isVisible && !hasOpenModal && isRecoveryCodeSettled) {
     setIsVisible(true);
     setShouldApplyToAll(false);
   } else if (!conflict && isVisible) {

@@ -31,7 +31,7 @@ export function RecoveryCodeScreen() {
           footer={
             <Button
               label={t('account.recoveryCode.confirm')}
-              onPress={dismissCode}
+              onPress={dismissCode.run}
             />
           }>
           <Text isSecondary>{t('account.recoveryCode.message')}</Text>
