@@ -23,13 +23,20 @@ it('loads every record and import job of a version 1 store', async () => {
   expect(createBackup(logbook)).toMatchObject({records, importJobs});
 });
 
-it('loads the absent record types as empty and keeps the preferences', async () => {
+it('loads the absent record types as empty', async () => {
   const logbook = await loadFixtureStorage();
   expect(logbook.getState()).toMatchObject({
     status: 'ready',
     deadlines: [],
     openingTotals: [],
-    preferences: {appearance: 'dark'},
+  });
+});
+
+it('keeps the stored preferences and defaults the absent ones', async () => {
+  const logbook = await loadFixtureStorage();
+  expect(logbook.getState().preferences).toEqual({
+    appearance: 'dark',
+    areRemindersEnabled: false,
   });
 });
 

@@ -1,6 +1,7 @@
 import {splitIntoChunks, type RecordType} from '@bladetime/core';
 import type {KeyValueStorage} from '@services/types';
 import {DEFAULT_DOCUMENTS, type Documents} from './documents';
+import {DEFAULT_PREFERENCES} from './documents/preferences';
 import {FORMAT_VERSION, migrateValues, type StorageValues} from './migrations';
 import {StorageError} from './StorageError';
 import {
@@ -69,6 +70,7 @@ export async function readLogbook(
       Object.assign(documents, {[name]: JSON.parse(value)});
     }
   }
+  documents.preferences = {...DEFAULT_PREFERENCES, ...documents.preferences};
 
   if (Object.keys(migratedValues).length > 0) {
     await storage.setMany(migratedValues);
