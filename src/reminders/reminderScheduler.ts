@@ -1,8 +1,13 @@
-import type {Services, Unsubscribe} from '@services/types';
+import type {
+  ScheduledNotification,
+  Services,
+  Unsubscribe,
+} from '@services/types';
 import type {Logbook} from '@store/Logbook';
 import {createTaskQueue} from '@store/taskQueue';
 import type {TodayStore} from '@store/todayStore';
 import {buildNotifications} from './reminderNotifications';
+import {reminderStore} from './reminderStore';
 
 /** Keeps the work out of a save's screen transition, and combines the pages of a pull. */
 export const RESCHEDULE_DELAY_MS = 500;
@@ -33,16 +38,7 @@ export function startReminderScheduler({
   let appliedScheduleJson: string | null = null;
   let cancelTimer = () => {};
 
-  async function applySchedule() {
-    const state = logbook.getState();
-    // An unloaded or unreadable logbook has no records, and would cancel valid reminders.
-    if (state.status !== 'ready') {
-      return;
-    }
-    const isActive =
-      state.preferences.areRemindersEnabled &&
-      (await notifications.hasPermission());
-    const schedule = isActive ? buildNotifications(state, clock.getNow()) : [];
+  async function applySchedule(schedule: ScheduledNotification[]) {
     const scheduleJson = JSON.stringify(schedule);
     if (scheduleJson !== appliedScheduleJson) {
       appliedScheduleJson = null;
@@ -51,10 +47,25 @@ export function startReminderScheduler({
     }
   }
 
+  async function updateSchedule() {
+    const state = logbook.getState();
+    // An unloaded or unreadable logbook has no records, and would cancel valid reminders.
+    if (state.status !== 'ready') {
+      return;
+    }
+    const isEnabled = state.preferences.areRemindersEnabled;
+    const isDenied = isEnabled && !(await notifications.hasPermission());
+    await applySchedule(
+      isEnabled && !isDenied ? buildNotifications(state, clock.getNow()) : [],
+    );
+    reminderStore.setState({error: isDenied ? 'permissionDenied' : null});
+  }
+
   function rescheduleNow() {
     cancelTimer();
-    // The next change or lifecycle event retries a failure.
-    enqueueTask(applySchedule).catch(() => undefined);
+    enqueueTask(updateSchedule).catch(() =>
+      reminderStore.setState({error: 'schedulingFailed'}),
+    );
   }
 
   function rescheduleAfterDelay() {
@@ -76,5 +87,6 @@ export function startReminderScheduler({
   return () => {
     cancelTimer();
     subscriptions.forEach(unsubscribe => unsubscribe());
+    reminderStore.setState({error: null});
   };
 }

@@ -4,7 +4,9 @@ import {useLogbook} from '@hooks/useLogbook';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {updatePreferences} from '@store/preferenceActions';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
+import {useStore} from 'zustand';
+import {reminderStore, type ReminderError} from '../../reminders/reminderStore';
 
 export type ReminderSettings = ReturnType<typeof useReminderSettings>;
 
@@ -16,50 +18,36 @@ function describeSettingsError(error: unknown): string {
 
 export function useReminderSettings() {
   const {services, logbook} = useRuntime();
-  const {notifications, lifecycle} = services;
-  // Stored preferences can lack this key.
-  const isEnabled = useLogbook(state =>
-    Boolean(state.preferences.areRemindersEnabled),
-  );
-  const [isBlocked, setIsBlocked] = useState(false);
+  const {notifications} = services;
+  const isEnabled = useLogbook(state => state.preferences.areRemindersEnabled);
+  const schedulerError = useStore(reminderStore, state => state.error);
+  const [requestError, setRequestError] = useState<ReminderError | null>(null);
 
-  // The permission changes in the system settings, while the app is in the background.
-  useEffect(() => {
-    if (!isEnabled) {
-      return undefined;
-    }
-    const checkPermission = () =>
-      notifications.hasPermission().then(
-        hasPermission => setIsBlocked(!hasPermission),
-        () => setIsBlocked(true),
-      );
-    void checkPermission();
-    const unsubscribe = lifecycle.subscribe(checkPermission);
-    return () => {
-      unsubscribe();
-      setIsBlocked(false);
-    };
-  }, [isEnabled, notifications, lifecycle]);
+  // Every write of the preference reschedules, also when its value is unchanged.
+  async function savePreference(areRemindersEnabled: boolean) {
+    await updatePreferences(logbook, {areRemindersEnabled});
+    setRequestError(null);
+  }
 
   const toggle = useAsyncAction(async (isOn: boolean) => {
-    const isRefused = isOn && !(await notifications.requestPermission());
-    setIsBlocked(isRefused);
-    if (!isRefused) {
-      await updatePreferences(logbook, {areRemindersEnabled: isOn});
+    if (isOn && !(await notifications.requestPermission())) {
+      setRequestError('permissionDenied');
+    } else {
+      await savePreference(isOn);
     }
   }, describeSettingsError);
 
   // Enabled first, so that reminders start as soon as the user returns with permission.
   const systemSettings = useAsyncAction(async () => {
-    await updatePreferences(logbook, {areRemindersEnabled: true});
+    await savePreference(true);
     await notifications.openSystemSettings();
   }, describeSettingsError);
 
   return {
     isEnabled,
-    /** True after a refusal, and while reminders are enabled without permission. */
-    isBlocked,
-    toggle,
+    error: isEnabled ? schedulerError : requestError,
+    setIsEnabled: toggle.run,
+    retryScheduling: () => toggle.run(true),
     openSystemSettings: systemSettings.run,
   };
 }

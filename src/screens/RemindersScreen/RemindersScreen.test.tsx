@@ -13,6 +13,7 @@ import {
   pressControl,
 } from '../../../dev/testing/settingsScreenActions';
 import storageValues from '../../db/fixtures/version1Storage.json';
+import {RESCHEDULE_DELAY_MS} from '../../reminders/reminderScheduler';
 
 const BLOCKED_MESSAGE = /no reminder can reach you/;
 const SEED = {
@@ -70,6 +71,41 @@ describe('permission', () => {
       hasNotificationPermission: false,
     });
     expect(screen.getByText(BLOCKED_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+describe('a scheduling failure', () => {
+  const FAILURE_MESSAGE = /could not set your reminders/;
+
+  async function waitForReschedule({clock}) {
+    await act(async () => clock.advanceTime(RESCHEDULE_DELAY_MS));
+    await flushUpdates();
+  }
+
+  async function enableWithFailure() {
+    const device = await enableReminders();
+    jest
+      .spyOn(device.services.notifications, 'replaceSchedule')
+      .mockRejectedValueOnce(new Error('Scheduling failed'));
+    await waitForReschedule(device);
+    return device;
+  }
+
+  it('shows a warning on the Dashboard', async () => {
+    await enableWithFailure();
+    await pressButtons('Back');
+    await pressControl('tab', 'Dashboard');
+    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('is resolved by a successful retry', async () => {
+    const device = await enableWithFailure();
+    await pressButtons('Try again');
+    await waitForReschedule(device);
+    expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull();
+    expect(device.deviceStore.getState().scheduledNotifications).toHaveLength(
+      3,
+    );
   });
 });
 

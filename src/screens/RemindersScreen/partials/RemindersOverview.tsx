@@ -13,7 +13,7 @@ import {NotificationPreview} from './NotificationPreview';
 export function RemindersOverview({reminders}: {reminders: Reminder[]}) {
   const {t} = useTranslation();
   const settings = useReminderSettings();
-  const isActive = settings.isEnabled && !settings.isBlocked;
+  const isActive = settings.isEnabled && settings.error === null;
   const [nextReminder] = reminders;
   return (
     <Column gap="cardGap" style={styles.overview}>
@@ -22,7 +22,7 @@ export function RemindersOverview({reminders}: {reminders: Reminder[]}) {
           title={t('planning.reminders.switchTitle')}
           subtitle={t('planning.reminders.switchHint')}
           isOn={settings.isEnabled}
-          onChange={settings.toggle.run}
+          onChange={settings.setIsEnabled}
         />
       </ListCard>
       <PermissionCallout settings={settings} />

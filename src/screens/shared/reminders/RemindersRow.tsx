@@ -10,12 +10,12 @@ import {useTranslation} from 'react-i18next';
 export function RemindersRow() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const {isEnabled, isBlocked} = useReminderSettings();
-  const blockedBadge = (
+  const {isEnabled, error} = useReminderSettings();
+  const errorBadge = error && (
     <StatusBadge
       tone="amber"
       icon={faBellSlash}
-      label={t('planning.reminders.blocked')}
+      label={t(`planning.reminders.${error}.badge`)}
     />
   );
   const stateLabel = t(`planning.reminders.${isEnabled ? 'on' : 'off'}`);
@@ -23,8 +23,8 @@ export function RemindersRow() {
     <ListRow
       icon={faBell}
       title={t('planning.reminders.title')}
-      value={isBlocked ? undefined : stateLabel}
-      trailing={isBlocked ? blockedBadge : undefined}
+      value={error ? undefined : stateLabel}
+      trailing={errorBadge}
       onPress={() => navigation.navigate('Reminders')}
     />
   );
