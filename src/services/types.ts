@@ -98,7 +98,7 @@ export interface Notifications {
   /** Resolves to true when permission is granted. */
   requestPermission(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
-  /** Cancels every scheduled notification, then schedules `notifications`. */
+  /** Schedules `notifications` and cancels every other scheduled notification. */
   replaceSchedule(notifications: ScheduledNotification[]): Promise<void>;
   /** Also reports the notification that launched the app. */
   subscribeToPress(listener: (payload: string) => void): Unsubscribe;

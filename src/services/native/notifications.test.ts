@@ -24,8 +24,11 @@ function buildNotification(id, triggerAt = '2027-01-09T08:00:00Z') {
 
 function trackScheduledIds() {
   const scheduledIds = new Set();
-  notifee.cancelTriggerNotifications.mockImplementation(async () =>
-    scheduledIds.clear(),
+  notifee.getTriggerNotificationIds.mockImplementation(async () => [
+    ...scheduledIds,
+  ]);
+  notifee.cancelTriggerNotification.mockImplementation(async id =>
+    scheduledIds.delete(id),
   );
   notifee.createTriggerNotification.mockImplementation(async ({id}) =>
     scheduledIds.add(id),
@@ -39,7 +42,7 @@ beforeEach(() => {
 });
 
 describe('replaceSchedule', () => {
-  it('schedules an inexact alarm that carries the payload', async () => {
+  it('schedules an alarm that carries the payload', async () => {
     await notifications.replaceSchedule([buildNotification('first')]);
 
     expect(notifee.createTriggerNotification).toHaveBeenCalledWith(
@@ -51,7 +54,7 @@ describe('replaceSchedule', () => {
       {
         type: TriggerType.TIMESTAMP,
         timestamp: 1799481600000,
-        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+        alarmManager: {type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE},
       },
     );
   });
@@ -73,6 +76,24 @@ describe('replaceSchedule', () => {
     ]);
 
     expect([...scheduledIds]).toEqual(['future-1799481600000']);
+  });
+
+  it('keeps a notification of both schedules when scheduling fails', async () => {
+    const scheduledIds = trackScheduledIds();
+    const retained = buildNotification('retained');
+    await notifications.replaceSchedule([
+      buildNotification('obsolete'),
+      retained,
+    ]);
+    notifee.createTriggerNotification.mockRejectedValueOnce(
+      new Error('Disk full'),
+    );
+
+    await expect(
+      notifications.replaceSchedule([buildNotification('added'), retained]),
+    ).rejects.toThrow('Disk full');
+
+    expect([...scheduledIds]).toEqual(['retained-1799481600000']);
   });
 
   it('keeps only the later of two overlapping schedules', async () => {

@@ -31,13 +31,16 @@ function openSystemSettings(): Promise<void> {
     : Linking.openSettings();
 }
 
-async function scheduleNotification({
-  id,
-  triggerAt,
-  title,
-  body,
-  payload,
-}: ScheduledNotification): Promise<void> {
+/** Presses are deduplicated by id, so each delivery needs its own. */
+function getNativeId({id, triggerAt}: ScheduledNotification): string {
+  return `${id}-${triggerAt.getTime()}`;
+}
+
+/** Overwrites a scheduled notification that has the same native id. */
+async function scheduleNotification(
+  notification: ScheduledNotification,
+): Promise<void> {
+  const {triggerAt, title, body, payload} = notification;
   const timestamp = triggerAt.getTime();
   // The library throws for a timestamp that is not in the future.
   if (timestamp <= Date.now()) {
@@ -45,8 +48,7 @@ async function scheduleNotification({
   }
   await notifee.createTriggerNotification(
     {
-      // Presses are deduplicated by id, so each delivery needs its own.
-      id: `${id}-${timestamp}`,
+      id: getNativeId(notification),
       title,
       body,
       data: {payload},
@@ -60,8 +62,9 @@ async function scheduleNotification({
     {
       type: TriggerType.TIMESTAMP,
       timestamp,
-      // An inexact alarm needs no SCHEDULE_EXACT_ALARM permission, and this type fires in Doze.
-      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      // Before Android 12, a distant inexact alarm can be days late. From Android 12 the library
+      // falls back to one, at most an hour late, because the app lacks SCHEDULE_EXACT_ALARM.
+      alarmManager: {type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE},
     },
   );
 }
@@ -69,7 +72,14 @@ async function scheduleNotification({
 async function replaceSchedule(
   notifications: ScheduledNotification[],
 ): Promise<void> {
-  await notifee.cancelTriggerNotifications();
+  // Cancelling all of them first would leave none after a failure or a suspension of the app.
+  const nextIds = new Set(notifications.map(getNativeId));
+  const scheduledIds = await notifee.getTriggerNotificationIds();
+  for (const id of scheduledIds) {
+    if (!nextIds.has(id)) {
+      await notifee.cancelTriggerNotification(id);
+    }
+  }
   await notifee.createChannel({
     id: CHANNEL_ID,
     name: t('planning.reminders.title'),
