@@ -61,7 +61,12 @@ it('reminds of a met period only for the next period', () => {
   ]);
 });
 
-it('has no reminder for an item that is already red', () => {
+it('reminds of the current period after a missed period', () => {
+  const rules = [buildPeriodRule({effectiveDate: '2026-01-01'})];
+  expect(listDates({rules})).toEqual(['2027-01-24', '2027-01-31']);
+});
+
+it('has no reminder for an item that is lapsed or was never met', () => {
   const deadlines = [buildDeadline({dueDate: '2027-01-07'})];
   expect(listDates({rules: [buildRule()], deadlines})).toEqual([]);
 });
