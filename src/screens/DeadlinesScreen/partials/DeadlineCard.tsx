@@ -33,8 +33,8 @@ export function DeadlineCard({
         date={today}
         onPress={() => openItem(item)}
       />
-      <Row gap="sm" isWrapping style={styles.footer}>
-        <Text variant="caption" isSecondary style={styles.details}>
+      <Row gap="xs" justify="space-between" isWrapping style={styles.footer}>
+        <Text variant="caption" isSecondary>
           {joinTextParts([
             formatRepeatInterval(deadline),
             deadline.isPrivate ? t('planning.deadlines.private') : null,
@@ -56,5 +56,4 @@ export function DeadlineCard({
 
 const styles = StyleSheet.create({
   footer: {paddingTop: spacing.xs},
-  details: {flexGrow: 1, flexBasis: '40%'},
 });
