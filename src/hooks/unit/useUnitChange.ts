@@ -7,6 +7,7 @@ import {useStackNavigation} from '@navigation/navigationHooks';
 import type {UnitActions} from '@sync/unit/UnitActions';
 import {useState} from 'react';
 import {describeUnitError} from './describeUnitError';
+import {useMembership} from './useMembership';
 
 export type UnitChange =
   | {kind: 'leave' | 'replaceCode' | 'disband'; member?: undefined}
@@ -35,21 +36,40 @@ function applyChange(
   }
 }
 
-/** Holds a change to `unit` until the user confirms it. A failure leaves it open for a retry. */
-export function useUnitChange(unit: Membership['unit']) {
+/**
+ * Holds a change to the user's unit until they confirm it. A failure leaves it open for a retry.
+ * The caller must stay mounted when the membership ends: on iOS, a dialog that unmounts while it
+ * is open can keep blocking the screen.
+ */
+export function useUnitChange() {
   const {unitActions} = useRuntime();
   const navigation = useStackNavigation();
   const showToast = useShowToast();
+  const unit = useMembership()?.unit;
   const [change, setChange] = useState<UnitChange | null>(null);
+  const [isDisbanded, setIsDisbanded] = useState(false);
 
-  const confirmChange = useAsyncAction(async (confirmed: UnitChange) => {
-    await applyChange(unitActions, unit, confirmed);
-    setChange(null);
-    showToast(t(`unit.changes.${confirmed.kind}.done`));
-    if (confirmed.kind === 'disband') {
-      navigation.popTo('Tabs');
+  const confirmChange = useAsyncAction(async () => {
+    if (unit && change) {
+      await applyChange(unitActions, unit, change);
+      setChange(null);
+      setIsDisbanded(change.kind === 'disband');
+      showToast(t(`unit.changes.${change.kind}.done`));
     }
   }, describeUnitError);
 
-  return {unitName: unit.name, change, setChange, confirmChange};
+  function handleDialogHidden() {
+    setChange(null);
+    if (isDisbanded) {
+      navigation.popTo('Tabs');
+    }
+  }
+
+  return {
+    unitName: unit?.name ?? '',
+    change: unit ? change : null,
+    setChange,
+    confirmChange,
+    handleDialogHidden,
+  };
 }

@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import axios from 'axios';
 import {buildNvgLogbook} from '../../../dev/testing/buildBoard';
 import {buildDeadline, buildProfile} from '../../../dev/testing/builders';
 import {pressLabels} from '../../../dev/testing/flightScreenActions';
@@ -58,4 +59,19 @@ it('directs an owner who leaves to hand over or disband', async () => {
   await pressText('Leave unit');
 
   expect(screen.getByText(/^To leave, first hand the unit over/)).toBeTruthy();
+});
+
+it('keeps the dialog mounted until it has closed after leaving', async () => {
+  const {deviceStore} = await renderUnitApp({role: 'member'});
+  axios.defaults.adapter = jest.fn().mockResolvedValue({status: 204, data: ''});
+  act(() => deviceStore.setState({isAirplaneMode: false}));
+  await pressLabels('Unit');
+  await pressText('Leave unit');
+
+  fireEvent.press(screen.getByLabelText('Leave'));
+  await screen.findByText('Join unit');
+
+  expect(screen.getByText('Leave B Company?')).toBeTruthy();
+  await flushUpdates();
+  expect(screen.queryByText('Leave B Company?')).toBeNull();
 });

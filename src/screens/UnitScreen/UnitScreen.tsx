@@ -1,34 +1,23 @@
-import {useIsSignedIn} from '@hooks/sync/useSyncStore';
 import {useMembership} from '@hooks/unit/useMembership';
-import {useMembershipLoadStatus} from '@hooks/unit/useMembershipLoadStatus';
-import {LoadingState} from '@screens/shared/unit/LoadingState';
-import {SignedOutState} from '@screens/shared/unit/SignedOutState';
-import {UnitScrollScreen} from '@screens/shared/unit/UnitScrollScreen';
-import {useTranslation} from 'react-i18next';
+import {useUnitChange} from '@hooks/unit/useUnitChange';
+import {UnitChangeDialog} from '@screens/shared/unit/UnitChangeDialog';
 import {MembershipView} from './partials/MembershipView';
-import {UnitEntryForm} from './partials/UnitEntryForm';
+import {NoMembershipView} from './partials/NoMembershipView';
 
 export function UnitScreen() {
-  const {t} = useTranslation();
-  const isSignedIn = useIsSignedIn();
   const membership = useMembership();
-  const loadStatus = useMembershipLoadStatus();
-
-  if (membership) {
-    return <MembershipView membership={membership} />;
-  }
-  if (!isSignedIn) {
-    return (
-      <UnitScrollScreen title={t('unit.title')}>
-        <SignedOutState />
-      </UnitScrollScreen>
-    );
-  }
-  return loadStatus ? (
-    <UnitScrollScreen title={t('unit.title')}>
-      <LoadingState loadStatus={loadStatus} errorTitle={t('unit.loadFailed')} />
-    </UnitScrollScreen>
-  ) : (
-    <UnitEntryForm />
+  const unitChange = useUnitChange();
+  return (
+    <>
+      {membership ? (
+        <MembershipView
+          membership={membership}
+          onSelectChange={unitChange.setChange}
+        />
+      ) : (
+        <NoMembershipView />
+      )}
+      <UnitChangeDialog {...unitChange} />
+    </>
   );
 }

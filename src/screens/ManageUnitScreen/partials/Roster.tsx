@@ -4,12 +4,11 @@ import {ListCardSlice} from '@components/molecules/ListCardSlice';
 import {ListRow} from '@components/molecules/ListRow';
 import {useContentPadding} from '@components/templates/ScreenFrame';
 import {useRoster} from '@hooks/unit/useRoster';
-import {useUnitChange} from '@hooks/unit/useUnitChange';
+import type {UnitChange} from '@hooks/unit/useUnitChange';
 import {useLogbook} from '@hooks/useLogbook';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {joinTextParts} from '@screens/shared/statusMappers';
 import {LoadingState} from '@screens/shared/unit/LoadingState';
-import {UnitChangeDialog} from '@screens/shared/unit/UnitChangeDialog';
 import {formatMemberName, getRoleKey} from '@screens/shared/unit/unitMappers';
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {useState} from 'react';
@@ -17,13 +16,17 @@ import {useTranslation} from 'react-i18next';
 import {MemberSheet} from './MemberSheet';
 import {RosterHeader} from './RosterHeader';
 
-export function Roster({membership}: {membership: Membership}) {
+interface RosterProps {
+  membership: Membership;
+  onSelectChange(change: UnitChange): void;
+}
+
+export function Roster({membership, onSelectChange}: RosterProps) {
   const {t} = useTranslation();
   const contentPadding = useContentPadding({hasFooter: false});
   const refreshControl = useRefreshControl();
   const ownUserId = useLogbook(state => state.account?.userId);
   const {members, loadStatus} = useRoster(membership.unit.id);
-  const unitChange = useUnitChange(membership.unit);
   const [selectedMember, setSelectedMember] = useState<RosterMember | null>(
     null,
   );
@@ -58,7 +61,7 @@ export function Roster({membership}: {membership: Membership}) {
             membership={membership}
             memberCount={members?.length}
             loadStatus={loadStatus}
-            onSelectChange={unitChange.setChange}
+            onSelectChange={onSelectChange}
           />
         }
         ListEmptyComponent={
@@ -75,11 +78,10 @@ export function Roster({membership}: {membership: Membership}) {
         member={selectedMember}
         onSelectChange={change => {
           setSelectedMember(null);
-          unitChange.setChange(change);
+          onSelectChange(change);
         }}
         onClose={() => setSelectedMember(null)}
       />
-      <UnitChangeDialog {...unitChange} />
     </>
   );
 }

@@ -15,16 +15,26 @@ import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
 import {faUsersGear} from '@fortawesome/free-solid-svg-icons/faUsersGear';
 import {useSharing} from '@hooks/unit/useSharing';
+import type {UnitChange} from '@hooks/unit/useUnitChange';
 import {useToday} from '@hooks/useToday';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {SnapshotItemList} from '@screens/shared/unit/SnapshotItemList';
+import {UnitChangeRow} from '@screens/shared/unit/UnitChangeRow';
 import {UnitHeadline} from '@screens/shared/unit/UnitHeadline';
 import {formatMemberName, getRoleKey} from '@screens/shared/unit/unitMappers';
 import {UnitScrollScreen} from '@screens/shared/unit/UnitScrollScreen';
 import {useTranslation} from 'react-i18next';
-import {LeaveUnitRow} from './LeaveUnitRow';
+import {OwnerLeaveRow} from './OwnerLeaveRow';
 
-export function MembershipView({membership}: {membership: Membership}) {
+interface MembershipViewProps {
+  membership: Membership;
+  onSelectChange(change: UnitChange): void;
+}
+
+export function MembershipView({
+  membership,
+  onSelectChange,
+}: MembershipViewProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const today = useToday();
@@ -64,7 +74,11 @@ export function MembershipView({membership}: {membership: Membership}) {
             onPress={() => navigation.navigate('ManageUnit')}
           />
         )}
-        <LeaveUnitRow membership={membership} />
+        {membership.isOwner ? (
+          <OwnerLeaveRow />
+        ) : (
+          <UnitChangeRow change={{kind: 'leave'}} onSelect={onSelectChange} />
+        )}
       </ListCard>
       <Callout icon={faLock} message={t('unit.preview.inference')} />
       <SectionHeader

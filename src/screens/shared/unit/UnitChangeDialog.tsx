@@ -9,6 +9,7 @@ export function UnitChangeDialog({
   change,
   setChange,
   confirmChange,
+  handleDialogHidden,
 }: ReturnType<typeof useUnitChange>) {
   const {t} = useTranslation();
   // The default is never shown: a closing dialog keeps its last content.
@@ -27,10 +28,11 @@ export function UnitChangeDialog({
         {
           label: t(`unit.changes.${kind}.confirm`),
           isBusy: confirmChange.isBusy,
-          onPress: () => change && confirmChange.run(change),
+          onPress: confirmChange.run,
         },
       ]}
       onCancel={() => setChange(null)}
+      onHidden={handleDialogHidden}
     />
   );
 }

@@ -1,0 +1,33 @@
+import {Dialog} from '@components/organisms/Dialog';
+import {useStackNavigation} from '@navigation/navigationHooks';
+import {UnitChangeRow} from '@screens/shared/unit/UnitChangeRow';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+/** An owner cannot leave, so this row explains what to do first. */
+export function OwnerLeaveRow() {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openManageUnit() {
+    setIsOpen(false);
+    navigation.navigate('ManageUnit');
+  }
+
+  return (
+    <>
+      <UnitChangeRow
+        change={{kind: 'leave'}}
+        onSelect={() => setIsOpen(true)}
+      />
+      <Dialog
+        isVisible={isOpen}
+        title={t('unit.ownerLeaveTitle')}
+        message={t('unit.errors.ownerCannotLeave')}
+        actions={[{label: t('unit.manage.title'), onPress: openManageUnit}]}
+        onCancel={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
