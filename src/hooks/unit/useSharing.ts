@@ -5,13 +5,16 @@ import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useLogbook} from '@hooks/useLogbook';
 import {useProfile} from '@hooks/useProfile';
 import {useRuntime} from '@hooks/useRuntime';
+import {omitPrivateConflicts} from '@sync/unit/omitPrivateConflicts';
 import {describeUnitError} from './describeUnitError';
 
 export function useSharing({shareStatus}: Membership) {
   const {unitActions} = useRuntime();
   const isOnline = useSyncStore(state => state.isOnline);
   const isStopPending = useLogbook(state => state.isStopSharingPending);
-  const snapshot = buildSnapshotContent(useProfile(), useReadinessItems());
+  const storedDeadlines = useLogbook(state => state.storedRecords.deadline);
+  const items = omitPrivateConflicts(useReadinessItems(), storedDeadlines);
+  const snapshot = buildSnapshotContent(useProfile(), items);
   const setSharing = useAsyncAction(
     (isOn: boolean) =>
       isOn ? unitActions.startSharing() : unitActions.stopSharing(),

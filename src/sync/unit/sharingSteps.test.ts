@@ -1,4 +1,4 @@
-import {buildFlight} from '../../../dev/testing/builders';
+import {buildDeadline, buildFlight} from '../../../dev/testing/builders';
 import {
   createSyncDevice,
   restartDevice,
@@ -30,6 +30,12 @@ beforeEach(async () => {
 function saveFlight(device, overrides) {
   return device.logbook.saveEdit(() => ({
     drafts: [{type: 'flight', record: buildFlight(overrides)}],
+  }));
+}
+
+function saveDeadline(device, record) {
+  return device.logbook.saveEdit(() => ({
+    drafts: [{type: 'deadline', record}],
   }));
 }
 
@@ -115,6 +121,21 @@ describe('uploadSnapshot', () => {
 
     expect(JSON.parse(response.body).code).toBe(expectedCode);
     expect(member.syncStore.getState().syncError).toBeNull();
+  });
+
+  it('omits a deadline that is private in the other version of a conflict', async () => {
+    await saveDeadline(member, buildDeadline());
+    await syncDevices(member);
+    const otherDevice = await signInDevice(await createSyncDevice());
+    const [deadline] = member.logbook.getState().deadlines;
+
+    await saveDeadline(otherDevice, {...deadline, isPrivate: true});
+    await saveDeadline(member, {...deadline, dueDate: '2027-09-30'});
+    await syncDevices(otherDevice, member);
+
+    expect(await fetchSnapshots(owner)).toMatchObject([
+      {items: [{name: 'NVG'}]},
+    ]);
   });
 
   it('shares nothing after leaving and joining again', async () => {

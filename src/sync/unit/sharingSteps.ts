@@ -10,6 +10,7 @@ import {
 } from '@bladetime/core';
 import type {SyncContext} from '../syncContext';
 import {updateMembership} from './membershipDocuments';
+import {omitPrivateConflicts} from './omitPrivateConflicts';
 
 /** The account changed after this run's pull. The next pull delivers that change. */
 const OUTDATED_UPLOAD_CODES = [
@@ -47,9 +48,10 @@ export async function uploadSnapshot({
   const now = logbook.clock.getNow();
   const today = toCalendarDate(now);
   const {periodStartMonth} = profile;
+  const items = computeReadinessItems(state, {today, periodStartMonth});
   const content = buildSnapshotContent(
     profile,
-    computeReadinessItems(state, {today, periodStartMonth}),
+    omitPrivateConflicts(items, state.storedRecords.deadline),
   );
   const snapshotKey = JSON.stringify([today, content]);
   if (snapshotKey === state.unit.uploadedSnapshotKey) {
