@@ -1,22 +1,22 @@
-import type {AccountDocument} from '@db/documents/account';
-import {useSyncStore} from '@hooks/sync/useSyncStore';
-import {useLogbook} from '@hooks/useLogbook';
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useRuntime} from '@hooks/useRuntime';
+import {useEffect, useEffectEvent} from 'react';
 
-/** Calls `refreshData` at mount and after each sync. A covered screen waits until it is visible. */
+/**
+ * Calls `refreshData` at mount and after each sync, successful or not. It also runs while the
+ * screen is covered, so that the stored board drops a member who has stopped sharing.
+ */
 export function useRefreshAfterSync(refreshData: () => Promise<void>): void {
-  const isFocused = useIsFocused();
-  const isSyncing = useSyncStore(state => state.isSyncing);
-  // Each pull stores a new account document.
-  const account = useLogbook(state => state.account);
-  const refreshedAccountRef = useRef<AccountDocument | null>(null);
+  const {syncStore} = useRuntime();
   const startRefresh = useEffectEvent(refreshData);
 
   useEffect(() => {
-    if (isFocused && !isSyncing && refreshedAccountRef.current !== account) {
-      refreshedAccountRef.current = account;
+    if (!syncStore.getState().isSyncing) {
       void startRefresh();
     }
-  }, [isFocused, isSyncing, account]);
+    return syncStore.subscribe((state, previousState) => {
+      if (previousState.isSyncing && !state.isSyncing) {
+        void startRefresh();
+      }
+    });
+  }, [syncStore]);
 }
