@@ -182,6 +182,27 @@ test('removes a member and replaces the code', async ({openDevice}) => {
   await expect(getVisibleText(aviator, 'Code not found')).toBeVisible();
 });
 
+test('drops a removed member from the stored board while it is covered', async ({
+  openDevice,
+}) => {
+  const {commander} = await openUnitDevices(openDevice);
+  await clickButtons(commander, 'Export and manage', 'Manage unit');
+
+  await clickButtons(
+    commander,
+    /^CW3 JRT Member/,
+    'Remove from unit',
+    'Remove',
+  );
+  await commander
+    .getByText('Nobody is sharing yet')
+    .waitFor({state: 'attached'});
+  await setDeviceState(commander, {isAirplaneMode: true});
+  await restartApp(commander);
+
+  await expect(getVisibleText(commander, /^0 of 1 sharing/)).toBeVisible();
+});
+
 test('lets the owner hand over and leave', async ({openDevice}) => {
   const {commander, aviator} = await openUnitDevices(openDevice);
 
@@ -206,7 +227,7 @@ test('reads and exports the sample board offline after a restart', async ({
   await restartApp(page);
   await clickButtons(page, 'Open unit board');
   await expect(
-    getVisibleText(page, /^You are offline. Last loaded: Today/),
+    getVisibleText(page, /^You are offline. Board loaded: Today/),
   ).toBeVisible();
   await clickButtons(page, 'Export and manage', 'Export PDF');
 

@@ -1,3 +1,4 @@
+import {JOIN_CODE_LENGTH} from '@bladetime/core';
 import {expect, type Locator, type Page} from '@playwright/test';
 import {getField} from './accountActions';
 import {getButton, setDeviceState} from './deviceActions';
@@ -7,7 +8,10 @@ export async function createUnit(page: Page, name: string): Promise<string> {
   await page.getByRole('radio', {name: 'Create'}).click();
   await getField(page, 'Unit name').fill(name);
   await getButton(page, 'Create unit').click();
-  return getButton(page, /^Share join code/).innerText();
+  const label = await getButton(page, /^Share join code/).getAttribute(
+    'aria-label',
+  );
+  return String(label).slice(-JOIN_CODE_LENGTH);
 }
 
 export async function submitJoinCode(page: Page, code: string): Promise<void> {

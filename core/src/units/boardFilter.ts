@@ -43,9 +43,9 @@ export function listBoardFilterValues({snapshots}: Board) {
 
 /** Keeps the deadlines of a member who has the airframe: a lapsed physical applies to each one. */
 function filterByAirframe(
-  items: readonly SnapshotItem[],
+  items: SnapshotItem[],
   airframeName: string,
-): readonly SnapshotItem[] {
+): SnapshotItem[] {
   const airframeId = deriveAirframeId(airframeName);
   const matches = items.filter(
     item =>
@@ -57,9 +57,9 @@ function filterByAirframe(
 
 /** `items` are those of one member. */
 export function filterSnapshotItems(
-  items: readonly SnapshotItem[],
+  items: SnapshotItem[],
   {airframeName, itemName}: BoardFilter,
-): readonly SnapshotItem[] {
+): SnapshotItem[] {
   const airframeItems =
     airframeName === null ? items : filterByAirframe(items, airframeName);
   return itemName === null

@@ -119,6 +119,16 @@ describe('filters', () => {
     ]);
   });
 
+  it('counts the lapsed items that a filter hides', () => {
+    const filter = {airframeName: null, itemName: 'NVG'};
+
+    expect(evaluateBoard(board, TODAY, filter).members).toMatchObject([
+      {initials: 'C', hiddenLapseCount: 0},
+      {initials: 'A', hiddenLapseCount: 1},
+      {initials: 'B', hiddenLapseCount: 1},
+    ]);
+  });
+
   it('returns the status of a selected deadline', () => {
     expect(listStatuses(board, {itemName: 'Flight physical'})).toEqual([
       'B red',

@@ -9,9 +9,14 @@ import {
 import type {Board, BoardSnapshot, SnapshotItem} from '../protocol';
 import {filterSnapshotItems, type BoardFilter} from './boardFilter';
 
+export interface BoardMember extends BoardSnapshot {
+  /** The red items that the filter omits from `items`, and so from `worst`. */
+  hiddenLapseCount: number;
+}
+
 export interface BoardEvaluation {
   /** Most urgent first, as are each one's items. Every status is that of the evaluated date. */
-  members: BoardSnapshot[];
+  members: BoardMember[];
   /** Members by worst status; `none` have no rules. */
   counts: Record<StatusColor | 'none', number>;
 }
@@ -27,21 +32,31 @@ function evaluateItem(item: SnapshotItem, date: CalendarDate): SnapshotItem {
   return {...datedItem, status: getStatusOnDate(datedItem, date)};
 }
 
+function countLapses(items: readonly SnapshotItem[]): number {
+  return items.filter(item => item.status === 'red').length;
+}
+
 function evaluateSnapshot(
   snapshot: BoardSnapshot,
   date: CalendarDate,
   filter: BoardFilter,
-): BoardSnapshot {
-  const items = filterSnapshotItems(snapshot.items, filter)
+): BoardMember {
+  const allItems = snapshot.items
     .map(item => evaluateItem(item, date))
     .sort(compareItemsByUrgency);
+  const items = filterSnapshotItems(allItems, filter);
   const worst = getWorstStatus(items.map(item => item.status));
   // Deadlines alone say nothing about flying currency, so they never make a member green.
   const isUnknown =
     worst === 'green' &&
     filter.itemName === null &&
     items.every(item => item.kind === 'deadline');
-  return {...snapshot, items, worst: isUnknown ? null : worst};
+  return {
+    ...snapshot,
+    items,
+    worst: isUnknown ? null : worst,
+    hiddenLapseCount: countLapses(allItems) - countLapses(items),
+  };
 }
 
 function compareMembersByUrgency(

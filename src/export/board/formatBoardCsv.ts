@@ -2,19 +2,21 @@ import {
   formatCsv,
   getLastCurrentDate,
   toCalendarDate,
-  type BoardSnapshot,
+  type BoardMember,
   type CalendarDate,
   type SnapshotItem,
 } from '@bladetime/core';
 import type {BoardView} from '@hooks/unit/useBoardView';
 import {t} from '@i18n/i18n';
 import {formatAmount} from '@screens/shared/ruleMappers';
-import {mapItemStatus} from '@screens/shared/statusMappers';
+import {joinTextParts, mapItemStatus} from '@screens/shared/statusMappers';
 import {
+  formatHiddenLapses,
   formatItemRequirement,
   formatMemberName,
   formatStaleWarning,
   formatStatus,
+  listOmissions,
 } from '@screens/shared/unit/unitMappers';
 import {listBoardFields, listBoardFigures} from './boardFields';
 
@@ -47,14 +49,17 @@ function listItemCells(item: SnapshotItem, date: CalendarDate): string[] {
 }
 
 function listMemberRows(
-  member: BoardSnapshot,
+  member: BoardMember,
   {date, today}: BoardView,
 ): string[][] {
   const memberCells = [
     formatMemberName(member),
     formatStatus(member.worst),
     toCalendarDate(new Date(member.receivedAt)),
-    formatStaleWarning(member, today) ?? '',
+    joinTextParts([
+      formatHiddenLapses(member),
+      formatStaleWarning(member, today),
+    ]),
   ];
   return member.items.length === 0
     ? [memberCells]
@@ -69,6 +74,7 @@ export function formatBoardCsv(unitName: string, view: BoardView): string {
   return formatCsv([
     [t('unit.export.title')],
     ...summary.map(({label, value}) => [label, value]),
+    ...listOmissions(view).map(omission => [omission]),
     [t('unit.export.disclaimer')],
     [],
     COLUMN_KEYS.map(key => t(key)),

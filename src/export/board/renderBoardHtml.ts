@@ -7,11 +7,12 @@ import {
   mapItemStatus,
 } from '@screens/shared/statusMappers';
 import {
+  formatHiddenLapses,
   formatItemRequirement,
   formatMemberName,
-  formatOmissions,
   formatStaleWarning,
   formatStatus,
+  listOmissions,
 } from '@screens/shared/unit/unitMappers';
 import {renderPdfHtml} from '../pdf/renderPdfHtml';
 import type {Table} from '../table';
@@ -20,7 +21,7 @@ import {listBoardFields, listBoardFigures} from './boardFields';
 function buildMemberTable(view: BoardView): Table {
   return {
     title: t('unit.export.members'),
-    note: formatOmissions(view),
+    note: listOmissions(view).join(' '),
     columns: [
       {label: t('unit.export.member'), widthPx: 90},
       {label: t('unit.export.status'), widthPx: 85},
@@ -37,6 +38,7 @@ function buildMemberTable(view: BoardView): Table {
             ? joinTextParts([
                 formatItemName(item),
                 mapItemStatus(item, view.date).description,
+                formatHiddenLapses(member),
               ])
             : '',
           joinTextParts([

@@ -10,7 +10,7 @@ export interface LoadStatus {
   retry(): Promise<void>;
 }
 
-/** Returns the latest board of the commanded unit, and keeps it fresh while the screen is visible. */
+/** Returns the latest board of the commanded unit, and refreshes it after each sync. */
 export function useBoard() {
   const {boardCache} = useRuntime();
   const {board, isLoading, error} = useStore(boardCache.store);
@@ -23,4 +23,8 @@ export function useBoard() {
     retry: refreshBoard,
   };
   return {board, loadStatus};
+}
+
+export function useIsBoardMemoryOnly(): boolean {
+  return useStore(useRuntime().boardCache.store, state => state.isMemoryOnly);
 }

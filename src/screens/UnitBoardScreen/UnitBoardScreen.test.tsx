@@ -1,15 +1,17 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   buildBoard,
   buildBoardSnapshot,
   buildNvgLogbook,
 } from '../../../dev/testing/buildBoard';
 import {
+  buildDeadline,
   buildFlight,
   buildPeriodRule,
   buildRule,
 } from '../../../dev/testing/builders';
 import {pressLabels} from '../../../dev/testing/flightScreenActions';
+import {flushUpdates} from '../../../dev/testing/renderApp';
 import {renderUnitApp} from '../../../dev/testing/renderUnitApp';
 
 const staleSnapshot = buildBoardSnapshot(
@@ -41,7 +43,7 @@ it('shows the age of the board while offline', async () => {
   await openBoard(currentSnapshot);
 
   expect(
-    screen.getByText('You are offline. Last loaded: Yesterday 18:30.'),
+    screen.getByText('You are offline. Board loaded: Yesterday 18:30.'),
   ).toBeTruthy();
 });
 
@@ -54,6 +56,26 @@ it('counts and filters by the status on the selected date', async () => {
     screen.getByLabelText('CW3 LP, Due soon, 20 days, Updated 07:00'),
   ).toBeTruthy();
   expect(screen.queryByText('CW3 AK')).toBeNull();
+});
+
+it('reports a lapse that the item filter hides, on screen and in both exports', async () => {
+  const {files} = await openBoard(
+    buildBoardSnapshot('LP', {
+      ...buildNvgLogbook('2027-01-07'),
+      deadlines: [buildDeadline({dueDate: '2027-01-07'})],
+    }),
+  );
+  await pressLabels('Item: All items');
+  fireEvent.press(screen.getByRole('radio', {name: 'NVG'}));
+  await flushUpdates();
+
+  await pressLabels('Export and manage', 'Export CSV', 'Export PDF', 'Close');
+
+  expect(screen.getByText('1 other item lapsed')).toBeTruthy();
+  expect(files.sharedFiles[0].content).toContain(
+    'CW3 LP,Current,2027-01-08,1 other item lapsed',
+  );
+  expect(files.sharedFiles[1].content).toContain('1 other item lapsed');
 });
 
 it('shows the next due date of a met period that has ended', async () => {

@@ -1,6 +1,7 @@
-import type {BoardSnapshot, CalendarDate} from '@bladetime/core';
+import type {BoardMember, CalendarDate} from '@bladetime/core';
 import {mapItemStatus} from '@screens/shared/statusMappers';
 import {
+  formatHiddenLapses,
   formatMemberName,
   formatStaleWarning,
   formatStatus,
@@ -9,7 +10,7 @@ import {
 
 /** `member` must have been evaluated for `date`. */
 export function mapMemberRow(
-  member: BoardSnapshot,
+  member: BoardMember,
   date: CalendarDate,
   today: CalendarDate,
 ) {
@@ -23,13 +24,17 @@ export function mapMemberRow(
       : statusText;
   const staleWarning = formatStaleWarning(member, today);
   const updateText = staleWarning ?? formatUpdateAge(member.receivedAt, today);
+  const lapseWarning = formatHiddenLapses(member);
   return {
     name,
     badgeLabel,
     updateText,
+    lapseWarning,
     isStale: staleWarning !== null,
     accessibilityLabel: [
-      ...new Set([name, statusText, badgeLabel, updateText]),
-    ].join(', '),
+      ...new Set([name, statusText, badgeLabel, lapseWarning, updateText]),
+    ]
+      .filter(Boolean)
+      .join(', '),
   };
 }

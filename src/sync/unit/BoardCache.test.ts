@@ -105,7 +105,10 @@ it('keeps a board that is too large to store in memory, and still syncs', async 
   await syncDevices(commander);
 
   expect(countSnapshots(commander)).toEqual([500, null]);
-  expect(commander.boardCache.store.getState().error).toBeNull();
+  expect(commander.boardCache.store.getState()).toMatchObject({
+    isMemoryOnly: true,
+    error: null,
+  });
   expect(commander.syncStore.getState().syncError).toBeNull();
 });
 

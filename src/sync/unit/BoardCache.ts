@@ -10,6 +10,8 @@ import {selectCommandedUnitId, storeMembership} from './membershipDocuments';
 
 interface BoardState {
   board: FetchedBoard | null;
+  /** `board` could not be stored, so a restart loses it. */
+  isMemoryOnly: boolean;
   isLoading: boolean;
   /** What the latest request threw; null when it succeeded. */
   error: unknown;
@@ -31,6 +33,7 @@ async function refreshMembership(connection: Connection): Promise<void> {
 export class BoardCache {
   readonly store = createStore<BoardState>(() => ({
     board: null,
+    isMemoryOnly: false,
     isLoading: false,
     error: null,
   }));
@@ -48,7 +51,11 @@ export class BoardCache {
       if (
         selectCommandedUnitId(state) !== selectCommandedUnitId(previousState)
       ) {
-        this.store.setState({board: state.unitBoard, error: null});
+        this.store.setState({
+          board: state.unitBoard,
+          isMemoryOnly: false,
+          error: null,
+        });
       }
     });
   }
@@ -100,9 +107,13 @@ export class BoardCache {
     if (hasAccess()) {
       this.store.setState({board});
     }
-    // An older stored board could show a member who has stopped sharing, so a failed write erases it.
-    await storeBoard(board)
-      .catch(() => storeBoard(null))
-      .catch(() => undefined);
+    try {
+      await storeBoard(board);
+      this.store.setState({isMemoryOnly: false});
+    } catch {
+      this.store.setState({isMemoryOnly: true});
+      // After a restart, an older stored board would be shown in place of this one.
+      await storeBoard(null).catch(() => undefined);
+    }
   }
 }

@@ -5,7 +5,7 @@ import {SectionHeader} from '@components/molecules/SectionHeader';
 import {faCalendar} from '@fortawesome/free-solid-svg-icons/faCalendar';
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import {useSyncStore} from '@hooks/sync/useSyncStore';
-import type {LoadStatus} from '@hooks/unit/useBoard';
+import {useIsBoardMemoryOnly, type LoadStatus} from '@hooks/unit/useBoard';
 import type {BoardControls} from '@hooks/unit/useBoardView';
 import {formatTimestamp} from '@screens/shared/sync/syncMappers';
 import {
@@ -25,6 +25,7 @@ interface BoardOverviewProps {
 export function BoardOverview({controls, loadStatus}: BoardOverviewProps) {
   const {t} = useTranslation();
   const isOnline = useSyncStore(state => state.isOnline);
+  const isMemoryOnly = useIsBoardMemoryOnly();
   const {board, date, today} = controls.view;
   const reason = isOnline ? loadStatus.errorMessage : t('unit.board.offline');
   const retryAction = {
@@ -44,6 +45,9 @@ export function BoardOverview({controls, loadStatus}: BoardOverviewProps) {
           })}
           action={isOnline ? retryAction : undefined}
         />
+      )}
+      {isMemoryOnly && (
+        <Callout tone="amber" message={t('unit.board.memoryOnly')} />
       )}
       {board.snapshots.length > 0 && <BoardFilters {...controls} />}
       {date !== today && (

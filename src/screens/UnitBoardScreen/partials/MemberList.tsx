@@ -1,10 +1,10 @@
-import type {BoardSnapshot} from '@bladetime/core';
+import type {BoardMember} from '@bladetime/core';
 import {Text} from '@components/atoms/Text';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
 import {useContentPadding} from '@components/templates/ScreenFrame';
 import type {BoardView} from '@hooks/unit/useBoardView';
 import {useRefreshControl} from '@hooks/useRefreshControl';
-import {formatOmissions} from '@screens/shared/unit/unitMappers';
+import {listOmissions} from '@screens/shared/unit/unitMappers';
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {spacing} from '@theme/tokens';
 import {useCallback, useState, type ReactElement} from 'react';
@@ -31,7 +31,7 @@ export function MemberList({view, header, emptyState}: MemberListProps) {
     [],
   );
 
-  const renderItem = ({item, index}: ListRenderItemInfo<BoardSnapshot>) => (
+  const renderItem = ({item, index}: ListRenderItemInfo<BoardMember>) => (
     <ListCardSlice isFirst={index === 0} isLast={index === members.length - 1}>
       <MemberRow
         member={item}
@@ -53,7 +53,7 @@ export function MemberList({view, header, emptyState}: MemberListProps) {
       ListFooterComponent={
         view.board.snapshots.length > 0 ? (
           <Text variant="caption" isSecondary isCentered style={styles.footer}>
-            {formatOmissions(view)}
+            {listOmissions(view).join('\n')}
           </Text>
         ) : null
       }

@@ -3,6 +3,7 @@ import {
   getAgeDays,
   isSnapshotStale,
   type Board,
+  type BoardMember,
   type BoardSnapshot,
   type CalendarDate,
   type RosterMember,
@@ -64,6 +65,15 @@ export function formatStaleWarning(
     : null;
 }
 
+/** Returns "2 other items lapsed", or null when the filters hide no lapse. */
+export function formatHiddenLapses({
+  hiddenLapseCount,
+}: BoardMember): string | null {
+  return hiddenLapseCount > 0
+    ? t('unit.board.hiddenLapses', {count: hiddenLapseCount})
+    : null;
+}
+
 /** Returns an empty string for a deadline. */
 export function formatItemRequirement({kind, ...item}: SnapshotItem): string {
   return kind === 'deadline' ? '' : formatRequirement({...item, kind});
@@ -81,13 +91,11 @@ export function formatSelection({
   );
 }
 
-/** Describes the members whom the counts omit; empty when there are none. */
-export function formatOmissions({board, unmatchedCount}: BoardView): string {
+/** Returns a sentence for each group of members that the list omits. */
+export function listOmissions({board, unmatchedCount}: BoardView): string[] {
   const notSharingCount = board.memberCount - board.snapshots.length;
   return [
     unmatchedCount > 0 && t('unit.board.unmatched', {count: unmatchedCount}),
     notSharingCount > 0 && t('unit.board.notSharing', {count: notSharingCount}),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  ].filter(sentence => sentence !== false);
 }
