@@ -46,9 +46,7 @@ export function BoardOverview({controls, loadStatus}: BoardOverviewProps) {
           action={isOnline ? retryAction : undefined}
         />
       )}
-      {isMemoryOnly && (
-        <Callout tone="amber" message={t('unit.board.memoryOnly')} />
-      )}
+      {isMemoryOnly && <Callout message={t('unit.board.memoryOnly')} />}
       {board.snapshots.length > 0 && <BoardFilters {...controls} />}
       {date !== today && (
         <Callout
