@@ -1,4 +1,5 @@
 import {buildSampleLogbook} from '../../dev/sample/buildSampleLogbook';
+import {buildBoard, buildBoardSnapshot} from '../../dev/testing/buildBoard';
 import {
   buildAirframe,
   buildDeadline,
@@ -10,6 +11,7 @@ import {registerDevice, signInDevice} from '../support/accountActions';
 import {
   getButton,
   getVisibleText,
+  restartApp,
   setDeviceState,
 } from '../support/deviceActions';
 import {test, TODAY} from '../support/fixtures';
@@ -45,7 +47,10 @@ test('sample board', async ({openDevice}) => {
   await setDeviceState(page, {isAirplaneMode: true});
   await captureScreen(page, 'unit-board-offline-no-results');
   await setDeviceState(page, {isAirplaneMode: false});
-  await clickButtons(page, 'Clear filters', 'Export and manage');
+  await clickButtons(page, 'Clear filters', 'Item: All items');
+  await page.getByRole('radio', {name: 'Aircraft'}).click();
+  await captureScreen(page, 'unit-board-hidden-lapses');
+  await clickButtons(page, 'Export and manage');
   await captureScreen(page, 'unit-board-actions');
   await clickButtons(page, 'Manage unit');
   await getVisibleText(page, '24 members').waitFor();
@@ -57,6 +62,29 @@ test('sample board', async ({openDevice}) => {
   await captureScreen(page, 'unit-manage-hand-over');
   await clickButtons(page, 'Cancel', 'Back', 'Back');
   await captureScreen(page, 'unit-dashboard');
+});
+
+test('board over the storage limit', async ({openDevice}) => {
+  const page = await openDevice();
+  await signInDevice(page, TEST_LOGINS.commander);
+  await clickButtons(page, 'Open unit board');
+  await getVisibleText(page, '20 of 24 sharing').waitFor();
+  const snapshot = buildBoardSnapshot('JRT', buildSampleLogbook(TODAY));
+  const snapshots = Array.from({length: 500}, (_, index) => ({
+    ...snapshot,
+    userId: String(index),
+  }));
+  await page.route(BOARD_URL, route =>
+    route.fulfill({json: buildBoard(...snapshots)}),
+  );
+  await resumeApp(page);
+  await getVisibleText(page, /^There is no room/).waitFor();
+  await captureScreen(page, 'unit-board-not-stored');
+  await setDeviceState(page, {isAirplaneMode: true});
+  await restartApp(page);
+  await clickButtons(page, 'Open unit board');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'unit-board-not-stored-offline');
 });
 
 test('membership with long names', async ({openDevice}) => {
@@ -102,7 +130,7 @@ test('membership with long names', async ({openDevice}) => {
   await clickButtons(owner, 'Export and manage', 'Manage unit', 'Disband unit');
   await captureScreen(owner, 'unit-manage-disband');
   await clickButtons(owner, 'Disband');
-  await getVisibleText(owner, 'Unit disbanded').waitFor();
+  await getButton(owner, 'Unit').waitFor();
   await resumeApp(aviator);
   await getVisibleText(aviator, /^You are no longer in/).waitFor();
   await captureScreen(aviator, 'unit-membership-ended');
