@@ -60,8 +60,10 @@ export function Dialog({
         <FormScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}>
-          <Column gap="sm" align="center">
-            <IconTile icon={icon} tone={tone} size={size.button} />
+          <Column gap="sm">
+            <Column align="center">
+              <IconTile icon={icon} tone={tone} size={size.button} />
+            </Column>
             <Text role="heading" variant="heading" isCentered>
               {title}
             </Text>

@@ -3,7 +3,12 @@ import {LayerContext} from '@theme/layer';
 import {useAnimationDurationMs} from '@theme/motion';
 import {createThemedStyles} from '@theme/theme';
 import {useState, type ReactNode} from 'react';
-import {Dimensions, KeyboardAvoidingView, Pressable} from 'react-native';
+import {
+  Dimensions,
+  KeyboardAvoidingView,
+  Pressable,
+  useWindowDimensions,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import {useModalTransition} from './modalStack';
 import {ToastOutlet} from './Toast';
@@ -29,6 +34,7 @@ export function ModalLayer({
   children,
 }: ModalLayerProps) {
   const styles = useStyles();
+  const {width: windowWidth, height: windowHeight} = useWindowDimensions();
   const {isMounted, isShown, isTopmost, handleHidden} =
     useModalTransition(isVisible);
   // react-native-animatable treats a duration of 0 as unset.
@@ -66,10 +72,8 @@ export function ModalLayer({
         </>
       }
       // The default is the window height, which can exclude Android's system bars.
-      deviceHeight={Math.max(
-        Dimensions.get('screen').height,
-        Dimensions.get('window').height,
-      )}
+      deviceHeight={Math.max(Dimensions.get('screen').height, windowHeight)}
+      deviceWidth={windowWidth}
       statusBarTranslucent
       onBackButtonPress={() => onClose()}
       onModalHide={() => {
