@@ -5,6 +5,7 @@ import {
   mergeEditIds,
   planRestore,
   RECORD_TYPES,
+  toRecordChange,
   type Backup,
   type LogbookRecord,
   type RecordChange,
@@ -22,7 +23,7 @@ export function createBackup(logbook: Logbook): Backup {
   return {
     createdAt: logbook.clock.getNow().toISOString(),
     records: RECORD_TYPES.flatMap(type =>
-      storedRecords[type].map(({record}) => ({type, record}) as RecordChange),
+      storedRecords[type].map(({record}) => toRecordChange(type, record)),
     ),
     importJobs,
   };

@@ -32,6 +32,14 @@ export type DraftChange = {
   [Type in RecordType]: {type: Type; record: Draft<RecordByType[Type]>};
 }[RecordType];
 
+/** `record` must be of `type`; storage keeps the two apart, so the compiler cannot check it. */
+export function toRecordChange(
+  type: RecordType,
+  record: LogbookRecord,
+): RecordChange {
+  return {type, record} as RecordChange;
+}
+
 /** Ids are unique within a type only. */
 export function getRecordKey(type: RecordType, id: string): string {
   return `${type}/${id}`;

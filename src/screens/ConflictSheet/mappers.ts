@@ -1,4 +1,4 @@
-import type {AirframeNames, RecordChange} from '@bladetime/core';
+import {toRecordChange, type AirframeNames} from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import {formatRecordName} from '@screens/shared/sync/recordNames';
 import {getConflictVersion, type ConflictSide} from '@sync/conflictActions';
@@ -23,7 +23,10 @@ export function describeConflict(
   return t(
     `account.conflict.${hasDeletedVersion(conflict) ? 'deleted' : 'changed'}`,
     {
-      name: formatRecordName(conflict, airframeNames),
+      name: formatRecordName(
+        toRecordChange(conflict.type, conflict.stored.record),
+        airframeNames,
+      ),
     },
   );
 }
@@ -34,7 +37,7 @@ function mapVersion(
   airframeNames: AirframeNames,
 ) {
   const record = getConflictVersion(conflict, side);
-  const change = {type: conflict.type, record} as RecordChange;
+  const change = toRecordChange(conflict.type, record);
   return {
     status: t(`account.record.${record.deleted ? 'deleted' : 'kept'}`),
     values: new Map(

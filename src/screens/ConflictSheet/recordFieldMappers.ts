@@ -133,7 +133,12 @@ function mapDeadlineFields(deadline: Deadline): Field[] {
 
 function mapOpeningTotalFields(total: OpeningTotal): Field[] {
   return [
-    ...labelFields({asOfDate: formatDate(total.asOfDate)}),
+    ...labelFields({
+      asOfDate: formatDate(total.asOfDate),
+      instrumentAddedToDay: total.isInstrumentAddedToDay
+        ? t('account.record.yes')
+        : '',
+    }),
     ...mapDurationFields(total.durationTenths),
   ];
 }

@@ -41,17 +41,12 @@ export function describeConflicts(
   conflicts: readonly RecordChange[],
   airframeNames: AirframeNames,
 ): string {
-  const names = conflicts
-    .slice(0, MAX_LISTED_CONFLICT_COUNT)
-    .map(({type, record}) => {
-      const name = formatRecordName(
-        {type, stored: {record, syncState: 'local'}},
-        airframeNames,
-      );
-      return record.deleted
-        ? t('reports.restore.deletedInBackup', {name})
-        : name;
-    });
+  const names = conflicts.slice(0, MAX_LISTED_CONFLICT_COUNT).map(change => {
+    const name = formatRecordName(change, airframeNames);
+    return change.record.deleted
+      ? t('reports.restore.deletedInBackup', {name})
+      : name;
+  });
   const unlistedCount = conflicts.length - names.length;
   if (unlistedCount > 0) {
     names.push(t('reports.restore.moreConflicts', {count: unlistedCount}));

@@ -1,3 +1,4 @@
+import {toRecordChange} from '@bladetime/core';
 import {getRecordKey} from '@bladetime/core';
 import {DividedList} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
@@ -39,7 +40,10 @@ export function BlockedEntryList({onLeave}: {onLeave(): void}) {
           <ListRow
             key={getRecordKey(entry.type, id)}
             icon={faPenToSquare}
-            title={formatRecordName(entry, airframeNames)}
+            title={formatRecordName(
+              toRecordChange(entry.type, entry.stored.record),
+              airframeNames,
+            )}
             subtitle={t(
               `account.sync.${deleted ? 'rejectedDeleteHint' : 'rejectedHint'}`,
             )}

@@ -4,19 +4,13 @@ import {
   type AirframeNames,
   type RecordChange,
 } from '@bladetime/core';
-import type {StoredEntry} from '@db/storedRecord';
 import {t} from '@i18n/i18n';
-
-function toRecordChange({type, stored}: StoredEntry): RecordChange {
-  return {type, record: stored.record} as RecordChange;
-}
 
 /** Names a record of any type for the user, as `UH-60M on 7 Jan 2027`. */
 export function formatRecordName(
-  change: RecordChange | StoredEntry,
+  {type, record}: RecordChange,
   airframeNames: AirframeNames,
 ): string {
-  const {type, record} = 'stored' in change ? toRecordChange(change) : change;
   const airframe =
     'airframeId' in record
       ? getAirframeName(airframeNames, record.airframeId)
