@@ -11,7 +11,7 @@ interface DevApiOptions {
   databaseUrl?: string;
   /** A free port is used when this one is busy or not given. */
   preferredPort?: number;
-  /** The date for which the sample data is built. */
+  /** Starts the server's clock at 09:00 on this date, so that tests do not depend on the real one. */
   today?: CalendarDate;
 }
 
@@ -19,13 +19,15 @@ interface DevApiOptions {
 export async function startDevApi({
   databaseUrl,
   preferredPort = 0,
-  today = toCalendarDate(new Date()),
+  today,
 }: DevApiOptions = {}) {
   const repositories = databaseUrl
     ? await openPostgresRepositories(databaseUrl)
     : createMemoryRepositories();
-  const server = buildServer({repositories});
-  await seedTestAccounts(server, repositories, today);
+  const offsetMs = today ? Date.parse(`${today}T09:00`) - Date.now() : 0;
+  const clock = {getNow: () => new Date(Date.now() + offsetMs)};
+  const server = buildServer({repositories, clock});
+  await seedTestAccounts(server, repositories, toCalendarDate(clock.getNow()));
   const url = await server
     .listen({host: HOST, port: preferredPort})
     .catch((error: NodeJS.ErrnoException) => {

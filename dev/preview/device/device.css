@@ -9,7 +9,7 @@ body {
 .status-bar,
 .home-indicator {
   position: fixed;
-  z-index: 10000;
+  z-index: 1;
   mix-blend-mode: difference;
   pointer-events: none;
 }
