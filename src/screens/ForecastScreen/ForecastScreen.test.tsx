@@ -3,6 +3,7 @@ import {
   buildAirframe,
   buildDeadline,
   buildFlight,
+  buildPeriodRule,
   buildProfile,
   buildRule,
 } from '../../../dev/testing/builders';
@@ -37,6 +38,11 @@ it('reports an existing lapse when nothing more lapses', async () => {
   await pressControl('radio', '14 days');
   expect(screen.getByText('Nothing more lapses')).toBeOnTheScreen();
   expect(screen.getByText(/^1 item is already not current/)).toBeOnTheScreen();
+});
+
+it('excludes a rule with a missed period from the nothing-due summary', async () => {
+  await openForecast({rules: [buildPeriodRule({effectiveDate: '2026-01-01'})]});
+  expect(screen.getByText(/Nothing else comes due/)).toBeOnTheScreen();
 });
 
 it('opens the detail of a timeline entry', async () => {

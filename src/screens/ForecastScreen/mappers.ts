@@ -38,8 +38,9 @@ export function formatForecastHeadline({entries, redItems}: Forecast): string {
 export function formatForecastSummary(forecast: Forecast): string {
   const {today, endDate, redItems} = forecast;
   const [firstEntry] = forecast.entries;
+  const hasRedItems = redItems.length > 0;
   return joinTextParts([
-    redItems.length > 0
+    hasRedItems
       ? t('planning.forecast.alreadyRed', {count: redItems.length})
       : null,
     firstEntry
@@ -47,7 +48,10 @@ export function formatForecastSummary(forecast: Forecast): string {
           name: formatItemName(firstEntry.item),
           date: formatCompactDate(firstEntry.dueDate, today),
         })
-      : t('planning.forecast.nothingDue', {date: formatDate(endDate)}),
+      : t(
+          `planning.forecast.${hasRedItems ? 'nothingElseDue' : 'nothingDue'}`,
+          {date: formatDate(endDate)},
+        ),
   ]);
 }
 
