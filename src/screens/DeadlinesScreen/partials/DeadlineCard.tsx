@@ -12,7 +12,9 @@ import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
 import {joinTextParts} from '@screens/shared/statusMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+
+const MIN_DETAILS_WIDTH = 100;
 
 interface DeadlineCardProps {
   entry: DeadlineEntry;
@@ -26,6 +28,7 @@ export function DeadlineCard({
   const {t} = useTranslation();
   const today = useToday();
   const openItem = useOpenItem();
+  const flexBasis = MIN_DETAILS_WIDTH * useWindowDimensions().fontScale;
   return (
     <ListCard>
       <ReadinessItemRow
@@ -33,8 +36,11 @@ export function DeadlineCard({
         date={today}
         onPress={() => openItem(item)}
       />
-      <Row gap="xs" justify="space-between" isWrapping style={styles.footer}>
-        <Text variant="caption" isSecondary>
+      <Row gap="sm" isWrapping style={styles.footer}>
+        <Text
+          variant="caption"
+          isSecondary
+          style={[styles.details, {flexBasis}]}>
           {joinTextParts([
             formatRepeatInterval(deadline),
             deadline.isPrivate ? t('planning.deadlines.private') : null,
@@ -56,4 +62,5 @@ export function DeadlineCard({
 
 const styles = StyleSheet.create({
   footer: {paddingTop: spacing.xs},
+  details: {flexGrow: 1},
 });
