@@ -7,6 +7,7 @@ import {createSyncStore, type SyncStore} from '@sync/syncStore';
 import {startSyncTriggers} from '@sync/syncTriggers';
 import {startReminderScheduler} from './reminders/reminderScheduler';
 import {BoardCache} from '@sync/unit/BoardCache';
+import {startBoardExportCleanup} from '@sync/unit/boardExportCleanup';
 import {UnitActions} from '@sync/unit/UnitActions';
 
 /** The app's long-lived objects. They need no React, so tests and benchmarks use them directly. */
@@ -46,6 +47,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     startSyncTriggers(runtime),
     startReminderScheduler(runtime),
     boardCache.trackCommandedUnit(),
+    startBoardExportCleanup(logbook, services.fileWriter),
     // A subscription, because the recovery screen can load the logbook again.
     logbook.store.subscribe(({status}, previousState) => {
       if (status === 'ready' && previousState.status !== 'ready') {

@@ -1,5 +1,4 @@
-import {toRecordChange} from '@bladetime/core';
-import {getRecordKey} from '@bladetime/core';
+import {getRecordKey, toRecordChange} from '@bladetime/core';
 import {DividedList} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {faCodeCompare} from '@fortawesome/free-solid-svg-icons/faCodeCompare';
