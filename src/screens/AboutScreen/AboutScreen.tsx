@@ -1,3 +1,4 @@
+import {Button} from '@components/atoms/Button';
 import {Card} from '@components/atoms/Card';
 import {IconTile} from '@components/atoms/IconTile';
 import {Logo} from '@components/atoms/Logo';
@@ -10,9 +11,12 @@ import {faBook} from '@fortawesome/free-solid-svg-icons/faBook';
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {faPalette} from '@fortawesome/free-solid-svg-icons/faPalette';
 import {faScaleBalanced} from '@fortawesome/free-solid-svg-icons/faScaleBalanced';
+import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {size} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {privacyPolicyUrl} from '../../../app.json';
 import {version} from '../../../package.json';
 
 const TOPICS = [
@@ -25,6 +29,10 @@ const TOPICS = [
 export function AboutScreen() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
+  const openLink = useAsyncAction(
+    (url: string) => Linking.openURL(url),
+    () => t('settings.about.linkFailed'),
+  );
   return (
     <ScrollScreen
       header={
@@ -55,6 +63,13 @@ export function AboutScreen() {
           </Row>
         </Card>
       ))}
+      {privacyPolicyUrl !== null && (
+        <Button
+          variant="secondary"
+          label={t('settings.about.privacyPolicy')}
+          onPress={() => openLink.run(String(privacyPolicyUrl))}
+        />
+      )}
     </ScrollScreen>
   );
 }
