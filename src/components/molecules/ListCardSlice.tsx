@@ -1,3 +1,4 @@
+import type {SlicePosition} from './slicePosition';
 import {Divider} from '@components/atoms/Divider';
 import {LayerContext} from '@theme/layer';
 import {createThemedStyles} from '@theme/theme';
@@ -5,9 +6,7 @@ import {radius, spacing} from '@theme/tokens';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-interface ListCardSliceProps {
-  isFirst: boolean;
-  isLast: boolean;
+interface ListCardSliceProps extends SlicePosition {
   /** false lets a swipe action reach the card's edge. */
   isPadded?: boolean;
   children: ReactNode;

@@ -1,20 +1,18 @@
+import {getSlicePosition} from '@components/molecules/slicePosition';
+import {ScreenList} from '@components/templates/ScreenList';
 import {Button} from '@components/atoms/Button';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {ListCard} from '@components/molecules/ListCard';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
 import {ListRow} from '@components/molecules/ListRow';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
-import {
-  ScreenFrame,
-  useContentPadding,
-} from '@components/templates/ScreenFrame';
+import {ScreenFrame} from '@components/templates/ScreenFrame';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import {useCurrencyDetail} from '@hooks/currency/useCurrencyDetail';
 import {useRouteParams, useStackNavigation} from '@navigation/navigationHooks';
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {CreditRow} from './partials/CreditRow';
 import {DetailHeader} from './partials/DetailHeader';
@@ -42,7 +40,6 @@ export function CurrencyDetailScreen() {
   const navigation = useStackNavigation();
   const {ruleId} = useRouteParams<'CurrencyDetail'>();
   const detail = useCurrencyDetail(ruleId);
-  const contentPadding = useContentPadding({hasFooter: true});
 
   if (!detail) {
     return <DeletedRuleScreen onBack={navigation.goBack} />;
@@ -72,14 +69,11 @@ export function CurrencyDetailScreen() {
           }
         />
       }>
-      <FlashList
+      <ScreenList
+        hasScreenFooter
         data={credits}
         keyExtractor={credit => credit.flight.id}
-        contentContainerStyle={contentPadding}
         showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{disabled: true}}
-        // The override sheet is a descendant, so this list would otherwise consume its first tap.
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<DetailOverview detail={detail} />}
         ListEmptyComponent={
           <ListCard>
@@ -91,9 +85,7 @@ export function CurrencyDetailScreen() {
           </ListCard>
         }
         renderItem={({item: credit, index}) => (
-          <ListCardSlice
-            isFirst={index === 0}
-            isLast={index === credits.length - 1}>
+          <ListCardSlice {...getSlicePosition(index, credits.length)}>
             <CreditRow
               credit={credit}
               detail={detail}

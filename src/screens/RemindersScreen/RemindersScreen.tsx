@@ -1,14 +1,12 @@
+import {getSlicePosition} from '@components/molecules/slicePosition';
+import {ScreenList} from '@components/templates/ScreenList';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
-import {
-  ScreenFrame,
-  useContentPadding,
-} from '@components/templates/ScreenFrame';
+import {ScreenFrame} from '@components/templates/ScreenFrame';
 import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
 import {useUpcomingReminders} from '@hooks/planning/useUpcomingReminders';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {ReminderRow} from './partials/ReminderRow';
 import {RemindersOverview} from './partials/RemindersOverview';
@@ -16,7 +14,6 @@ import {RemindersOverview} from './partials/RemindersOverview';
 export function RemindersScreen() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const contentPadding = useContentPadding({hasFooter: false});
   const reminders = useUpcomingReminders();
 
   return (
@@ -27,11 +24,9 @@ export function RemindersScreen() {
           onBack={navigation.goBack}
         />
       }>
-      <FlashList
+      <ScreenList
         data={reminders}
         keyExtractor={({date}) => date}
-        contentContainerStyle={contentPadding}
-        maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={<RemindersOverview reminders={reminders} />}
         ListEmptyComponent={
           <EmptyState
@@ -47,9 +42,7 @@ export function RemindersScreen() {
           />
         }
         renderItem={({item, index}) => (
-          <ListCardSlice
-            isFirst={index === 0}
-            isLast={index === reminders.length - 1}>
+          <ListCardSlice {...getSlicePosition(index, reminders.length)}>
             <ReminderRow reminder={item} />
           </ListCardSlice>
         )}

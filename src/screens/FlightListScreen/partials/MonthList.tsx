@@ -1,15 +1,11 @@
+import {ScreenList} from '@components/templates/ScreenList';
 import {formatDate, type Flight, type FlightMonth} from '@bladetime/core';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
 import {SectionHeader} from '@components/molecules/SectionHeader';
-import {useContentPadding} from '@components/templates/ScreenFrame';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import type {FlightListParams} from '@navigation/routes/flightRoutes';
 import {DeleteFlightDialog} from '@screens/shared/DeleteFlightDialog';
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
+import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
 import {spacing} from '@theme/tokens';
 import {
   useCallback,
@@ -30,9 +26,6 @@ import {
 import {AnimatedCell, IsRemovingRowContext} from './AnimatedCell';
 import {SwipeableFlightRow} from './SwipeableFlightRow';
 
-// The default anchors the first visible row, which would hide a flight inserted above it.
-const NO_SCROLL_ANCHOR = {disabled: true};
-
 interface MonthListProps {
   months: readonly FlightMonth[];
   /** Each new `filter` scrolls to `savedFlightId`, or to the top. */
@@ -52,7 +45,6 @@ export function MonthList({
   header,
   emptyState,
 }: MonthListProps) {
-  const contentPadding = useContentPadding({hasFooter: false});
   const refreshControl = useRefreshControl();
   const listRef = useRef<FlashListRef<FlightListItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -104,7 +96,7 @@ export function MonthList({
 
   return (
     <IsRemovingRowContext value={isRemovingRow}>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={items}
         renderItem={renderItem}
@@ -113,11 +105,9 @@ export function MonthList({
         CellRendererComponent={AnimatedCell}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={[styles.content, contentPadding]}
+        contentContainerStyle={styles.content}
         onLoad={() => setIsLoaded(true)}
       />
       <DeleteFlightDialog

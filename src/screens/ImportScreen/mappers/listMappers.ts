@@ -1,3 +1,7 @@
+import {
+  getSlicePosition,
+  type SlicePosition,
+} from '@components/molecules/slicePosition';
 import type {
   DayConflict,
   DuplicateReason,
@@ -13,11 +17,6 @@ const COLLAPSED_ITEM_COUNT = 3;
 export type RowFilter = 'ready' | 'duplicates' | 'errors';
 export type ListSection = RowFilter | 'conflicts';
 
-interface SlicePosition {
-  isFirst: boolean;
-  isLast: boolean;
-}
-
 export type PreviewItem =
   | {type: 'ready'; candidate: ImportCandidate; position: SlicePosition}
   | {
@@ -31,10 +30,6 @@ export type PreviewItem =
   | {type: 'conflict'; conflict: DayConflict}
   | {type: 'duplicateHint'}
   | {type: 'showAll'; section: ListSection; count: number};
-
-export function getSlicePosition(index: number, count: number): SlicePosition {
-  return {isFirst: index === 0, isLast: index === count - 1};
-}
 
 /** Opens on the rows that need attention most. */
 export function getInitialFilter(preview: ImportPreview): RowFilter {

@@ -1,11 +1,10 @@
+import {ScreenList} from '@components/templates/ScreenList';
 import {Card} from '@components/atoms/Card';
 import {Column} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {Callout} from '@components/molecules/Callout';
-import {useContentPadding} from '@components/templates/ScreenFrame';
 import {faScaleUnbalanced} from '@fortawesome/free-solid-svg-icons/faScaleUnbalanced';
 import type {ImportReview, PlannedImport} from '@hooks/import/useImportReview';
-import {FlashList} from '@shopify/flash-list';
 import {spacing} from '@theme/tokens';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -34,7 +33,6 @@ export function PreviewList({
   onOpenMapping,
 }: PreviewListProps) {
   const {t} = useTranslation();
-  const contentPadding = useContentPadding({hasFooter: true});
   const [chosenFilter, setChosenFilter] = useState<RowFilter>();
   const [expandedSections, setExpandedSections] = useState<ListSection[]>([]);
   const filter = chosenFilter ?? getInitialFilter(plannedImport.preview);
@@ -50,7 +48,8 @@ export function PreviewList({
   }
 
   return (
-    <FlashList
+    <ScreenList
+      hasScreenFooter
       data={items}
       getItemType={item => item.type}
       renderItem={({item}) => (
@@ -98,10 +97,6 @@ export function PreviewList({
       ListFooterComponent={
         <PreviewTotals review={review} plannedImport={plannedImport} />
       }
-      maintainVisibleContentPosition={{disabled: true}}
-      // Taps inside a question's sheet pass through this list's responder.
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentPadding}
     />
   );
 }

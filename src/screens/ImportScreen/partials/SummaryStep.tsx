@@ -1,3 +1,5 @@
+import {getSlicePosition} from '@components/molecules/slicePosition';
+import {ScreenList} from '@components/templates/ScreenList';
 import {Card} from '@components/atoms/Card';
 import {IconTile} from '@components/atoms/IconTile';
 import {Column} from '@components/atoms/Stack';
@@ -6,20 +8,15 @@ import {ButtonRow} from '@components/molecules/ButtonRow';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {SectionHeader} from '@components/molecules/SectionHeader';
-import {
-  ScreenFrame,
-  useContentPadding,
-} from '@components/templates/ScreenFrame';
+import {ScreenFrame} from '@components/templates/ScreenFrame';
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {joinTextParts} from '@screens/shared/statusMappers';
-import {FlashList} from '@shopify/flash-list';
 import type {ImportResult} from '@store/importActions';
 import {size, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatRowCounts} from '../mappers/historyMappers';
-import {getSlicePosition} from '../mappers/listMappers';
 import {ErrorRow} from './ErrorRow';
 import {Notice} from './Notice';
 import {TotalsCard} from './TotalsCard';
@@ -32,7 +29,6 @@ interface SummaryStepProps {
 export function SummaryStep({result, onDone}: SummaryStepProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const contentPadding = useContentPadding({hasFooter: true});
   const {rejectedRows} = result;
   const openFlights = () =>
     navigation.popTo('Tabs', {screen: 'Flights', params: {filter: {}}});
@@ -50,7 +46,8 @@ export function SummaryStep({result, onDone}: SummaryStepProps) {
           ]}
         />
       }>
-      <FlashList
+      <ScreenList
+        hasScreenFooter
         data={rejectedRows}
         renderItem={({item, index}) => (
           <ListCardSlice {...getSlicePosition(index, rejectedRows.length)}>
@@ -58,7 +55,6 @@ export function SummaryStep({result, onDone}: SummaryStepProps) {
           </ListCardSlice>
         )}
         ListHeaderComponent={<SummaryHeader result={result} />}
-        contentContainerStyle={contentPadding}
       />
     </ScreenFrame>
   );

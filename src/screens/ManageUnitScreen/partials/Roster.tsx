@@ -1,8 +1,9 @@
+import {getSlicePosition} from '@components/molecules/slicePosition';
+import {ScreenList} from '@components/templates/ScreenList';
 import type {Membership, RosterMember} from '@bladetime/core';
 import {Avatar} from '@components/atoms/Avatar';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
 import {ListRow} from '@components/molecules/ListRow';
-import {useContentPadding} from '@components/templates/ScreenFrame';
 import {useRoster} from '@hooks/unit/useRoster';
 import type {UnitChange} from '@hooks/unit/useUnitChange';
 import {useLogbook} from '@hooks/useLogbook';
@@ -10,7 +11,7 @@ import {useRefreshControl} from '@hooks/useRefreshControl';
 import {joinTextParts} from '@screens/shared/statusMappers';
 import {LoadingState} from '@screens/shared/unit/LoadingState';
 import {formatMemberName, getRoleKey} from '@screens/shared/unit/unitMappers';
-import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import type {ListRenderItemInfo} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MemberSheet} from './MemberSheet';
@@ -23,7 +24,6 @@ interface RosterProps {
 
 export function Roster({membership, onSelectChange}: RosterProps) {
   const {t} = useTranslation();
-  const contentPadding = useContentPadding({hasFooter: false});
   const refreshControl = useRefreshControl();
   const ownUserId = useLogbook(state => state.account?.userId);
   const {members, loadStatus} = useRoster(membership.unit.id);
@@ -35,7 +35,7 @@ export function Roster({membership, onSelectChange}: RosterProps) {
     const isOwnRow = item.userId === ownUserId;
     const isEditable = membership.isOwner && !isOwnRow;
     return (
-      <ListCardSlice isFirst={index === 0} isLast={item === members?.at(-1)}>
+      <ListCardSlice {...getSlicePosition(index, members?.length ?? 0)}>
         <ListRow
           leading={<Avatar initials={item.initials} size={40} />}
           title={formatMemberName(item)}
@@ -52,7 +52,7 @@ export function Roster({membership, onSelectChange}: RosterProps) {
 
   return (
     <>
-      <FlashList
+      <ScreenList
         data={members}
         renderItem={renderItem}
         keyExtractor={member => member.userId}
@@ -70,9 +70,7 @@ export function Roster({membership, onSelectChange}: RosterProps) {
             errorTitle={t('unit.manage.loadFailed')}
           />
         }
-        maintainVisibleContentPosition={{disabled: true}}
         refreshControl={refreshControl}
-        contentContainerStyle={contentPadding}
       />
       <MemberSheet
         member={selectedMember}

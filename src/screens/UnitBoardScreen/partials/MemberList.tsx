@@ -1,18 +1,16 @@
+import {getSlicePosition} from '@components/molecules/slicePosition';
+import {ScreenList} from '@components/templates/ScreenList';
 import type {BoardMember} from '@bladetime/core';
 import {Text} from '@components/atoms/Text';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
-import {useContentPadding} from '@components/templates/ScreenFrame';
 import type {BoardView} from '@hooks/unit/useBoardView';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {listOmissions} from '@screens/shared/unit/unitMappers';
-import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import type {ListRenderItemInfo} from '@shopify/flash-list';
 import {spacing} from '@theme/tokens';
 import {useCallback, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {MemberRow} from './MemberRow';
-
-// The default anchors the first visible row, which would hide members that a filter adds above it.
-const NO_SCROLL_ANCHOR = {disabled: true};
 
 interface MemberListProps {
   view: BoardView;
@@ -22,7 +20,6 @@ interface MemberListProps {
 
 export function MemberList({view, header, emptyState}: MemberListProps) {
   const {members, date, today} = view;
-  const contentPadding = useContentPadding({hasFooter: false});
   const refreshControl = useRefreshControl();
   const [expandedById, setExpandedById] = useState<Record<string, boolean>>({});
   const toggleMember = useCallback(
@@ -32,7 +29,7 @@ export function MemberList({view, header, emptyState}: MemberListProps) {
   );
 
   const renderItem = ({item, index}: ListRenderItemInfo<BoardMember>) => (
-    <ListCardSlice isFirst={index === 0} isLast={index === members.length - 1}>
+    <ListCardSlice {...getSlicePosition(index, members.length)}>
       <MemberRow
         member={item}
         date={date}
@@ -44,7 +41,7 @@ export function MemberList({view, header, emptyState}: MemberListProps) {
   );
 
   return (
-    <FlashList
+    <ScreenList
       data={members}
       renderItem={renderItem}
       keyExtractor={member => member.userId}
@@ -57,9 +54,7 @@ export function MemberList({view, header, emptyState}: MemberListProps) {
           </Text>
         ) : null
       }
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       refreshControl={refreshControl}
-      contentContainerStyle={contentPadding}
     />
   );
 }
