@@ -39,7 +39,15 @@ const nativeOnlyImports = {
   message: 'Only src/services/native/ may import a native-only library.',
 };
 const dataLayerImports = {
-  group: ['@api/*', '@db/*', '@hooks/*', '@screens/*', '@store/*', '@sync/*'],
+  group: [
+    '@api/*',
+    '@db/*',
+    '@hooks/*',
+    '@reminders/*',
+    '@screens/*',
+    '@store/*',
+    '@sync/*',
+  ],
   message: 'Components are presentational: pass data and actions as props.',
 };
 

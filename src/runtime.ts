@@ -1,3 +1,8 @@
+import {startReminderScheduler} from '@reminders/reminderScheduler';
+import {
+  createReminderStore,
+  type ReminderStore,
+} from '@reminders/reminderStore';
 import type {Services, Unsubscribe} from '@services/types';
 import {Logbook} from '@store/Logbook';
 import {createTodayStore, trackToday, type TodayStore} from '@store/todayStore';
@@ -5,7 +10,6 @@ import {AccountSession} from '@sync/AccountSession';
 import {SyncEngine} from '@sync/SyncEngine';
 import {createSyncStore, type SyncStore} from '@sync/syncStore';
 import {startSyncTriggers} from '@sync/syncTriggers';
-import {startReminderScheduler} from './reminders/reminderScheduler';
 import {BoardCache} from '@sync/unit/BoardCache';
 import {startBoardExportCleanup} from '@sync/unit/boardExportCleanup';
 import {UnitActions} from '@sync/unit/UnitActions';
@@ -16,6 +20,7 @@ export interface Runtime {
   logbook: Logbook;
   todayStore: TodayStore;
   syncStore: SyncStore;
+  reminderStore: ReminderStore;
   session: AccountSession;
   syncEngine: SyncEngine;
   unitActions: UnitActions;
@@ -32,6 +37,7 @@ export function createRuntime(services: Services): Runtime {
     logbook,
     todayStore: createTodayStore(services),
     syncStore,
+    reminderStore: createReminderStore(),
     session,
     syncEngine,
     unitActions: new UnitActions(session, logbook, syncEngine),

@@ -7,7 +7,7 @@ import type {Logbook} from '@store/Logbook';
 import {createTaskQueue} from '@store/taskQueue';
 import type {TodayStore} from '@store/todayStore';
 import {buildNotifications} from './reminderNotifications';
-import {reminderStore} from './reminderStore';
+import type {ReminderStore} from './reminderStore';
 
 /** Keeps the work out of a save's screen transition, and combines the pages of a pull. */
 export const RESCHEDULE_DELAY_MS = 500;
@@ -25,6 +25,7 @@ interface SchedulerDependencies {
   services: Pick<Services, 'clock' | 'lifecycle' | 'notifications'>;
   logbook: Logbook;
   todayStore: TodayStore;
+  reminderStore: ReminderStore;
 }
 
 /** Keeps the system's scheduled notifications equal to the logbook's reminder schedule. */
@@ -32,6 +33,7 @@ export function startReminderScheduler({
   services: {clock, lifecycle, notifications},
   logbook,
   todayStore,
+  reminderStore,
 }: SchedulerDependencies): Unsubscribe {
   const enqueueTask = createTaskQueue();
   /** null while the system's schedule is unknown: at launch, and after a failed replacement. */
@@ -87,6 +89,5 @@ export function startReminderScheduler({
   return () => {
     cancelTimer();
     subscriptions.forEach(unsubscribe => unsubscribe());
-    reminderStore.setState({error: null});
   };
 }

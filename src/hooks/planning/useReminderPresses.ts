@@ -4,7 +4,7 @@ import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {useEffect} from 'react';
-import {MERGED_PAYLOAD} from '../../reminders/reminderNotifications';
+import {MERGED_PAYLOAD} from '@reminders/reminderNotifications';
 
 /** Opens the item of a tapped notification, or the Forecast when it has several or a deleted one. */
 export function useReminderPresses(): void {

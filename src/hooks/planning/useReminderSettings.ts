@@ -6,7 +6,7 @@ import {t} from '@i18n/i18n';
 import {updatePreferences} from '@store/preferenceActions';
 import {useState} from 'react';
 import {useStore} from 'zustand';
-import {reminderStore, type ReminderError} from '../../reminders/reminderStore';
+import type {ReminderError} from '@reminders/reminderStore';
 
 export type ReminderSettings = ReturnType<typeof useReminderSettings>;
 
@@ -17,7 +17,7 @@ function describeSettingsError(error: unknown): string {
 }
 
 export function useReminderSettings() {
-  const {services, logbook} = useRuntime();
+  const {services, logbook, reminderStore} = useRuntime();
   const {notifications} = services;
   const isEnabled = useLogbook(state => state.preferences.areRemindersEnabled);
   const schedulerError = useStore(reminderStore, state => state.error);

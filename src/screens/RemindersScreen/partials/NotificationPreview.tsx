@@ -6,7 +6,7 @@ import {SummaryCard} from '@components/molecules/SummaryCard';
 import {createThemedStyles} from '@theme/theme';
 import {radius, size, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
-import {toNotification} from '../../../reminders/reminderNotifications';
+import {toNotification} from '@reminders/reminderNotifications';
 
 export function NotificationPreview({reminder}: {reminder: Reminder}) {
   const {t} = useTranslation();
