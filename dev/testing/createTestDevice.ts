@@ -1,9 +1,4 @@
-import type {
-  PickedFile,
-  Services,
-  SharedFile,
-  ShareOutcome,
-} from '@services/types';
+import type {PickedFile, Services, SharedFile} from '@services/types';
 import {createStore} from 'zustand/vanilla';
 import {createDeviceServices} from '../services/deviceServices';
 import {
@@ -24,7 +19,6 @@ export interface TestDeviceOptions {
 interface TestFiles {
   /** What the file picker returns; null cancels. */
   pickedFile: PickedFile | null;
-  shareOutcome: ShareOutcome;
   /** `content` is a text file's text, or a PDF's HTML. */
   sharedFiles: (SharedFile & {content?: string})[];
   sharedTexts: string[];
@@ -44,7 +38,6 @@ export function createTestDevice({
   const clock = createManualClock(now);
   const files: TestFiles = {
     pickedFile: null,
-    shareOutcome: 'shared',
     sharedFiles: [],
     sharedTexts: [],
   };
@@ -70,11 +63,9 @@ export function createTestDevice({
     shareSheet: {
       async shareFile(file) {
         files.sharedFiles.push({...file, content: contentsByUri.get(file.uri)});
-        return files.shareOutcome;
       },
       async shareText(text) {
         files.sharedTexts.push(text);
-        return files.shareOutcome;
       },
     },
     server: {defaultUrl: serverUrl ?? null, isHttpAllowed: true},

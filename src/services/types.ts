@@ -77,11 +77,10 @@ export interface SharedFile {
   mimeType: string;
 }
 
-export type ShareOutcome = 'shared' | 'cancelled';
-
+/** Each method also resolves when the user cancels: Android does not report a completed share. */
 export interface ShareSheet {
-  shareFile(file: SharedFile): Promise<ShareOutcome>;
-  shareText(text: string): Promise<ShareOutcome>;
+  shareFile(file: SharedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 export interface ScheduledNotification {

@@ -1,4 +1,4 @@
-import type {ShareOutcome, ShareSheet} from '@services/types';
+import type {ShareSheet} from '@services/types';
 
 function createElement<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
@@ -11,7 +11,7 @@ function showShareDialog(
   description: string,
   actionLabel: string,
   runAction: () => void,
-): Promise<ShareOutcome> {
+): Promise<void> {
   const dialog = createElement('dialog', {
     className: 'share-sheet',
     ariaLabel: 'Share sheet',
@@ -23,7 +23,7 @@ function showShareDialog(
       textContent: actionLabel,
       onclick: () => {
         runAction();
-        dialog.close('shared');
+        dialog.close();
       },
     }),
     createElement('button', {
@@ -38,7 +38,7 @@ function showShareDialog(
   return new Promise(resolve =>
     dialog.addEventListener('close', () => {
       dialog.remove();
-      resolve(dialog.returnValue === 'shared' ? 'shared' : 'cancelled');
+      resolve();
     }),
   );
 }

@@ -33,13 +33,4 @@ describe('shareSheet', () => {
       failOnCancel: false,
     });
   });
-
-  it.each([
-    ['shared', true],
-    ['cancelled', false],
-  ])('returns %s when success is %s', async (expectedOutcome, success) => {
-    Share.open.mockResolvedValue({success});
-
-    expect(await shareSheet.shareFile(FILE)).toBe(expectedOutcome);
-  });
 });

@@ -1,13 +1,9 @@
-import type {ShareOutcome, ShareSheet} from '@services/types';
+import type {ShareSheet} from '@services/types';
 import Share, {type ShareOptions} from 'react-native-share';
 
-/**
- * With no anchor option, the iPad popover is centered. Android can report `cancelled` after a
- * completed share, because most receiving apps set no activity result.
- */
-async function openShareSheet(options: ShareOptions): Promise<ShareOutcome> {
-  const {success} = await Share.open({...options, failOnCancel: false});
-  return success ? 'shared' : 'cancelled';
+/** With no anchor option, the iPad popover is centered. */
+async function openShareSheet(options: ShareOptions): Promise<void> {
+  await Share.open({...options, failOnCancel: false});
 }
 
 export const shareSheet: ShareSheet = {
