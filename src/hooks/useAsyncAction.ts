@@ -9,30 +9,30 @@ export function describeSaveError(error: unknown): string {
   return t(isTooLarge ? 'common.monthTooLarge' : 'common.saveFailed');
 }
 
-export interface AsyncAction<Parameters extends unknown[] = []> {
+export interface AsyncAction<Args extends unknown[] = []> {
   /** Resolves to true when the action succeeded. Never rejects. */
-  run(...parameters: Parameters): Promise<boolean>;
+  run(...args: Args): Promise<boolean>;
   isBusy: boolean;
 }
 
 /** Wraps a button's action: a call during a run is ignored, and a rejection shows an error toast. */
-export function useAsyncAction<Parameters extends unknown[]>(
-  action: (...parameters: Parameters) => Promise<unknown>,
+export function useAsyncAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
   describeError: (error: unknown) => string = describeSaveError,
-): AsyncAction<Parameters> {
+): AsyncAction<Args> {
   const showToast = useShowToast();
   const [isBusy, setIsBusy] = useState(false);
   // A double tap can arrive before the render that sets `isBusy`.
   const isRunningRef = useRef(false);
 
-  async function run(...parameters: Parameters) {
+  async function run(...args: Args) {
     if (isRunningRef.current) {
       return false;
     }
     isRunningRef.current = true;
     setIsBusy(true);
     try {
-      await action(...parameters);
+      await action(...args);
       return true;
     } catch (error) {
       showToast(describeError(error), 'error');

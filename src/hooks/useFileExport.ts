@@ -20,14 +20,14 @@ export interface ExportFile {
 }
 
 /** Returns an action that builds a file, writes it and opens the share sheet. */
-export function useFileExport<Parameters extends unknown[]>(
-  buildFile: (...parameters: Parameters) => ExportFile | Promise<ExportFile>,
-): AsyncAction<Parameters> {
+export function useFileExport<Args extends unknown[]>(
+  buildFile: (...args: Args) => ExportFile | Promise<ExportFile>,
+): AsyncAction<Args> {
   const {fileWriter, pdfRenderer, shareSheet} = useRuntime().services;
 
-  async function exportFile(...parameters: Parameters) {
+  async function exportFile(...args: Args) {
     await waitForNextFrame();
-    const {baseName, format, content} = await buildFile(...parameters);
+    const {baseName, format, content} = await buildFile(...args);
     const fileName = `${baseName.replace(/[^A-Za-z0-9]+/g, '-')}.${format}`;
     const uri =
       format === 'pdf'

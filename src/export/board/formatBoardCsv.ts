@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatCsv,
   getLastCurrentDate,
@@ -9,7 +10,7 @@ import {
 import type {BoardView} from '@hooks/unit/useBoardView';
 import {t} from '@i18n/i18n';
 import {formatAmount} from '@screens/shared/ruleMappers';
-import {joinTextParts, mapItemStatus} from '@screens/shared/statusMappers';
+import {mapItemStatus} from '@screens/shared/statusMappers';
 import {
   formatHiddenLapses,
   formatItemRequirement,

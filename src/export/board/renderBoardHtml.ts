@@ -1,11 +1,9 @@
-import {formatDate, toCalendarDate} from '@bladetime/core';
+import {formatTimestampDate} from '@screens/shared/dateMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
+import {formatDate} from '@bladetime/core';
 import type {BoardView} from '@hooks/unit/useBoardView';
 import {t} from '@i18n/i18n';
-import {
-  formatItemName,
-  joinTextParts,
-  mapItemStatus,
-} from '@screens/shared/statusMappers';
+import {formatItemName, mapItemStatus} from '@screens/shared/statusMappers';
 import {
   formatHiddenLapses,
   formatItemRequirement,
@@ -42,7 +40,7 @@ function buildMemberTable(view: BoardView): Table {
               ])
             : '',
           joinTextParts([
-            formatDate(toCalendarDate(new Date(member.receivedAt))),
+            formatTimestampDate(member.receivedAt),
             formatStaleWarning(member, view.today),
           ]),
         ],

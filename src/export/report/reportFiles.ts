@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   buildFlightCsvRows,
   formatCsv,
@@ -13,7 +14,6 @@ import {
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import {formatDateRange} from '@screens/shared/dateRangeMappers';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import {renderPdfHtml, type LabeledValue} from '../pdf/renderPdfHtml';
 import type {Table} from '../table';
 import {buildFlightLogTable} from './flightLogTable';

@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   CONDITIONS,
   formatDate,
@@ -7,7 +8,7 @@ import {
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import {formatAmount, formatRequirement} from '@screens/shared/ruleMappers';
-import {joinTextParts, mapItemStatus} from '@screens/shared/statusMappers';
+import {mapItemStatus} from '@screens/shared/statusMappers';
 import type {Table, TableColumn} from '../table';
 import type {TableContext} from './reportContext';
 import {

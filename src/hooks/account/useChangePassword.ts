@@ -4,14 +4,14 @@ import {useShowToast} from '@components/organisms/Toast';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {useAccountForm} from './useAccountForm';
+import {useRequestForm} from '@hooks/useRequestForm';
 
 export function useChangePassword() {
   const {session} = useRuntime();
   const navigation = useStackNavigation();
   const showToast = useShowToast();
 
-  return useAccountForm({
+  return useRequestForm({
     schema: changePasswordRequestSchema,
     defaultValues: {password: '', newPassword: ''},
     async sendValues(values) {

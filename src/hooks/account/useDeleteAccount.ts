@@ -5,7 +5,7 @@ import {t} from '@i18n/i18n';
 import {useRouteParams, useStackNavigation} from '@navigation/navigationHooks';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import {useAccountForm} from './useAccountForm';
+import {useRequestForm} from '@hooks/useRequestForm';
 
 export function useDeleteAccount() {
   const {session} = useRuntime();
@@ -17,7 +17,7 @@ export function useDeleteAccount() {
   );
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const accountForm = useAccountForm({
+  const requestForm = useRequestForm({
     schema: passwordConfirmationSchema,
     defaultValues: {password: ''},
     async sendValues({password}) {
@@ -30,13 +30,13 @@ export function useDeleteAccount() {
     },
   });
 
-  const requestConfirmation = accountForm.form.handleSubmit(() => {
+  const requestConfirmation = requestForm.form.handleSubmit(() => {
     Keyboard.dismiss();
     setIsConfirming(true);
   });
 
   return {
-    ...accountForm,
+    ...requestForm,
     shouldKeepLogbook,
     setShouldKeepLogbook,
     isConfirming,

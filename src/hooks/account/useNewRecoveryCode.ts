@@ -2,13 +2,13 @@ import {buildRecoveryCodeRequest} from '@api/accountRequests';
 import {passwordConfirmationSchema} from '@bladetime/core';
 import {useRuntime} from '@hooks/useRuntime';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {useAccountForm} from './useAccountForm';
+import {useRequestForm} from '@hooks/useRequestForm';
 
 export function useNewRecoveryCode() {
   const {session} = useRuntime();
   const navigation = useStackNavigation();
 
-  return useAccountForm({
+  return useRequestForm({
     schema: passwordConfirmationSchema,
     defaultValues: {password: ''},
     async sendValues({password}) {

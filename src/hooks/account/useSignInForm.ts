@@ -19,8 +19,8 @@ import {useStackNavigation} from '@navigation/navigationHooks';
 import {AccountMismatchError} from '@sync/AccountSession';
 import {useState} from 'react';
 import {z} from 'zod';
-import {describeRequestError} from './describeRequestError';
-import {useAccountForm} from './useAccountForm';
+import {describeRequestError} from '@hooks/describeRequestError';
+import {useRequestForm} from '@hooks/useRequestForm';
 
 export type SignInMode = 'login' | 'register' | 'recover';
 
@@ -97,7 +97,7 @@ export function useSignInForm(
     leaveForm();
   }
 
-  const accountForm = useAccountForm({
+  const requestForm = useRequestForm({
     schema: createSignInSchema(mode, services.server.isHttpAllowed),
     defaultValues: {
       email: account?.email ?? '',
@@ -114,7 +114,7 @@ export function useSignInForm(
   });
 
   return {
-    ...accountForm,
+    ...requestForm,
     isSwitchPending,
     cancelSwitch: () => setIsSwitchPending(false),
   };

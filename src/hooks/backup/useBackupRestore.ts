@@ -1,3 +1,4 @@
+import {describeRestoreResult} from './describeRestoreResult';
 import {
   BackupError,
   MAX_BACKUP_BYTES,
@@ -9,7 +10,6 @@ import {useShowToast} from '@components/organisms/Toast';
 import {describeSaveError, useAsyncAction} from '@hooks/useAsyncAction';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
-import {describeRestoreResult} from '@screens/ExportAllScreen/mappers';
 import type {FilePicker} from '@services/types';
 import {previewRestore, restoreBackup} from '@store/backupActions';
 import {useState} from 'react';

@@ -1,4 +1,4 @@
-import {useAirframeOptions} from '@hooks/minimums/useAirframeOptions';
+import {useAirframeOptions} from '@hooks/useAirframeOptions';
 import {useLogbook} from '@hooks/useLogbook';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {useIsFocused} from '@react-navigation/native';

@@ -1,20 +1,20 @@
 import {createDefaultRule, type RuleDraft} from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
-import {useEditorSheet} from '@hooks/useEditorSheet';
+import {useRecordModal} from '@hooks/useRecordModal';
 import {useLogbook} from '@hooks/useLogbook';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {deleteRule, saveRule} from '@store/ruleActions';
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
-import {useAirframeOptions} from './useAirframeOptions';
+import {useAirframeOptions} from '@hooks/useAirframeOptions';
 
 export function useMinimums(initialAirframeId: string | undefined) {
   const {logbook} = useRuntime();
   const showToast = useShowToast();
   const rules = useLogbook(state => state.rules);
   const [selectedId, selectAirframe] = useState(initialAirframeId);
-  const editor = useEditorSheet<RuleDraft>();
+  const editor = useRecordModal<RuleDraft>();
 
   // A sync can leave a live rule on a deleted airframe.
   const airframeOptions = useAirframeOptions(

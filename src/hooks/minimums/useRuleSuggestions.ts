@@ -1,6 +1,6 @@
 import {normalizeTags, type RuleDraft} from '@bladetime/core';
 import {useFlightSuggestions} from '@hooks/flights/useFlightSuggestions';
-import {useAirframeOptions} from './useAirframeOptions';
+import {useAirframeOptions} from '@hooks/useAirframeOptions';
 
 /** Returns the filter values to offer: those that `rule` has, and those offered for a flight. */
 export function useRuleSuggestions(rule: RuleDraft) {

@@ -1,3 +1,6 @@
+import {useShowToast} from '@components/organisms/Toast';
+import {t} from 'i18next';
+import {useSheetForm} from '@hooks/useSheetForm';
 import {
   deadlineSchema,
   itemNameSchema,
@@ -8,7 +11,6 @@ import {useRuntime} from '@hooks/useRuntime';
 import {deleteDeadline, saveDeadline} from '@store/deadlineActions';
 import {useForm, type Control} from 'react-hook-form';
 import {z} from 'zod';
-import {useEditorActions} from './useEditorActions';
 
 const formSchema = deadlineSchema
   .pick({dueDate: true, amberDays: true, repeatMonths: true, isPrivate: true})
@@ -21,15 +23,25 @@ export function useDeadlineEditor(
   onClose: () => void,
 ) {
   const {logbook} = useRuntime();
+  const showToast = useShowToast();
   const form = useForm({
     mode: 'onChange',
     defaultValues: deadline,
     resolver: zodResolver(formSchema),
   });
-  return useEditorActions(form, {
-    stringGroup: 'deadlineEditor',
-    onSave: values => saveDeadline(logbook, {...deadline, ...values}),
-    onDelete: () => deleteDeadline(logbook, deadline),
+  const sheetForm = useSheetForm(form, {
+    async onSave(values) {
+      await saveDeadline(logbook, {...deadline, ...values});
+      showToast(t('planning.deadlineEditor.saved'));
+    },
     onClose,
   });
+
+  async function deleteRecord() {
+    await deleteDeadline(logbook, deadline);
+    showToast(t('planning.deadlineEditor.deleted'));
+    onClose();
+  }
+
+  return {...sheetForm, deleteRecord};
 }

@@ -1,3 +1,6 @@
+import {useShowToast} from '@components/organisms/Toast';
+import {t} from 'i18next';
+import {useSheetForm} from '@hooks/useSheetForm';
 import {
   createOpeningTotalEntrySchema,
   toOpeningTotalEntry,
@@ -9,7 +12,6 @@ import {useRuntime} from '@hooks/useRuntime';
 import {useToday} from '@hooks/useToday';
 import {deleteOpeningTotal, saveOpeningTotal} from '@store/openingTotalActions';
 import {useForm, type Control} from 'react-hook-form';
-import {useEditorActions} from './useEditorActions';
 
 export type OpeningTotalControl = Control<OpeningTotalEntry>;
 
@@ -18,15 +20,25 @@ export function useOpeningTotalEditor(
   onClose: () => void,
 ) {
   const {logbook} = useRuntime();
+  const showToast = useShowToast();
   const today = useToday();
   const form = useForm({
     defaultValues: toOpeningTotalEntry(openingTotal),
     resolver: zodResolver(createOpeningTotalEntrySchema(today)),
   });
-  return useEditorActions(form, {
-    stringGroup: 'totalEditor',
-    onSave: values => saveOpeningTotal(logbook, {...openingTotal, ...values}),
-    onDelete: () => deleteOpeningTotal(logbook, openingTotal),
+  const sheetForm = useSheetForm(form, {
+    async onSave(values) {
+      await saveOpeningTotal(logbook, {...openingTotal, ...values});
+      showToast(t('planning.totalEditor.saved'));
+    },
     onClose,
   });
+
+  async function deleteRecord() {
+    await deleteOpeningTotal(logbook, openingTotal);
+    showToast(t('planning.totalEditor.deleted'));
+    onClose();
+  }
+
+  return {...sheetForm, deleteRecord};
 }

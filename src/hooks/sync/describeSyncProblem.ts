@@ -1,4 +1,4 @@
-import {describeRequestError} from '@hooks/account/describeRequestError';
+import {describeRequestError} from '@hooks/describeRequestError';
 import {t} from '@i18n/i18n';
 import type {SyncStoreState} from '@sync/syncStore';
 

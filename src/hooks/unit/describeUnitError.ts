@@ -1,5 +1,5 @@
 import {hasErrorCode} from '@api/ApiError';
-import {describeRequestError} from '@hooks/account/describeRequestError';
+import {describeRequestError} from '@hooks/describeRequestError';
 import {t} from '@i18n/i18n';
 
 const UNIT_ERROR_CODES = [

@@ -1,14 +1,8 @@
+import type {LoadStatus} from './loadStatus';
 import {useRuntime} from '@hooks/useRuntime';
 import {useStore} from 'zustand';
 import {describeUnitError} from './describeUnitError';
 import {useRefreshAfterSync} from './useRefreshAfterSync';
-
-export interface LoadStatus {
-  isLoading: boolean;
-  /** Why the latest request failed. */
-  errorMessage: string | null;
-  retry(): Promise<void>;
-}
 
 /** Returns the latest board of the commanded unit, and refreshes it after each sync. */
 export function useBoard() {

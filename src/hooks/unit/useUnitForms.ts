@@ -4,7 +4,7 @@ import {
   joinUnitRequestSchema,
 } from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
-import {useAccountForm} from '@hooks/account/useAccountForm';
+import {useRequestForm} from '@hooks/useRequestForm';
 import {useProfile} from '@hooks/useProfile';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
@@ -23,7 +23,7 @@ export function useJoinUnitForm() {
   const {unitActions} = useRuntime();
   const {initials, rank} = useProfile();
   const showToast = useShowToast();
-  return useAccountForm({
+  return useRequestForm({
     schema: joinFormSchema,
     defaultValues: {code: ''},
     describeError: describeUnitError,
@@ -38,7 +38,7 @@ export function useCreateUnitForm() {
   const {unitActions} = useRuntime();
   const {initials, rank} = useProfile();
   const navigation = useStackNavigation();
-  return useAccountForm({
+  return useRequestForm({
     schema: createFormSchema,
     defaultValues: {name: ''},
     describeError: describeUnitError,

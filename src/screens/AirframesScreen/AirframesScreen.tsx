@@ -10,7 +10,7 @@ import {
   useAirframeSummaries,
   type AirframeSummary,
 } from '@hooks/settings/useAirframeSummaries';
-import {useEditorSheet} from '@hooks/useEditorSheet';
+import {useRecordModal} from '@hooks/useRecordModal';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {NoAirframesState} from '@screens/shared/NoAirframesState';
 import {useTranslation} from 'react-i18next';
@@ -21,7 +21,7 @@ export function AirframesScreen() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const summaries = useAirframeSummaries();
-  const editor = useEditorSheet<AirframeSummary>();
+  const editor = useRecordModal<AirframeSummary>();
   const hasAirframes = summaries.length > 0;
 
   return (

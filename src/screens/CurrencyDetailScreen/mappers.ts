@@ -1,3 +1,5 @@
+import {formatCompactDate} from '@screens/shared/dateMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   addCalendarDays,
   countDaysBetween,
@@ -19,12 +21,7 @@ import {
   formatProgress,
   formatShortfall,
 } from '@screens/shared/ruleMappers';
-import {
-  formatCompactDate,
-  formatLapse,
-  joinTextParts,
-  mapItemStatus,
-} from '@screens/shared/statusMappers';
+import {formatLapse, mapItemStatus} from '@screens/shared/statusMappers';
 
 const MAX_SINGLE_LINE_TITLE_LENGTH = 17;
 

@@ -10,7 +10,7 @@ import {useIsCommander} from '@hooks/unit/useIsCommander';
 import {useReminderSettings} from '@hooks/planning/useReminderSettings';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {PermissionCallout} from '@screens/shared/reminders/PermissionCallout';
+import {ReminderErrorCallout} from '@screens/shared/reminders/ReminderErrorCallout';
 import {SyncIndicator} from '@screens/shared/SyncIndicator';
 import {useTranslation} from 'react-i18next';
 import {AirframeCard} from './partials/AirframeCard';
@@ -59,7 +59,7 @@ export function DashboardScreen() {
         />
       )}
       {isCommander && <UnitCard />}
-      <PermissionCallout settings={reminderSettings} />
+      <ReminderErrorCallout settings={reminderSettings} />
       {activeGroups.map(group => (
         <AirframeCard key={group.airframeId} group={group} today={today} />
       ))}

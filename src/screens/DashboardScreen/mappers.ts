@@ -1,3 +1,5 @@
+import {formatCompactDate} from '@screens/shared/dateMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   countDaysBetween,
   formatDate,
@@ -8,12 +10,7 @@ import {
   type ReadinessItem,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
-import {
-  formatCompactDate,
-  formatItemName,
-  formatLapse,
-  joinTextParts,
-} from '@screens/shared/statusMappers';
+import {formatItemName, formatLapse} from '@screens/shared/statusMappers';
 
 const MAX_NAMED_ITEM_COUNT = 2;
 const MAX_RELATIVE_DAYS = 90;

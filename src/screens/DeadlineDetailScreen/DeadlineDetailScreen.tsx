@@ -7,7 +7,7 @@ import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {faCalendarCheck} from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {useDeadlineEntries} from '@hooks/planning/useDeadlineEntries';
-import {useEditorSheet} from '@hooks/useEditorSheet';
+import {useRecordModal} from '@hooks/useRecordModal';
 import {useRouteParams, useStackNavigation} from '@navigation/navigationHooks';
 import {DeadlineSheet} from '@screens/shared/deadlines/DeadlineSheet';
 import {MarkDoneDialog} from '@screens/shared/deadlines/MarkDoneDialog';
@@ -20,8 +20,8 @@ export function DeadlineDetailScreen() {
   const navigation = useStackNavigation();
   const {deadlineId} = useRouteParams<'DeadlineDetail'>();
   const entry = useDeadlineEntries().find(({item}) => item.id === deadlineId);
-  const editor = useEditorSheet<Deadline>();
-  const doneDialog = useEditorSheet<Deadline>();
+  const editor = useRecordModal<Deadline>();
+  const doneDialog = useRecordModal<Deadline>();
 
   function leaveIfDeleted() {
     if (!entry) {

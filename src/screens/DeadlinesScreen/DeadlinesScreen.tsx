@@ -12,7 +12,7 @@ import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
 import {useDeadlineEntries} from '@hooks/planning/useDeadlineEntries';
-import {useEditorSheet} from '@hooks/useEditorSheet';
+import {useRecordModal} from '@hooks/useRecordModal';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {DeadlineSheet} from '@screens/shared/deadlines/DeadlineSheet';
@@ -28,8 +28,8 @@ export function DeadlinesScreen() {
   const refreshControl = useRefreshControl();
   const context = useCurrencyContext();
   const entries = useDeadlineEntries();
-  const editor = useEditorSheet<DeadlineDraft>();
-  const doneDialog = useEditorSheet<Deadline>();
+  const editor = useRecordModal<DeadlineDraft>();
+  const doneDialog = useRecordModal<Deadline>();
 
   return (
     <ScrollScreen

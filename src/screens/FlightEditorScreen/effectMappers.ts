@@ -1,3 +1,4 @@
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {
   getAirframeName,
   getShortfall,
@@ -8,7 +9,6 @@ import {
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import {formatProgress, formatShortfall} from '@screens/shared/ruleMappers';
-import {formatCompactDate} from '@screens/shared/statusMappers';
 import type {Tone} from '@theme/colors';
 
 /** In display order: a warning must not be hidden behind good news. */

@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatDate,
   formatHours,
@@ -8,7 +9,6 @@ import {
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import {listDurationLabels} from '@screens/shared/durationMappers';
-import {joinTextParts} from '@screens/shared/statusMappers';
 
 /** A month's header, or one of its flights. */
 export type FlightListItem = FlightMonth | Flight;

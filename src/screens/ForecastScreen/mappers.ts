@@ -1,3 +1,5 @@
+import {formatCompactDate} from '@screens/shared/dateMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   addCalendarMonths,
   countDaysBetween,
@@ -10,11 +12,7 @@ import {
   type ForecastEntry,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
-import {
-  formatCompactDate,
-  formatItemName,
-  joinTextParts,
-} from '@screens/shared/statusMappers';
+import {formatItemName} from '@screens/shared/statusMappers';
 import type {Tone} from '@theme/colors';
 
 const MAX_MONTH_LABEL_COUNT = 6;

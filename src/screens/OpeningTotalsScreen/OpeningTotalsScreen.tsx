@@ -13,7 +13,7 @@ import {
   useOpeningTotals,
   type AirframeTotal,
 } from '@hooks/planning/useOpeningTotals';
-import {useEditorSheet} from '@hooks/useEditorSheet';
+import {useRecordModal} from '@hooks/useRecordModal';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {NoAirframesState} from '@screens/shared/NoAirframesState';
 import {useTranslation} from 'react-i18next';
@@ -24,7 +24,7 @@ export function OpeningTotalsScreen() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const {airframeTotals, careerTenths, openingTenths} = useOpeningTotals();
-  const editor = useEditorSheet<AirframeTotal>();
+  const editor = useRecordModal<AirframeTotal>();
   const title = t('planning.totals.title');
   const header = <ScreenHeader title={title} onBack={navigation.goBack} />;
 

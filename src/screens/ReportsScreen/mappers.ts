@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   BASE_CONDITIONS,
   formatDate,
@@ -15,7 +16,6 @@ import {
 import type {ChartSegment} from '@components/organisms/chartSegment';
 import type {Bar} from '@components/organisms/StackedBarChart';
 import {t} from '@i18n/i18n';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import type {ColorName, Tone} from '@theme/colors';
 import {formatInterval} from '@export/report/reportText';
 

@@ -1,3 +1,5 @@
+import {formatCompactDate} from './dateMappers';
+import {joinTextParts} from './textMappers';
 import {
   addCalendarMonths,
   computePeriodPace,
@@ -22,8 +24,6 @@ import {
   formatShortfall,
 } from './ruleMappers';
 
-const MAX_DAYS_WITHOUT_YEAR = 184;
-
 /** A readiness item, or a snapshot item, which has no `missedAmount`. */
 export type DisplayItem = SnapshotItem & {missedAmount?: number};
 
@@ -38,25 +38,6 @@ export interface ItemStatusView {
 }
 
 type ItemTexts = Omit<ItemStatusView, 'status'>;
-
-/** Joins the non-empty `parts` with a middle dot. */
-export function joinTextParts(
-  parts: readonly (string | null | undefined)[],
-): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** Returns "28 Jan", with the year when `date` is more than six months from `today`. */
-export function formatCompactDate(
-  date: CalendarDate,
-  today: CalendarDate,
-): string {
-  const dayCount = Math.abs(countDaysBetween(today, date));
-  return formatDate(
-    date,
-    dayCount > MAX_DAYS_WITHOUT_YEAR ? 'full' : 'dayMonth',
-  );
-}
 
 /** Returns "UH-60M NVG", or only the name of a deadline. */
 export function formatItemName({airframeName, name}: SnapshotItem): string {

@@ -6,7 +6,7 @@ import {Text} from '@components/atoms/Text';
 import {DividedList, ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {faCalendarPlus} from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
-import {useOpenItem} from '@hooks/planning/useOpenItem';
+import {useOpenItem} from '@hooks/useOpenItem';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
 import {spacing} from '@theme/tokens';

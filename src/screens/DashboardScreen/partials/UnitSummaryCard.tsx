@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {evaluateBoard} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
 import {Row} from '@components/atoms/Stack';
@@ -8,7 +9,6 @@ import {useBoard} from '@hooks/unit/useBoard';
 import {useLogbook} from '@hooks/useLogbook';
 import {useToday} from '@hooks/useToday';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import {UnitHeadline} from '@screens/shared/unit/UnitHeadline';
 import {
   formatSharingCount,

@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import type {Deadline} from '@bladetime/core';
 import {Chip} from '@components/atoms/Chip';
 import {Row} from '@components/atoms/Stack';
@@ -5,11 +6,10 @@ import {Text} from '@components/atoms/Text';
 import {ListCard} from '@components/molecules/ListCard';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import type {DeadlineEntry} from '@hooks/planning/useDeadlineEntries';
-import {useOpenItem} from '@hooks/planning/useOpenItem';
+import {useOpenItem} from '@hooks/useOpenItem';
 import {useToday} from '@hooks/useToday';
 import {formatRepeatInterval} from '@screens/shared/deadlines/mappers';
 import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';

@@ -1,3 +1,4 @@
+import {formatChangeCount} from '@hooks/backup/describeRestoreResult';
 import type {Backup, RestorePlan} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
 import {Callout} from '@components/molecules/Callout';
@@ -14,7 +15,7 @@ import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useLogbook} from '@hooks/useLogbook';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {describeBackup, describeConflicts, formatChangeCount} from '../mappers';
+import {describeBackup, describeConflicts} from '../mappers';
 
 const EFFECT_ICONS = [
   ['added', faPlus],

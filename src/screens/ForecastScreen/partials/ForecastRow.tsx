@@ -6,7 +6,7 @@ import {
 } from '@components/atoms/StatusBadge';
 import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
-import {useOpenItem} from '@hooks/planning/useOpenItem';
+import {useOpenItem} from '@hooks/useOpenItem';
 import {size, spacing} from '@theme/tokens';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 

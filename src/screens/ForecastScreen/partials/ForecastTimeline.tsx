@@ -1,3 +1,4 @@
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {
   formatDate,
   groupByKey,
@@ -10,7 +11,6 @@ import {IconTile} from '@components/atoms/IconTile';
 import {ListRow} from '@components/molecules/ListRow';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
-import {formatCompactDate} from '@screens/shared/statusMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';

@@ -1,7 +1,7 @@
 import type {Forecast} from '@bladetime/core';
 import {ListCard} from '@components/molecules/ListCard';
 import {SectionHeader} from '@components/molecules/SectionHeader';
-import {useOpenItem} from '@hooks/planning/useOpenItem';
+import {useOpenItem} from '@hooks/useOpenItem';
 import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
 import {formatItemName} from '@screens/shared/statusMappers';
 import {useTranslation} from 'react-i18next';

@@ -1,3 +1,5 @@
+import {formatCompactDate} from '@screens/shared/dateMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   groupByKey,
   type CalendarDate,
@@ -12,7 +14,6 @@ import {
   formatQualifyingAmount,
   formatRequirement,
 } from '@screens/shared/ruleMappers';
-import {formatCompactDate, joinTextParts} from '@screens/shared/statusMappers';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ForecastRow} from './ForecastRow';

@@ -1,10 +1,10 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   getTotalTenths,
   type DurationTenths,
   type ImportedFlight,
 } from '@bladetime/core';
 import {listDurationLabels} from '@screens/shared/durationMappers';
-import {joinTextParts} from '@screens/shared/statusMappers';
 
 /** Returns the total, or the simulator time of a simulator session. */
 export function getHeadlineTenths(duration: DurationTenths): number {

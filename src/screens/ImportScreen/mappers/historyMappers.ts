@@ -1,4 +1,5 @@
-import {formatDate, toCalendarDate, type ImportJob} from '@bladetime/core';
+import {formatTimestampDate} from '@screens/shared/dateMappers';
+import type {ImportJob} from '@bladetime/core';
 import type {UndoTarget} from '@hooks/import/useImportHistory';
 import {t} from '@i18n/i18n';
 
@@ -12,7 +13,7 @@ export function formatRowCounts(job: ImportJob): string {
 }
 
 export function describeJob(job: ImportJob): string {
-  const date = formatDate(toCalendarDate(new Date(job.createdAt)));
+  const date = formatTimestampDate(job.createdAt);
   return `${date} · ${t(`import.sourceType.${job.sourceType}`)}\n${formatRowCounts(job)}`;
 }
 

@@ -1,8 +1,8 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {formatDate, type ImportCandidate} from '@bladetime/core';
 import {Hours} from '@components/atoms/Hours';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';

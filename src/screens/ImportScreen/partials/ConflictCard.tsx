@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatDate,
   getAirframeName,
@@ -14,7 +15,6 @@ import {Text} from '@components/atoms/Text';
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import type {ImportReview} from '@hooks/import/useImportReview';
 import {useLogbook} from '@hooks/useLogbook';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import {createThemedStyles} from '@theme/theme';
 import {radius, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';

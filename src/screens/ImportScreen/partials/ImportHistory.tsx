@@ -14,8 +14,7 @@ import {describeJob, describeUndo} from '../mappers/historyMappers';
 export function ImportHistory() {
   const {t} = useTranslation();
   const isCompact = useIsCompact();
-  const {jobs, undoTarget, isConfirming, requestUndo, cancelUndo, undoAction} =
-    useImportHistory();
+  const {jobs, undoDialog, requestUndo, undoAction} = useImportHistory();
 
   return (
     <>
@@ -48,11 +47,11 @@ export function ImportHistory() {
         ))}
       </ListCard>
       <Dialog
-        isVisible={isConfirming}
+        isVisible={undoDialog.isVisible}
         tone="red"
         icon={faRotateLeft}
         title={t('import.history.undoTitle')}
-        message={undoTarget ? describeUndo(undoTarget) : ''}
+        message={undoDialog.record ? describeUndo(undoDialog.record) : ''}
         actions={[
           {
             label: t('import.history.undoConfirm'),
@@ -60,7 +59,7 @@ export function ImportHistory() {
             onPress: undoAction.run,
           },
         ]}
-        onCancel={cancelUndo}
+        onCancel={undoDialog.close}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {getSlicePosition} from '@components/molecules/slicePosition';
 import {ScreenList} from '@components/templates/ScreenList';
 import {Card} from '@components/atoms/Card';
@@ -11,7 +12,6 @@ import {SectionHeader} from '@components/molecules/SectionHeader';
 import {ScreenFrame} from '@components/templates/ScreenFrame';
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import type {ImportResult} from '@store/importActions';
 import {size, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,5 @@
-import {formatDate, toCalendarDate, type RosterMember} from '@bladetime/core';
+import {formatTimestampDate} from '@screens/shared/dateMappers';
+import type {RosterMember} from '@bladetime/core';
 import {DividedList} from '@components/molecules/ListCard';
 import {Sheet} from '@components/organisms/Sheet';
 import type {UnitChange} from '@hooks/unit/useUnitChange';
@@ -24,13 +25,17 @@ export function MemberSheet({
   onClose,
 }: MemberSheetProps) {
   const {t} = useTranslation();
-  const joinDate = member && toCalendarDate(new Date(member.joinedAt));
+
   return (
     <Sheet
       isVisible={member !== null}
       title={member ? formatMemberName(member) : ''}
       subtitle={
-        joinDate ? t('unit.manage.joined', {date: formatDate(joinDate)}) : ''
+        member
+          ? t('unit.manage.joined', {
+              date: formatTimestampDate(member.joinedAt),
+            })
+          : ''
       }
       onClose={onClose}>
       {member && (

@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {getSlicePosition} from '@components/molecules/slicePosition';
 import {ScreenList} from '@components/templates/ScreenList';
 import type {Membership, RosterMember} from '@bladetime/core';
@@ -8,7 +9,6 @@ import {useRoster} from '@hooks/unit/useRoster';
 import type {UnitChange} from '@hooks/unit/useUnitChange';
 import {useLogbook} from '@hooks/useLogbook';
 import {useRefreshControl} from '@hooks/useRefreshControl';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import {LoadingState} from '@screens/shared/unit/LoadingState';
 import {formatMemberName, getRoleKey} from '@screens/shared/unit/unitMappers';
 import type {ListRenderItemInfo} from '@shopify/flash-list';

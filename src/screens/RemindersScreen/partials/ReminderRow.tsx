@@ -2,7 +2,7 @@ import {countDaysBetween, formatDate, type Reminder} from '@bladetime/core';
 import {DateTile} from '@components/atoms/DateTile';
 import {Column, Row} from '@components/atoms/Stack';
 import {ListRow} from '@components/molecules/ListRow';
-import {useOpenItem} from '@hooks/planning/useOpenItem';
+import {useOpenItem} from '@hooks/useOpenItem';
 import {formatItemName} from '@screens/shared/statusMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';

@@ -4,7 +4,7 @@ import {ListCard} from '@components/molecules/ListCard';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {SwitchRow} from '@components/molecules/SwitchRow';
 import {useReminderSettings} from '@hooks/planning/useReminderSettings';
-import {PermissionCallout} from '@screens/shared/reminders/PermissionCallout';
+import {ReminderErrorCallout} from '@screens/shared/reminders/ReminderErrorCallout';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -25,7 +25,7 @@ export function RemindersOverview({reminders}: {reminders: Reminder[]}) {
           onChange={settings.setIsEnabled}
         />
       </ListCard>
-      <PermissionCallout settings={settings} />
+      <ReminderErrorCallout settings={settings} />
       {nextReminder && (
         <>
           <NotificationPreview reminder={nextReminder} />

@@ -1,3 +1,4 @@
+import {joinTextParts} from '@screens/shared/textMappers';
 import {getAirframeName, type PeriodMinimum} from '@bladetime/core';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Column, Row} from '@components/atoms/Stack';
@@ -8,7 +9,6 @@ import {DividedList} from '@components/molecules/ListCard';
 import {useLogbook} from '@hooks/useLogbook';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {formatAmount, formatProgress} from '@screens/shared/ruleMappers';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';

@@ -1,19 +1,15 @@
+import {joinTextParts} from '@screens/shared/textMappers';
+import {ExportSheet} from '@screens/shared/ExportSheet';
 import {formatDate} from '@bladetime/core';
-import {Button} from '@components/atoms/Button';
 import {IconButton} from '@components/atoms/IconButton';
 import {DividedList} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
-import {Sheet} from '@components/organisms/Sheet';
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faEye} from '@fortawesome/free-solid-svg-icons/faEye';
-import {faFileCsv} from '@fortawesome/free-solid-svg-icons/faFileCsv';
-import {faFilePdf} from '@fortawesome/free-solid-svg-icons/faFilePdf';
 import {faUsersGear} from '@fortawesome/free-solid-svg-icons/faUsersGear';
 import {useBoardExport} from '@hooks/unit/useBoardExport';
 import type {BoardView} from '@hooks/unit/useBoardView';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {useIsFocused} from '@react-navigation/native';
-import {joinTextParts} from '@screens/shared/statusMappers';
 import {formatSelection} from '@screens/shared/unit/unitMappers';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -27,12 +23,7 @@ export function BoardActions({unitName, view}: BoardActionsProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  // The sheet would otherwise cover the Unlock screen that a PDF export can open.
-  const isFocused = useIsFocused();
-  const {exportPdf, exportCsv, isExportingPdf, isExportingCsv} = useBoardExport(
-    unitName,
-    view,
-  );
+  const documentExport = useBoardExport(unitName, view);
 
   function openScreen(name: 'Unit' | 'ManageUnit') {
     setIsOpen(false);
@@ -46,33 +37,16 @@ export function BoardActions({unitName, view}: BoardActionsProps) {
         label={t('unit.board.actions')}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
-        isVisible={isOpen && isFocused}
+      <ExportSheet
+        isVisible={isOpen}
         title={t('unit.board.actions')}
         subtitle={joinTextParts([
           formatSelection(view.selection),
           formatDate(view.date),
         ])}
         onClose={() => setIsOpen(false)}
-        footer={
-          <>
-            <Button
-              label={t('reports.export.pdf')}
-              icon={faFilePdf}
-              isBusy={isExportingPdf}
-              isDisabled={isExportingCsv || view.members.length === 0}
-              onPress={exportPdf}
-            />
-            <Button
-              variant="secondary"
-              label={t('reports.export.csv')}
-              icon={faFileCsv}
-              isBusy={isExportingCsv}
-              isDisabled={isExportingPdf || view.members.length === 0}
-              onPress={exportCsv}
-            />
-          </>
-        }>
+        documentExport={documentExport}
+        isExportDisabled={view.members.length === 0}>
         <DividedList>
           <ListRow
             icon={faUsersGear}
@@ -85,7 +59,7 @@ export function BoardActions({unitName, view}: BoardActionsProps) {
             onPress={() => openScreen('Unit')}
           />
         </DividedList>
-      </Sheet>
+      </ExportSheet>
     </>
   );
 }

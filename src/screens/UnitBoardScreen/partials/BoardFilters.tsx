@@ -1,3 +1,4 @@
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {listBoardFilterValues} from '@bladetime/core';
 import {Row} from '@components/atoms/Stack';
 import {ChipGroup} from '@components/molecules/ChipGroup';
@@ -6,7 +7,6 @@ import type {Option} from '@components/molecules/option';
 import {DropdownChip} from '@components/organisms/DropdownChip';
 import type {BoardControls} from '@hooks/unit/useBoardView';
 import {DateChip} from '@screens/shared/DateChip';
-import {formatCompactDate} from '@screens/shared/statusMappers';
 import {
   formatStatus,
   STATUSES_BY_URGENCY,

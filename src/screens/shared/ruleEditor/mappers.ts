@@ -1,3 +1,4 @@
+import {formatCompactDate} from '../dateMappers';
 import {
   getAirframeName,
   getShortfall,
@@ -12,7 +13,6 @@ import {
   formatProgress,
   formatQualifyingAmount,
 } from '../ruleMappers';
-import {formatCompactDate} from '../statusMappers';
 
 const RULE_KINDS = ['currency', 'semiannual', 'annual'] as const;
 const ROLLING_OUTCOMES = {

@@ -1,3 +1,4 @@
+import {joinTextParts} from '../textMappers';
 import {
   toggleSingleFlight,
   type RuleDraft,
@@ -11,7 +12,6 @@ import {createThemedStyles} from '@theme/theme';
 import {radius, size, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {formatAmount, formatRequirement} from '../ruleMappers';
-import {joinTextParts} from '../statusMappers';
 
 interface StarterRuleRowProps {
   starterRule: StarterRule;

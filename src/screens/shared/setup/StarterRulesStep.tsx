@@ -4,7 +4,7 @@ import {RadioChips} from '@components/molecules/RadioChips';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import type {StarterRuleSelection} from '@hooks/setup/useStarterRules';
 import type {AsyncAction} from '@hooks/useAsyncAction';
-import {useEditorSheet} from '@hooks/useEditorSheet';
+import {useRecordModal} from '@hooks/useRecordModal';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RuleEditorSheet} from '../ruleEditor/RuleEditorSheet';
@@ -25,7 +25,7 @@ export function StarterRulesStep({
   const {t} = useTranslation();
   const {groups, enabledRules} = selection;
   const [airframeId, setAirframeId] = useState(groups[0]?.airframeId);
-  const editor = useEditorSheet<RuleDraft>();
+  const editor = useRecordModal<RuleDraft>();
   const visibleGroup = groups.find(group => group.airframeId === airframeId);
   const airframeOptions = groups.map(group => ({
     value: group.airframeId,

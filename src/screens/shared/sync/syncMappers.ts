@@ -1,9 +1,5 @@
-import {
-  countDaysBetween,
-  formatDate,
-  toCalendarDate,
-  type CalendarDate,
-} from '@bladetime/core';
+import {formatTimestamp} from '../dateMappers';
+import type {CalendarDate} from '@bladetime/core';
 import type {IconDefinition} from '@components/atoms/Icon';
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
@@ -17,7 +13,6 @@ import {t} from '@i18n/i18n';
 import type {SyncStatus} from '@sync/syncStatus';
 import type {SyncProgress} from '@sync/syncStore';
 import type {Tone} from '@theme/colors';
-import {format} from 'date-fns/format';
 
 /** A longer number would not fit beside the Dashboard's title. */
 const MAX_LABEL_COUNT = 99;
@@ -33,24 +28,6 @@ const STATUS_STYLES: Record<SyncStatus, {icon: IconDefinition; tone: Tone}> = {
   failed: {icon: faCircleExclamation, tone: 'neutral'},
   synced: {icon: faCheck, tone: 'neutral'},
 };
-
-/** Formats an ISO 8601 `timestamp` in local time, as `Today 08:12`. */
-export function formatTimestamp(
-  timestamp: string,
-  today: CalendarDate,
-): string {
-  const instant = new Date(timestamp);
-  const date = toCalendarDate(instant);
-  const time = format(instant, 'HH:mm');
-  switch (countDaysBetween(date, today)) {
-    case 0:
-      return t('account.timestamp.today', {time});
-    case 1:
-      return t('account.timestamp.yesterday', {time});
-    default:
-      return t('account.timestamp.date', {date: formatDate(date), time});
-  }
-}
 
 export function mapSyncSummary(
   {status, pendingCount, isSignedIn, lastSyncedAt}: SyncSummary,

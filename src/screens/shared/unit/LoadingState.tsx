@@ -1,8 +1,8 @@
+import type {LoadStatus} from '@hooks/unit/loadStatus';
 import {Skeleton} from '@components/atoms/Skeleton';
 import {Column} from '@components/atoms/Stack';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
-import type {LoadStatus} from '@hooks/unit/useBoard';
 import {size} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 

@@ -1,3 +1,4 @@
+import {joinTextParts} from '../textMappers';
 import {
   formatDisplayName,
   getAgeDays,
@@ -14,7 +15,6 @@ import type {BoardSelection, BoardView} from '@hooks/unit/useBoardView';
 import {t} from '@i18n/i18n';
 import {format} from 'date-fns/format';
 import {formatRequirement} from '../ruleMappers';
-import {joinTextParts} from '../statusMappers';
 
 export const STATUSES_BY_URGENCY = ['red', 'amber', 'green'] as const;
 

@@ -4,7 +4,7 @@ import type {ReminderSettings} from '@hooks/planning/useReminderSettings';
 import {useTranslation} from 'react-i18next';
 
 /** Renders nothing unless the system denies or fails to schedule reminders. */
-export function PermissionCallout({settings}: {settings: ReminderSettings}) {
+export function ReminderErrorCallout({settings}: {settings: ReminderSettings}) {
   const {t} = useTranslation();
   const {error, openSystemSettings, retryScheduling} = settings;
   if (error === null) {

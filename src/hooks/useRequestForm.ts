@@ -1,34 +1,34 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useAsyncAction} from '@hooks/useAsyncAction';
+import {useAsyncAction} from './useAsyncAction';
 import {useForm, type DefaultValues} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import type {z} from 'zod';
 import {describeRequestError} from './describeRequestError';
 
-interface AccountFormOptions<Values, Parameters extends unknown[]> {
+interface RequestFormOptions<Values, Args extends unknown[]> {
   schema: z.ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
-  sendValues(values: Values, ...parameters: Parameters): Promise<void> | void;
+  sendValues(values: Values, ...args: Args): Promise<void> | void;
   describeError?(error: unknown): string;
 }
 
 /** A form that is sent to the server. A failure is shown inline and the values stay. */
-export function useAccountForm<
+export function useRequestForm<
   Values extends Record<string, string>,
-  Parameters extends unknown[] = [],
+  Args extends unknown[] = [],
 >({
   schema,
   defaultValues,
   sendValues,
   describeError = describeRequestError,
-}: AccountFormOptions<Values, Parameters>) {
+}: RequestFormOptions<Values, Args>) {
   const form = useForm<Values>({resolver: zodResolver(schema), defaultValues});
 
-  const submit = useAsyncAction((...parameters: Parameters) =>
+  const submit = useAsyncAction((...args: Args) =>
     form.handleSubmit(async values => {
       Keyboard.dismiss();
       try {
-        await sendValues(values, ...parameters);
+        await sendValues(values, ...args);
       } catch (error) {
         form.setError('root', {message: describeError(error)});
       }

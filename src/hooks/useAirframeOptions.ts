@@ -1,6 +1,6 @@
 import {getAirframeName} from '@bladetime/core';
 import type {Option} from '@components/molecules/option';
-import {useLogbook} from '@hooks/useLogbook';
+import {useLogbook} from './useLogbook';
 
 /** Returns an option for each live airframe and each of `extraIds`, which may be deleted. */
 export function useAirframeOptions(

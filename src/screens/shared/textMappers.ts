@@ -1,0 +1,6 @@
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinTextParts(
+  parts: readonly (string | null | undefined)[],
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
