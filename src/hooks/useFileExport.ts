@@ -9,12 +9,10 @@ const MIME_TYPES = {
   pdf: 'application/pdf',
 } as const;
 
-export type ExportFormat = keyof typeof MIME_TYPES;
-
-export interface ExportFile {
+interface ExportFile {
   /** Without an extension. Any run of characters other than ASCII letters and digits becomes a hyphen. */
   baseName: string;
-  format: ExportFormat;
+  format: keyof typeof MIME_TYPES;
   /** HTML for a PDF, otherwise the file's text. */
   content: string;
 }

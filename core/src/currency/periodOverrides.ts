@@ -32,3 +32,17 @@ export function computeProratedAmount(
     (requiredAmount * availableMonthCount) / PERIOD_MONTH_COUNTS[kind],
   );
 }
+
+/** Returns the available month count that prorates to `amount`, or that of the whole period. */
+export function inferAvailableMonthCount(
+  rule: PeriodRule,
+  amount: number,
+): number {
+  const periodMonthCount = PERIOD_MONTH_COUNTS[rule.kind];
+  const monthCount = Math.floor(
+    (amount * periodMonthCount) / rule.requiredAmount,
+  );
+  return computeProratedAmount(rule, monthCount) === amount
+    ? Math.min(monthCount, periodMonthCount)
+    : periodMonthCount;
+}

@@ -64,7 +64,7 @@ export function useSignInForm(
   const account = useLogbook(state => state.account);
   const [isSwitchPending, setIsSwitchPending] = useState(false);
 
-  function leaveForm() {
+  function closeForm() {
     if (!logbook.getState().profile) {
       // That screen shows the first sync until the account's profile arrives.
       navigation.navigate('SignIn', undefined, {pop: true});
@@ -94,7 +94,7 @@ export function useSignInForm(
     if (mode === 'login') {
       showToast(t('account.form.success'));
     }
-    leaveForm();
+    closeForm();
   }
 
   const requestForm = useRequestForm({

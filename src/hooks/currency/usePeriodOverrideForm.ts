@@ -1,5 +1,6 @@
 import {
   computeProratedAmount,
+  inferAvailableMonthCount,
   PERIOD_MONTH_COUNTS,
   periodOverrideSchema,
   type PeriodResult,
@@ -17,17 +18,6 @@ function createFormSchema(periodMonthCount: number) {
     .extend({monthCount: z.int().min(0).max(periodMonthCount)});
 }
 
-/** The month count is not stored. Returns the one that yields `amount`, or the whole period. */
-function inferMonthCount(rule: PeriodRule, amount: number): number {
-  const periodMonthCount = PERIOD_MONTH_COUNTS[rule.kind];
-  const monthCount = Math.floor(
-    (amount * periodMonthCount) / rule.requiredAmount,
-  );
-  return computeProratedAmount(rule, monthCount) === amount
-    ? Math.min(monthCount, periodMonthCount)
-    : periodMonthCount;
-}
-
 export function usePeriodOverrideForm(
   rule: PeriodRule,
   result: PeriodResult,
@@ -39,7 +29,7 @@ export function usePeriodOverrideForm(
     mode: 'onChange',
     resolver: zodResolver(createFormSchema(periodMonthCount)),
     defaultValues: {
-      monthCount: inferMonthCount(rule, result.requiredAmount),
+      monthCount: inferAvailableMonthCount(rule, result.requiredAmount),
       requiredAmount: result.requiredAmount,
       note: result.override?.note ?? '',
     },

@@ -13,13 +13,13 @@ import {waitForNextFrame} from '../waitForNextFrame';
 import {runInTimeSlices} from './runInTimeSlices';
 
 export interface ImportFile {
-  /** New for each pick, so that answers never carry over to another file. */
+  /** New for each pick, so that the review of each file starts with default options. */
   id: string;
   name: string;
   table: ImportTable;
 }
 
-/** Picks and reads a file. Cancelling, or picking a file that is refused, keeps the current one. */
+/** Picks and reads a file. Cancelling, or picking a file that is rejected, keeps the current one. */
 export function useImportFile() {
   const {filePicker} = useRuntime().services;
   const [file, setFile] = useState<ImportFile | null>(null);

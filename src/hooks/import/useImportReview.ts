@@ -73,9 +73,9 @@ export function useImportReview(
     );
   });
 
-  const hasAnswers =
+  const hasEdits =
     options !== initialOptions || decisions !== DEFAULT_IMPORT_DECISIONS;
-  const {dialogProps} = useDiscardGuard(hasAnswers && !confirmAction.isBusy);
+  const {dialogProps} = useDiscardGuard(hasEdits && !confirmAction.isBusy);
 
   return {
     file,

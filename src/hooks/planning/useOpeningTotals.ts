@@ -1,7 +1,7 @@
+import {useAirframeOptions} from '@hooks/useAirframeOptions';
 import {
   computeCareerDuration,
   createDefaultOpeningTotal,
-  getAirframeName,
   getTotalTenths,
   sumDurations,
   type OpeningTotalDraft,
@@ -18,8 +18,6 @@ export interface AirframeTotal {
 }
 
 export function useOpeningTotals() {
-  const airframes = useLogbook(state => state.airframes);
-  const airframeNames = useLogbook(state => state.airframeNames);
   const flights = useLogbook(state => state.flights);
   const openingTotals = useLogbook(state => state.openingTotals);
   const context = useCurrencyContext();
@@ -29,18 +27,21 @@ export function useOpeningTotals() {
     [flights, openingTotals],
   );
   // A deleted airframe keeps its opening total, which must stay editable.
-  const airframeIds = new Set([
-    ...airframes.map(({id}) => id),
-    ...openingTotals.map(({airframeId}) => airframeId),
-  ]);
-  const airframeTotals = [...airframeIds].map((id): AirframeTotal => {
-    const savedTotal = openingTotals.find(({airframeId}) => airframeId === id);
-    return {
-      airframeName: getAirframeName(airframeNames, id),
-      openingTotal: savedTotal ?? createDefaultOpeningTotal(id, context),
-      isSaved: savedTotal !== undefined,
-    };
-  });
+  const airframeOptions = useAirframeOptions(
+    openingTotals.map(({airframeId}) => airframeId),
+  );
+  const airframeTotals = airframeOptions.map(
+    ({value: id, label}): AirframeTotal => {
+      const savedTotal = openingTotals.find(
+        ({airframeId}) => airframeId === id,
+      );
+      return {
+        airframeName: label,
+        openingTotal: savedTotal ?? createDefaultOpeningTotal(id, context),
+        isSaved: savedTotal !== undefined,
+      };
+    },
+  );
 
   return {
     airframeTotals,

@@ -7,7 +7,7 @@ import {t} from '@i18n/i18n';
 import {deleteAirframe, renameAirframe} from '@store/airframeActions';
 import type {LiveRecords} from '@store/logbookState';
 import {useState} from 'react';
-import {useAirframeNameForm} from './useAirframeNameForm';
+import {useAirframeNameForm} from '@hooks/useAirframeNameForm';
 
 /** A deleted airframe is in use while it has flights or an opening total. */
 function isAirframeInUse(

@@ -1,4 +1,4 @@
-import {findOrphanedOverrides, getAirframeName} from '@bladetime/core';
+import {getAirframeName, hasNewlyOrphanedOverride} from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useDiscardGuard} from '@hooks/useDiscardGuard';
@@ -11,21 +11,13 @@ import {saveProfile} from '@store/profileActions';
 import {useState} from 'react';
 import {useProfileForm} from './useProfileForm';
 
-/** Returns the names of the rules with an override that applies under `oldMonth` but not `newMonth`. */
 function listAffectedRuleNames(
   {rules, airframeNames}: LiveRecords,
   oldMonth: number,
   newMonth: number,
 ): string[] {
   return rules
-    .filter(rule => {
-      const orphanedStarts = findOrphanedOverrides(rule, oldMonth).map(
-        ({periodStart}) => periodStart,
-      );
-      return findOrphanedOverrides(rule, newMonth).some(
-        ({periodStart}) => !orphanedStarts.includes(periodStart),
-      );
-    })
+    .filter(rule => hasNewlyOrphanedOverride(rule, oldMonth, newMonth))
     .map(
       rule => `${getAirframeName(airframeNames, rule.airframeId)} ${rule.name}`,
     );

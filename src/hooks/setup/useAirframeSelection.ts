@@ -1,9 +1,10 @@
+import {toggleValue} from '@hooks/toggleValue';
 import {
   deriveAirframeId,
   MAX_AIRFRAME_NAME_LENGTH,
   type Airframe,
 } from '@bladetime/core';
-import {useAirframeNameForm} from '@hooks/settings/useAirframeNameForm';
+import {useAirframeNameForm} from '@hooks/useAirframeNameForm';
 import {t} from '@i18n/i18n';
 import {useState} from 'react';
 
@@ -37,11 +38,7 @@ export function useAirframeSelection(existingAirframes: readonly Airframe[]) {
 
   function toggleName(name: string) {
     form.clearErrors();
-    setNames(
-      names.includes(name)
-        ? names.filter(other => other !== name)
-        : [...names, name],
-    );
+    setNames(toggleValue(names, name));
   }
 
   function addTypedName(onAdded?: () => void) {

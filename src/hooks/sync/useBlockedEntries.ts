@@ -4,7 +4,7 @@ import {useRuntime} from '@hooks/useRuntime';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {selectUnsyncedEntries} from '@sync/syncEntries';
 
-/** The conflicts and rejected records, with the actions that lead to settling them. */
+/** The conflicts and rejected records, with the actions that open their prompt or editor. */
 export function useBlockedEntries() {
   const {syncStore} = useRuntime();
   const navigation = useStackNavigation();

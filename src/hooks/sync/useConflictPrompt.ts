@@ -9,7 +9,7 @@ import {selectUnsyncedEntries} from '@sync/syncEntries';
 import {useState} from 'react';
 import {useSyncStore} from './useSyncStore';
 
-/** The next conflict appears under the same buttons, so a double tap would decide it unseen. */
+/** The next conflict appears under the same buttons, so a double tap would resolve it too. */
 const DOUBLE_TAP_WINDOW_MS = 400;
 
 /** Offers each conflict that was not postponed, one at a time. */
@@ -19,8 +19,8 @@ export function useConflictPrompt() {
   const {conflicts} = useLogbook(selectUnsyncedEntries);
   const postponedConflicts = useSyncStore(state => state.postponedConflicts);
   const hasOpenModal = useHasOpenModal();
-  const isRecoveryCodeSettled = useSyncStore(
-    state => state.sessionStatus !== 'restoring' && !state.recoveryCode,
+  const mayShowRecoveryCode = useSyncStore(
+    state => state.sessionStatus === 'restoring' || state.recoveryCode !== null,
   );
   const [isVisible, setIsVisible] = useState(false);
   const [shouldApplyToAll, setShouldApplyToAll] = useState(false);
@@ -31,7 +31,7 @@ export function useConflictPrompt() {
   const [conflict] = openConflicts;
 
   // iOS cannot present a modal beside another, so the prompt waits until none is open.
-  if (conflict && !isVisible && !hasOpenModal && isRecoveryCodeSettled) {
+  if (conflict && !isVisible && !hasOpenModal && !mayShowRecoveryCode) {
     setIsVisible(true);
     setShouldApplyToAll(false);
   } else if (!conflict && isVisible) {
@@ -39,11 +39,11 @@ export function useConflictPrompt() {
   }
 
   const keepVersion = useAsyncAction(async (side: ConflictSide) => {
-    const chosenConflicts = shouldApplyToAll
+    const selectedConflicts = shouldApplyToAll
       ? openConflicts
       : openConflicts.slice(0, 1);
-    await resolveConflicts(logbook, chosenConflicts, side);
-    showToast(t('account.conflict.success', {count: chosenConflicts.length}));
+    await resolveConflicts(logbook, selectedConflicts, side);
+    showToast(t('account.conflict.success', {count: selectedConflicts.length}));
     await new Promise<void>(resolve =>
       setTimeout(resolve, DOUBLE_TAP_WINDOW_MS),
     );

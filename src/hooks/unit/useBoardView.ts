@@ -1,3 +1,4 @@
+import {toggleValue} from '@hooks/toggleValue';
 import {
   evaluateBoard,
   type BoardEvaluation,
@@ -67,11 +68,7 @@ export function useBoardView(board: FetchedBoard) {
     setDate,
     updateSelection,
     toggleStatus: (status: StatusColor) =>
-      updateSelection({
-        statuses: statuses.includes(status)
-          ? statuses.filter(selected => selected !== status)
-          : [...statuses, status],
-      }),
+      updateSelection({statuses: toggleValue(statuses, status)}),
     clearSelection: () => setSelection(EMPTY_SELECTION),
   };
 }

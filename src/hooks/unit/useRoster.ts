@@ -40,7 +40,7 @@ export function useRoster(unitId: string) {
   const loadStatus: LoadStatus = {
     isLoading,
     errorMessage: error === null ? null : describeUnitError(error),
-    // After a refusal, only a sync can correct the stored role.
+    // After a `forbidden` response, only a sync can correct the stored role.
     retry: hasErrorCode(error, 'forbidden')
       ? () => syncEngine.requestSync()
       : refreshRoster,

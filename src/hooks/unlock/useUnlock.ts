@@ -24,7 +24,7 @@ export function useUnlock() {
       return;
     }
     showToast(t(`unlock.outcome.${outcome}`));
-    // The store can answer after the user has left this screen.
+    // The store can respond after the user has left this screen.
     if (navigation.isFocused()) {
       navigation.goBack();
     }

@@ -44,7 +44,7 @@ function formatPeriodStep({rule, item, today}: CurrencyDetail): string | null {
     : t('currency.step.periodShort', values);
 }
 
-/** Says what to fly by when. Returns null for a period that is met. */
+/** Returns the amount to fly and its due date; null for a period that is met. */
 export function formatNextStep(detail: CurrencyDetail): string | null {
   return detail.nextStep
     ? listRollingSteps(detail, detail.nextStep).filter(Boolean).join(' ')

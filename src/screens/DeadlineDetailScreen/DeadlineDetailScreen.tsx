@@ -23,7 +23,7 @@ export function DeadlineDetailScreen() {
   const editor = useRecordModal<Deadline>();
   const doneDialog = useRecordModal<Deadline>();
 
-  function leaveIfDeleted() {
+  function goBackIfDeleted() {
     if (!entry) {
       navigation.goBack();
     }
@@ -72,7 +72,7 @@ export function DeadlineDetailScreen() {
           isVisible={editor.isVisible}
           deadline={editor.record}
           onClose={editor.close}
-          onHidden={leaveIfDeleted}
+          onHidden={goBackIfDeleted}
         />
       )}
       {doneDialog.record && (
@@ -80,7 +80,7 @@ export function DeadlineDetailScreen() {
           isVisible={doneDialog.isVisible}
           deadline={doneDialog.record}
           onClose={doneDialog.close}
-          onHidden={leaveIfDeleted}
+          onHidden={goBackIfDeleted}
         />
       )}
     </ScrollScreen>

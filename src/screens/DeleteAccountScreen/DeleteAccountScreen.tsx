@@ -15,7 +15,7 @@ import {useTranslation} from 'react-i18next';
 
 export function DeleteAccountScreen() {
   const {t} = useTranslation();
-  const exportBackup = useBackupExport();
+  const backupExport = useBackupExport();
   const {
     form,
     submit,
@@ -56,8 +56,8 @@ export function DeleteAccountScreen() {
         <ListRow
           icon={faFileExport}
           title={t('account.exportBackup')}
-          disabled={exportBackup.isBusy}
-          onPress={exportBackup.run}
+          disabled={backupExport.isBusy}
+          onPress={backupExport.run}
         />
       </ListCard>
       <PasswordField

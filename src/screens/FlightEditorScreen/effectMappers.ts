@@ -11,7 +11,7 @@ import {t} from '@i18n/i18n';
 import {formatProgress, formatShortfall} from '@screens/shared/ruleMappers';
 import type {Tone} from '@theme/colors';
 
-/** In display order: a warning must not be hidden behind good news. */
+/** In display order. Warnings come first, because the summary shows only one message. */
 const MESSAGE_KEYS = [
   'lapseEnded',
   'leftShort',
@@ -25,7 +25,7 @@ const MESSAGE_KEYS = [
 
 type MessageKey = (typeof MESSAGE_KEYS)[number];
 
-export interface EffectMessage {
+interface EffectMessage {
   tone: Tone;
   text: string;
 }

@@ -8,7 +8,10 @@ import {
   type FlightMonth,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
-import {listDurationLabels} from '@screens/shared/durationMappers';
+import {
+  getHeadlineTenths,
+  listDurationLabels,
+} from '@screens/shared/durationMappers';
 
 /** A month's header, or one of its flights. */
 export type FlightListItem = FlightMonth | Flight;
@@ -37,7 +40,7 @@ export function formatMonthSubtotal({
   ]);
 }
 
-export function toFlightRowContent(flight: Flight, airframeName: string) {
+export function mapFlightRow(flight: Flight, airframeName: string) {
   const {durationTenths} = flight;
   const totalTenths = getTotalTenths(durationTenths);
   const isSimulatorOnly = totalTenths === 0;
@@ -49,7 +52,7 @@ export function toFlightRowContent(flight: Flight, airframeName: string) {
   return {
     title: joinTextParts(titleParts),
     detail: joinTextParts(detailParts),
-    tenths: isSimulatorOnly ? durationTenths.simulator : totalTenths,
+    tenths: getHeadlineTenths(durationTenths),
     isSimulatorOnly,
     accessibilityLabel: [
       formatDate(flight.date),

@@ -1,4 +1,4 @@
-import {getAirframeName} from '@bladetime/core';
+import {useAirframeOptions} from '@hooks/useAirframeOptions';
 import {DropdownChip} from '@components/organisms/DropdownChip';
 import {useLogbook} from '@hooks/useLogbook';
 import {useMemo} from 'react';
@@ -13,26 +13,20 @@ interface AirframeFilterChipProps {
 /** Offers every live airframe, and every deleted one that still has flights. */
 export function AirframeFilterChip({value, onChange}: AirframeFilterChipProps) {
   const {t} = useTranslation();
-  const airframes = useLogbook(state => state.airframes);
-  const airframeNames = useLogbook(state => state.airframeNames);
   const flights = useLogbook(state => state.flights);
-
-  const options = useMemo(() => {
-    const airframeIds = new Set(airframes.map(airframe => airframe.id));
-    flights.forEach(flight => airframeIds.add(flight.airframeId));
-    return [
-      {value: null, label: t('common.allAirframes')},
-      ...[...airframeIds].map(id => ({
-        value: id,
-        label: getAirframeName(airframeNames, id),
-      })),
-    ];
-  }, [airframes, airframeNames, flights, t]);
+  const flownAirframeIds = useMemo(
+    () => [...new Set(flights.map(flight => flight.airframeId))],
+    [flights],
+  );
+  const airframeOptions = useAirframeOptions(flownAirframeIds);
 
   return (
     <DropdownChip
       title={t('common.airframe')}
-      options={options}
+      options={[
+        {value: null, label: t('common.allAirframes')},
+        ...airframeOptions,
+      ]}
       value={value}
       isActive={value !== null}
       onChange={onChange}

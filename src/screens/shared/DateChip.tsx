@@ -23,7 +23,7 @@ export function DateChip({
   ...pickerProps
 }: DateChipProps) {
   const {DatePicker} = useRuntime().services;
-  const [isOpen, setIsOpen] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const chipLabel = label ?? formatDate(pickerProps.value);
   return (
     <>
@@ -33,15 +33,15 @@ export function DateChip({
         icon={faCalendar}
         isDropdown
         isSelected={isSelected}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsPickerVisible(true)}
       />
       <DatePicker
-        isVisible={isOpen}
+        isVisible={isPickerVisible}
         onSelect={date => {
-          setIsOpen(false);
+          setIsPickerVisible(false);
           onChange(date);
         }}
-        onCancel={() => setIsOpen(false)}
+        onCancel={() => setIsPickerVisible(false)}
         {...pickerProps}
       />
     </>

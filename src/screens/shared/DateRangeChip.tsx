@@ -29,7 +29,7 @@ export function DateRangeChip({value, isActive, onChange}: DateRangeChipProps) {
   const {t} = useTranslation();
   const today = useToday();
   const {periodStartMonth} = useProfile();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const options = useMemo(
     () => buildDateRangeOptions(today, periodStartMonth),
     [today, periodStartMonth],
@@ -49,22 +49,22 @@ export function DateRangeChip({value, isActive, onChange}: DateRangeChipProps) {
         icon={faCalendar}
         isDropdown
         isSelected={isActive}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={title}
         options={options}
         value={selectedOption?.value}
         onSelect={onChange}
-        onClose={() => setIsOpen(false)}>
+        onClose={() => setIsSheetVisible(false)}>
         <CustomRangeForm
           initialRange={
             value ?? {start: getMonthRange(today).start, end: today}
           }
           onApply={range => {
             onChange(range);
-            setIsOpen(false);
+            setIsSheetVisible(false);
           }}
         />
       </OptionSheet>

@@ -1,5 +1,6 @@
 import {
   formatHours,
+  getTotalTenths,
   TIME_CATEGORIES,
   type DurationTenths,
 } from '@bladetime/core';
@@ -12,4 +13,9 @@ export function listDurationLabels(duration: DurationTenths): string[] {
     category =>
       `${t(`common.categoryShort.${category}`)}\u00a0${formatHours(duration[category])}`,
   );
+}
+
+/** Returns the total, or the simulator time of a simulator session. */
+export function getHeadlineTenths(duration: DurationTenths): number {
+  return getTotalTenths(duration) || duration.simulator;
 }

@@ -27,7 +27,7 @@ import {
 /** A readiness item, or a snapshot item, which has no `missedAmount`. */
 export type DisplayItem = SnapshotItem & {missedAmount?: number};
 
-export interface ItemStatusView {
+interface ItemStatusView {
   status: StatusColor;
   /** "20 days", "Met", "Lapsed" */
   badgeLabel: string;

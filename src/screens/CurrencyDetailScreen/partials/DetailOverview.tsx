@@ -14,7 +14,7 @@ import {OrphanedOverrideCallout} from './OrphanedOverrideCallout';
 import {PeriodList} from './PeriodList';
 import {StatusCard} from './StatusCard';
 
-/** Everything above the flights that count. */
+/** The header of the list of counted flights. */
 export function DetailOverview({detail}: {detail: CurrencyDetail}) {
   const {t} = useTranslation();
   const {rule, item, range, periodHistory, today} = detail;

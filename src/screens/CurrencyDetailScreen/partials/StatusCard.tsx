@@ -1,3 +1,4 @@
+import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {Divider} from '@components/atoms/Divider';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Column, Row} from '@components/atoms/Stack';
@@ -8,7 +9,6 @@ import {SummaryCard} from '@components/molecules/SummaryCard';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
 import {formatRequirement} from '@screens/shared/ruleMappers';
 import {mapItemStatus} from '@screens/shared/statusMappers';
-import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 import {mapHeadline, mapStats} from '../mappers';
 import {mapTimeline} from '../timelineMappers';
@@ -16,10 +16,8 @@ import {Timeline} from './Timeline';
 
 export function StatusCard({detail}: {detail: CurrencyDetail}) {
   const {t} = useTranslation();
-  const headlineVariant = useIsCompact() ? 'figure' : 'display';
   const {rule, item, today} = detail;
   const {status, badgeLabel, progress} = mapItemStatus(item, today);
-  const headline = mapHeadline(detail);
   const timeline = mapTimeline(detail);
   // The headline already has the day count, so the badge has the status word instead.
   const isDayCountBadge =
@@ -39,10 +37,7 @@ export function StatusCard({detail}: {detail: CurrencyDetail}) {
             label={isDayCountBadge ? t(`common.status.${status}`) : badgeLabel}
           />
         </Row>
-        <Text variant={headlineVariant}>{headline.title}</Text>
-        <Text variant="caption" isSecondary>
-          {headline.subtitle}
-        </Text>
+        <StatusHeadline {...mapHeadline(detail)} />
       </Column>
       {timeline && <Timeline timeline={timeline} today={today} />}
       {progress && (

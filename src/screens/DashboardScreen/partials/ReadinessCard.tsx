@@ -1,3 +1,4 @@
+import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import type {CalendarDate, HourTotals, ReadinessItem} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
 import {Chip} from '@components/atoms/Chip';
@@ -10,7 +11,6 @@ import {faCalendarDays} from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {spacing} from '@theme/tokens';
-import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatReadinessHeadline, formatReadinessSummary} from '../mappers';
@@ -30,7 +30,6 @@ export function ReadinessCard({
 }: ReadinessCardProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const headlineVariant = useIsCompact() ? 'figure' : 'display';
   return (
     <SummaryCard>
       <Row justify="space-between" isWrapping style={styles.header}>
@@ -44,16 +43,18 @@ export function ReadinessCard({
         />
       </Row>
       <Column accessible gap="xs">
-        <Text variant={headlineVariant}>
-          {needsFirstFlight
-            ? t('currency.readiness.noFlights')
-            : formatReadinessHeadline(items)}
-        </Text>
-        <Text variant="caption" isSecondary>
-          {needsFirstFlight
-            ? t('currency.readiness.firstFlightSummary')
-            : formatReadinessSummary(items, today)}
-        </Text>
+        <StatusHeadline
+          title={
+            needsFirstFlight
+              ? t('currency.readiness.noFlights')
+              : formatReadinessHeadline(items)
+          }
+          subtitle={
+            needsFirstFlight
+              ? t('currency.readiness.firstFlightSummary')
+              : formatReadinessSummary(items, today)
+          }
+        />
       </Column>
       {needsFirstFlight && (
         <Button
@@ -80,7 +81,7 @@ export function ReadinessCard({
   );
 }
 
-// Absorbs the empty part of the chip's touch target.
 const styles = StyleSheet.create({
+  // The negative margins offset the padding of the chip's touch target.
   header: {marginTop: -spacing.sm, marginBottom: -spacing.md},
 });

@@ -1,3 +1,4 @@
+import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {countDaysBetween, formatDate} from '@bladetime/core';
 import {Column, Row} from '@components/atoms/Stack';
 import {StatusBadge} from '@components/atoms/StatusBadge';
@@ -5,13 +6,11 @@ import {Text} from '@components/atoms/Text';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import type {DeadlineEntry} from '@hooks/planning/useDeadlineEntries';
 import {useToday} from '@hooks/useToday';
-import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 export function DeadlineStatusCard({deadline, item}: DeadlineEntry) {
   const {t} = useTranslation();
-  const headlineVariant = useIsCompact() ? 'figure' : 'display';
   const dayCount = countDaysBetween(useToday(), deadline.dueDate);
   const date = formatDate(deadline.dueDate, 'fullWithWeekday');
   const isLapsed = item.status === 'red';
@@ -31,16 +30,18 @@ export function DeadlineStatusCard({deadline, item}: DeadlineEntry) {
         />
       </Row>
       <Column accessible gap="xs">
-        <Text variant={headlineVariant}>
-          {isLapsed
-            ? t('currency.detail.daysOverdue', {count: -dayCount})
-            : t('currency.detail.daysLeft', {count: dayCount})}
-        </Text>
-        <Text variant="caption" isSecondary>
-          {isLapsed
-            ? t('currency.item.wasDue', {date})
-            : t('currency.detail.currentThrough', {date})}
-        </Text>
+        <StatusHeadline
+          title={
+            isLapsed
+              ? t('currency.detail.daysOverdue', {count: -dayCount})
+              : t('currency.detail.daysLeft', {count: dayCount})
+          }
+          subtitle={
+            isLapsed
+              ? t('currency.item.wasDue', {date})
+              : t('currency.detail.currentThrough', {date})
+          }
+        />
       </Column>
     </SummaryCard>
   );

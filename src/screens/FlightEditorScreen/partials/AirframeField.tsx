@@ -42,5 +42,5 @@ export function AirframeField({control}: {control: FlightFormControl}) {
   );
 }
 
-// Absorbs the empty part of the chips' touch targets.
+// The negative margin offsets the padding of the chips' touch targets.
 const styles = StyleSheet.create({field: {marginVertical: -spacing.xs}});

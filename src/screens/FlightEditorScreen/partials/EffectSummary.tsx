@@ -30,7 +30,7 @@ export function EffectSummary({control, openedFlight}: EffectSummaryProps) {
   const airframeNames = useLogbook(state => state.airframeNames);
   const airframeId = useWatch({control, name: 'airframeId'});
   const effects = useFlightEffects(control, openedFlight);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!effects) {
     return null;
   }
@@ -45,7 +45,7 @@ export function EffectSummary({control, openedFlight}: EffectSummaryProps) {
     <>
       <Touchable
         aria-live="polite"
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
         style={styles.summary}>
         <Row gap="sm" justify="center">
           <Icon icon={TONE_ICONS[headline.tone]} color={color} />
@@ -62,10 +62,10 @@ export function EffectSummary({control, openedFlight}: EffectSummaryProps) {
         </Row>
       </Touchable>
       <Sheet
-        isVisible={isSheetOpen}
+        isVisible={isSheetVisible}
         title={t('flights.effects.title')}
         subtitle={t('flights.effects.subtitle')}
-        onClose={() => setIsSheetOpen(false)}>
+        onClose={() => setIsSheetVisible(false)}>
         {[headline, ...otherMessages].map(({tone, text}) => (
           <Callout key={`${tone}/${text}`} tone={tone} message={text} />
         ))}

@@ -7,7 +7,7 @@ import {createThemedStyles} from '@theme/theme';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {toFlightRowContent} from '../mappers';
+import {mapFlightRow} from '../mappers';
 
 interface FlightRowProps {
   flight: Flight;
@@ -22,7 +22,7 @@ export function FlightRow({flight, onPress, onDelete}: FlightRowProps) {
   const airframeName = useLogbook(state =>
     getAirframeName(state.airframeNames, flight.airframeId),
   );
-  const content = toFlightRowContent(flight, airframeName);
+  const content = mapFlightRow(flight, airframeName);
   return (
     <View style={styles.background}>
       <Touchable
@@ -55,5 +55,4 @@ const useStyles = createThemedStyles(colors => ({
   // Stays opaque over the delete action while the row is pressed.
   background: {backgroundColor: colors.surface},
   row: {paddingHorizontal: spacing.lg},
-  summary: {paddingVertical: spacing.xs},
 }));

@@ -1,3 +1,4 @@
+import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {
   addCalendarDays,
   addCalendarMonths,
@@ -9,7 +10,6 @@ import {Text} from '@components/atoms/Text';
 import {RadioChips} from '@components/molecules/RadioChips';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {DateChip} from '@screens/shared/DateChip';
-import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 import {formatForecastHeadline, formatForecastSummary} from '../mappers';
 import {ForecastChart} from './ForecastChart';
@@ -24,7 +24,6 @@ interface ForecastCardProps {
 
 export function ForecastCard({forecast, onDateChange}: ForecastCardProps) {
   const {t} = useTranslation();
-  const isCompact = useIsCompact();
   const {today, resumeDate} = forecast;
   return (
     <SummaryCard hasWatermark={false}>
@@ -42,12 +41,10 @@ export function ForecastCard({forecast, onDateChange}: ForecastCardProps) {
           />
         </Row>
         <Column accessible aria-live="polite" gap="xs">
-          <Text variant={isCompact ? 'figure' : 'display'}>
-            {formatForecastHeadline(forecast)}
-          </Text>
-          <Text variant="caption" isSecondary>
-            {formatForecastSummary(forecast)}
-          </Text>
+          <StatusHeadline
+            title={formatForecastHeadline(forecast)}
+            subtitle={formatForecastSummary(forecast)}
+          />
         </Column>
       </Column>
       <ForecastChart forecast={forecast} />

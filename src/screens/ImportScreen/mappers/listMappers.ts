@@ -11,7 +11,7 @@ import type {
 } from '@bladetime/core';
 import type {PlannedImport} from '@hooks/import/useImportReview';
 
-/** A collapsed section is short enough to leave the totals under it within reach. */
+/** A collapsed section keeps the totals under it near the top of the list. */
 const COLLAPSED_ITEM_COUNT = 3;
 
 export type RowFilter = 'ready' | 'duplicates' | 'errors';
@@ -31,7 +31,7 @@ export type PreviewItem =
   | {type: 'duplicateHint'}
   | {type: 'showAll'; section: ListSection; count: number};
 
-/** Opens on the rows that need attention most. */
+/** Returns the filter with the highest priority: conflicts, then errors. */
 export function getInitialFilter(preview: ImportPreview): RowFilter {
   const {candidates, conflicts, duplicates, rejectedRows} = preview;
   if (conflicts.length > 0) {

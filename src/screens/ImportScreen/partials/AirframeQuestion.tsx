@@ -1,20 +1,13 @@
-import {
-  airframeNameSchema,
-  formatAirframeName,
-  MAX_AIRFRAME_NAME_LENGTH,
-} from '@bladetime/core';
+import {ControlledTextField} from '@screens/shared/ControlledTextField';
+import {useAirframeNameForm} from '@hooks/useAirframeNameForm';
+import {MAX_AIRFRAME_NAME_LENGTH} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
 import type {IconDefinition} from '@components/atoms/Icon';
-import {TextField} from '@components/molecules/TextField';
 import {OptionSheet} from '@components/organisms/OptionSheet';
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
 import {QuestionRow} from './QuestionRow';
-
-const formSchema = z.object({name: z.string().trim().pipe(airframeNameSchema)});
 
 interface AirframeQuestionProps {
   icon: IconDefinition;
@@ -33,15 +26,12 @@ export function AirframeQuestion({
   onChange,
 }: AirframeQuestionProps) {
   const {t} = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const {control, handleSubmit, reset} = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: {name: ''},
-  });
-  const {field, fieldState} = useController({control, name: 'name'});
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const {control, handleSubmit, reset} = useAirframeNameForm();
+  const typedName = useWatch({control, name: 'name'});
   const submitName = handleSubmit(({name}) => {
-    onChange(formatAirframeName(name));
-    setIsOpen(false);
+    onChange(name);
+    setIsSheetVisible(false);
     reset();
   });
 
@@ -51,39 +41,34 @@ export function AirframeQuestion({
         icon={icon}
         title={title}
         answer={value}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={title}
         options={airframeNames.map(name => ({value: name, label: name}))}
         value={value}
         onSelect={onChange}
-        onClose={() => setIsOpen(false)}>
-        <TextField
+        onClose={() => setIsSheetVisible(false)}>
+        <ControlledTextField
+          control={control}
+          name="name"
           label={t(
             airframeNames.length > 0
               ? 'import.questions.otherAirframe'
               : 'common.airframe',
           )}
           placeholder={t('import.questions.airframePlaceholder')}
-          value={field.value}
-          error={
-            fieldState.error &&
-            t('import.questions.airframeInvalid', {
-              max: MAX_AIRFRAME_NAME_LENGTH,
-            })
-          }
+          invalidMessage={t('import.questions.airframeInvalid', {
+            max: MAX_AIRFRAME_NAME_LENGTH,
+          })}
           maxLength={MAX_AIRFRAME_NAME_LENGTH}
           autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
-          onChangeText={field.onChange}
+
           onSubmitEditing={() => submitName()}
         />
         <Button
-          variant={field.value ? 'primary' : 'secondary'}
+          variant={typedName ? 'primary' : 'secondary'}
           label={t('import.questions.useAirframe')}
           onPress={submitName}
         />

@@ -1,3 +1,4 @@
+import {getHeadlineTenths} from '@screens/shared/durationMappers';
 import {joinTextParts} from '@screens/shared/textMappers';
 import {formatDate, type ImportCandidate} from '@bladetime/core';
 import {Hours} from '@components/atoms/Hours';
@@ -6,7 +7,7 @@ import {Text} from '@components/atoms/Text';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {describeFlight, getHeadlineTenths} from '../mappers/flightMappers';
+import {describeFlight} from '../mappers/flightMappers';
 
 interface CandidateRowProps {
   candidate: ImportCandidate;

@@ -34,7 +34,7 @@ export function ColumnMappingSheet({
   const {mapping} = review.options;
   const columns = useMemo(() => describeColumns(file.table), [file.table]);
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const [isFieldSheetOpen, setIsFieldSheetOpen] = useState(false);
+  const [isFieldSheetVisible, setIsFieldSheetVisible] = useState(false);
 
   return (
     <Sheet
@@ -66,13 +66,13 @@ export function ColumnMappingSheet({
             value={getFieldLabel(mapping[columnIndex])}
             onPress={() => {
               setSelectedIndex(columnIndex);
-              setIsFieldSheetOpen(true);
+              setIsFieldSheetVisible(true);
             }}
           />
         ))}
       </DividedList>
       <OptionSheet
-        isVisible={isFieldSheetOpen}
+        isVisible={isFieldSheetVisible}
         title={columns[selectedIndex]?.title ?? ''}
         subtitle={columns[selectedIndex]?.sample}
         options={buildFieldOptions()}
@@ -80,7 +80,7 @@ export function ColumnMappingSheet({
         onSelect={field =>
           updateOptions({mapping: remapColumn(mapping, selectedIndex, field)})
         }
-        onClose={() => setIsFieldSheetOpen(false)}
+        onClose={() => setIsFieldSheetVisible(false)}
       />
     </Sheet>
   );

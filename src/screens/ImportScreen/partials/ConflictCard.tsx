@@ -1,3 +1,4 @@
+import {getHeadlineTenths} from '@screens/shared/durationMappers';
 import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatDate,
@@ -18,7 +19,7 @@ import {useLogbook} from '@hooks/useLogbook';
 import {createThemedStyles} from '@theme/theme';
 import {radius, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
-import {describeFlight, getHeadlineTenths} from '../mappers/flightMappers';
+import {describeFlight} from '../mappers/flightMappers';
 import {ResolutionControl} from './ResolutionControl';
 
 interface ConflictCardProps {

@@ -21,7 +21,7 @@ export function DateOrderQuestion({
   onChange,
 }: DateOrderQuestionProps) {
   const {t} = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const formatExample = (dateOrder: DateOrder) =>
     t('import.questions.dateExample', {
       text: ambiguousDate.text,
@@ -35,10 +35,10 @@ export function DateOrderQuestion({
         title={t(`import.questions.dateReading.${value}`)}
         answer={formatExample(value)}
         isAssumed={isAssumed}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={t('import.questions.dateOrder')}
         subtitle={t('import.questions.dateOrderHint')}
         options={DATE_ORDERS.map(dateOrder => ({
@@ -48,7 +48,7 @@ export function DateOrderQuestion({
         }))}
         value={value}
         onSelect={onChange}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

@@ -15,7 +15,7 @@ interface PersonQuestionProps {
 
 export function PersonQuestion({people, review}: PersonQuestionProps) {
   const {t} = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {person, includesEveryPerson} = review.options;
   const title = t('import.questions.person');
   const everyPersonLabel = t('import.questions.everyPerson');
@@ -26,10 +26,10 @@ export function PersonQuestion({people, review}: PersonQuestionProps) {
         icon={faUser}
         title={title}
         answer={includesEveryPerson ? everyPersonLabel : person}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet<string | null>
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={title}
         subtitle={t('import.questions.personHint', {count: people.length})}
         options={[
@@ -45,7 +45,7 @@ export function PersonQuestion({people, review}: PersonQuestionProps) {
             includesEveryPerson: name === null,
           })
         }
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

@@ -33,9 +33,9 @@ export function PreviewList({
   onOpenMapping,
 }: PreviewListProps) {
   const {t} = useTranslation();
-  const [chosenFilter, setChosenFilter] = useState<RowFilter>();
+  const [selectedFilter, setSelectedFilter] = useState<RowFilter>();
   const [expandedSections, setExpandedSections] = useState<ListSection[]>([]);
-  const filter = chosenFilter ?? getInitialFilter(plannedImport.preview);
+  const filter = selectedFilter ?? getInitialFilter(plannedImport.preview);
   const conflictCount = plannedImport.preview.conflicts.length;
   const items = useMemo(
     () => buildPreviewItems(plannedImport, filter, expandedSections),
@@ -43,7 +43,7 @@ export function PreviewList({
   );
 
   function selectFilter(nextFilter: RowFilter) {
-    setChosenFilter(nextFilter);
+    setSelectedFilter(nextFilter);
     setExpandedSections([]);
   }
 

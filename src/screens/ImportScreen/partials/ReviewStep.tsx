@@ -45,8 +45,8 @@ export function ReviewStep({
   const review = useImportReview(file, onImported);
   const {plannedImport, mappingError} = review;
   const isSaving = review.saveFraction !== null;
-  const [isMappingOpen, setIsMappingOpen] = useState(false);
-  const openMapping = () => setIsMappingOpen(true);
+  const [isMappingVisible, setIsMappingVisible] = useState(false);
+  const openMapping = () => setIsMappingVisible(true);
 
   return (
     <ScreenFrame
@@ -93,9 +93,9 @@ export function ReviewStep({
         )}
       </Column>
       <ColumnMappingSheet
-        isVisible={isMappingOpen}
+        isVisible={isMappingVisible}
         review={review}
-        onClose={() => setIsMappingOpen(false)}
+        onClose={() => setIsMappingVisible(false)}
       />
       <DiscardDialog {...review.discardDialogProps} />
     </ScreenFrame>

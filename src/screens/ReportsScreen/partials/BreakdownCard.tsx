@@ -46,13 +46,19 @@ export function BreakdownCard({
   if (groups.length === 0) {
     return null;
   }
-  const formatKey = {
-    airframeId: (key: string) => getAirframeName(airframeNames, key),
-    dutyPosition: formatDutyPosition,
-    tag: (key: string) => key,
-  }[criterion];
+  function formatKey(key: string): string {
+    switch (criterion) {
+      case 'airframeId':
+        return getAirframeName(airframeNames, key);
+      case 'dutyPosition':
+        return formatDutyPosition(key);
+      case 'tag':
+        return key;
+    }
+  }
+
   const totalTenths = getTotalTenths(totals.durationTenths);
-  const nextRowCount = Math.min(groups.length - rowCount, ROW_COUNT_STEP);
+  const additionalRowCount = Math.min(groups.length - rowCount, ROW_COUNT_STEP);
 
   return (
     <ReportCard title={t(`reports.sections.${criterion}`)} note={note}>
@@ -65,11 +71,11 @@ export function BreakdownCard({
           onPress={() => onSelect({[criterion]: group.key})}
         />
       ))}
-      {nextRowCount > 0 && (
+      {additionalRowCount > 0 && (
         <Button
           variant="link"
-          label={t('reports.showMore', {count: nextRowCount})}
-          onPress={() => setRowCount(rowCount + nextRowCount)}
+          label={t('reports.showMore', {count: additionalRowCount})}
+          onPress={() => setRowCount(rowCount + additionalRowCount)}
         />
       )}
     </ReportCard>

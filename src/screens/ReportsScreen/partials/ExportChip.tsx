@@ -11,7 +11,7 @@ import {useTranslation} from 'react-i18next';
 
 export function ExportChip({report}: {report: Report}) {
   const {t} = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const reportExport = useReportExport(report);
 
   return (
@@ -20,16 +20,16 @@ export function ExportChip({report}: {report: Report}) {
         label={t('reports.export.open')}
         icon={faArrowUpFromBracket}
         isAction
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <ExportSheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={t(`reports.titles.${report.kind}`)}
         subtitle={joinTextParts([
           reportExport.scope,
           t('reports.flightCount', {count: report.totals.flightCount}),
         ])}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
         documentExport={reportExport.documentExport}>
         <SwitchRow
           title={t('reports.export.includeRemarks')}

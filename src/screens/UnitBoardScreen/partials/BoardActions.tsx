@@ -22,11 +22,11 @@ interface BoardActionsProps {
 export function BoardActions({unitName, view}: BoardActionsProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const documentExport = useBoardExport(unitName, view);
 
   function openScreen(name: 'Unit' | 'ManageUnit') {
-    setIsOpen(false);
+    setIsSheetVisible(false);
     navigation.navigate(name, undefined, {pop: true});
   }
 
@@ -35,16 +35,16 @@ export function BoardActions({unitName, view}: BoardActionsProps) {
       <IconButton
         icon={faEllipsis}
         label={t('unit.board.actions')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <ExportSheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={t('unit.board.actions')}
         subtitle={joinTextParts([
           formatSelection(view.selection),
           formatDate(view.date),
         ])}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
         documentExport={documentExport}
         isExportDisabled={view.members.length === 0}>
         <DividedList>

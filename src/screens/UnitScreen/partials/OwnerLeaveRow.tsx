@@ -8,10 +8,10 @@ import {useTranslation} from 'react-i18next';
 export function OwnerLeaveRow() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function openManageUnit() {
-    setIsOpen(false);
+    setIsDialogVisible(false);
     navigation.navigate('ManageUnit');
   }
 
@@ -19,14 +19,14 @@ export function OwnerLeaveRow() {
     <>
       <UnitChangeRow
         change={{kind: 'leave'}}
-        onSelect={() => setIsOpen(true)}
+        onSelect={() => setIsDialogVisible(true)}
       />
       <Dialog
-        isVisible={isOpen}
+        isVisible={isDialogVisible}
         title={t('unit.ownerLeaveTitle')}
         message={t('unit.errors.ownerCannotLeave')}
         actions={[{label: t('unit.manage.title'), onPress: openManageUnit}]}
-        onCancel={() => setIsOpen(false)}
+        onCancel={() => setIsDialogVisible(false)}
       />
     </>
   );

@@ -9,7 +9,7 @@ export function EraseLogbookDialog({
   ...dialogProps
 }: DialogProps) {
   const {t} = useTranslation();
-  const exportBackup = useBackupExport();
+  const backupExport = useBackupExport();
   return (
     <Dialog
       tone="red"
@@ -17,12 +17,12 @@ export function EraseLogbookDialog({
         {
           label: t('account.exportBackup'),
           variant: 'secondary',
-          isBusy: exportBackup.isBusy,
-          onPress: exportBackup.run,
+          isBusy: backupExport.isBusy,
+          onPress: backupExport.run,
         },
         ...actions.map(action => ({
           ...action,
-          isDisabled: exportBackup.isBusy,
+          isDisabled: backupExport.isBusy,
         })),
       ]}
       {...dialogProps}>

@@ -1,3 +1,4 @@
+import {toggleValue} from '@hooks/toggleValue';
 import {
   MAX_REQUIRED_AMOUNT,
   type AirframeNames,
@@ -103,16 +104,7 @@ interface CheckboxChipsProps {
 }
 
 function CheckboxChips({control, name, label, options}: CheckboxChipsProps) {
-  const {value: selectedValues, onChange} = useController({
-    control,
-    name,
-  }).field;
-  const toggleValue = (value: string) =>
-    onChange(
-      selectedValues.includes(value)
-        ? selectedValues.filter(other => other !== value)
-        : [...selectedValues, value],
-    );
+  const {field} = useController({control, name});
   return (
     <Column gap="xs">
       <SectionHeader title={label} />
@@ -122,8 +114,10 @@ function CheckboxChips({control, name, label, options}: CheckboxChipsProps) {
             key={option.value}
             role="checkbox"
             label={option.label}
-            isSelected={selectedValues.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
+            isSelected={field.value.includes(option.value)}
+            onPress={() =>
+              field.onChange(toggleValue(field.value, option.value))
+            }
           />
         ))}
       </ChipGroup>

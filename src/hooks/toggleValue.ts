@@ -1,0 +1,9 @@
+/** Returns `values` without `value` when it is present, otherwise with it appended. */
+export function toggleValue<Value>(
+  values: readonly Value[],
+  value: Value,
+): Value[] {
+  return values.includes(value)
+    ? values.filter(other => other !== value)
+    : [...values, value];
+}
