@@ -6,7 +6,6 @@ import {
 import {
   buildCredentials,
   expectSyncStatus,
-  getField,
   openSignIn,
   registerDevice,
   saveRecoveryCode,
@@ -14,7 +13,9 @@ import {
   submitCredentials,
 } from './support/accountActions';
 import {
+  clickButtons,
   getButton,
+  getField,
   getVisibleText,
   openTab,
   restartApp,
@@ -60,8 +61,7 @@ test('exports, erases and switches to another account without uploading', async 
   const page = await openDevice({seed: buildSeed('Own mission')});
   await registerDevice(page);
   await openTab(page, 'Settings');
-  await getButton(page, /^Account: /).click();
-  await getButton(page, /^Sign out/).click();
+  await clickButtons(page, /^Account: /, /^Sign out/);
   await getButton(page.getByRole('dialog'), 'Sign out').click();
   await expectSyncStatus(page, 'On this phone only');
 
@@ -94,12 +94,10 @@ test('deletes all data with the account', async ({openDevice}) => {
   const credentials = await registerDevice(page);
 
   await openTab(page, 'Settings');
-  await getButton(page, 'Delete all data').click();
-  await getButton(page, 'Delete my account too').click();
+  await clickButtons(page, 'Delete all data', 'Delete my account too');
   await expect(page.getByRole('dialog')).toBeHidden();
   await getField(page, 'Password').fill(credentials.password);
-  await getButton(page, 'Delete account').click();
-  await getButton(page, 'Delete for good').click();
+  await clickButtons(page, 'Delete account', 'Delete for good');
 
   await expect(getButton(page, 'Use offline')).toBeVisible();
   await openSignIn(page);
@@ -109,14 +107,13 @@ test('deletes all data with the account', async ({openDevice}) => {
   ).toBeInViewport();
 });
 
-test('changes the password only when the current one is right', async ({
+test('changes the password only when the current one is correct', async ({
   openDevice,
 }) => {
   const page = await openDevice({seed: buildSeed()});
   const {email, password} = await registerDevice(page);
   await openTab(page, 'Settings');
-  await getButton(page, /^Account: /).click();
-  await getButton(page, 'Change password').click();
+  await clickButtons(page, /^Account: /, 'Change password');
 
   await getField(page, 'Current password').fill('wrong-password');
   await getField(page, 'New password').fill('another-password');
@@ -137,8 +134,7 @@ test('issues a new recovery code and shows it again after a restart', async ({
   const page = await openDevice({seed: buildSeed()});
   const {password, recoveryCode} = await registerDevice(page);
   await openTab(page, 'Settings');
-  await getButton(page, /^Account: /).click();
-  await getButton(page, 'New recovery code').click();
+  await clickButtons(page, /^Account: /, 'New recovery code');
 
   await getField(page, 'Password').fill(password);
   await getButton(page, 'Get a new code').dblclick();

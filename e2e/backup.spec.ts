@@ -1,6 +1,7 @@
 import {buildSampleLogbook} from '../dev/sample/buildSampleLogbook';
 import {
   chooseFile,
+  clickButtons,
   getButton,
   openTab,
   restartApp,
@@ -8,13 +9,10 @@ import {
 } from './support/deviceActions';
 import {expect, test, TODAY} from './support/fixtures';
 
-test('a backup restores the logbook on a fresh install, once', async ({
-  openDevice,
-}) => {
+test('restores a backup on a fresh install only once', async ({openDevice}) => {
   const sourcePage = await openDevice({seed: buildSampleLogbook(TODAY)});
   await openTab(sourcePage, 'Settings');
-  await getButton(sourcePage, /^Export all/).click();
-  await getButton(sourcePage, 'Save backup').click();
+  await clickButtons(sourcePage, /^Export all/, 'Save backup');
   const {fileName, content} = await saveSharedFile(sourcePage);
 
   const page = await openDevice({deviceState: {isAirplaneMode: true}});

@@ -6,7 +6,9 @@ import {
   buildRule,
 } from '../dev/testing/builders';
 import {
+  clickButtons,
   getButton,
+  getField,
   getVisibleText,
   openTab,
   restartApp,
@@ -23,7 +25,7 @@ function buildSeed(nvgFlightDate, rule = buildRule()) {
   };
 }
 
-test('an NVG flight 70 days ago is red', async ({openDevice}) => {
+test('shows red for an NVG flight 70 days ago', async ({openDevice}) => {
   const page = await openDevice({seed: buildSeed('2026-10-30')});
 
   const badge = getButton(page, /^NVG, Lapsed/).getByText('Lapsed');
@@ -31,7 +33,7 @@ test('an NVG flight 70 days ago is red', async ({openDevice}) => {
   await expect(badge).toHaveCSS('color', 'rgb(179, 33, 31)');
 });
 
-test('an NVG flight 40 days ago is amber and due in 20 days', async ({
+test('shows amber, due in 20 days, for an NVG flight 40 days ago', async ({
   openDevice,
 }) => {
   const page = await openDevice({seed: buildSeed('2026-11-29')});
@@ -41,7 +43,7 @@ test('an NVG flight 40 days ago is amber and due in 20 days', async ({
   await expect(badge).toHaveCSS('color', 'rgb(133, 80, 0)');
 });
 
-test('an item lapses at midnight while the Dashboard is open', async ({
+test('shows a lapse at midnight while the Dashboard is open', async ({
   openDevice,
 }) => {
   const page = await openDevice({seed: buildSeed('2026-11-09')});
@@ -52,7 +54,7 @@ test('an item lapses at midnight while the Dashboard is open', async ({
   await expect(getButton(page, /^NVG, Lapsed/)).toBeVisible();
 });
 
-test('the Dashboard reads the date again on foreground', async ({
+test('reads the date again on a return to the foreground', async ({
   openDevice,
 }) => {
   const page = await openDevice({seed: buildSeed('2027-01-07')});
@@ -63,14 +65,13 @@ test('the Dashboard reads the date again on foreground', async ({
   await expect(getVisibleText(page, '1 lapsed')).toBeVisible();
 });
 
-test('a flight logged from Currency detail extends the due date', async ({
+test('extends the due date with a flight logged from Currency detail', async ({
   openDevice,
 }) => {
   const page = await openDevice({seed: buildSeed('2026-11-29')});
 
-  await getButton(page, /^NVG, Due soon/).click();
-  await getButton(page, 'Log an NVG flight').click();
-  await page.getByRole('textbox', {name: 'NVG', exact: true}).fill('1.5');
+  await clickButtons(page, /^NVG, Due soon/, 'Log an NVG flight');
+  await getField(page, 'NVG').fill('1.5');
   await getButton(page, 'Save flight').click();
   await openTab(page, 'Dashboard');
 
@@ -79,7 +80,7 @@ test('a flight logged from Currency detail extends the due date', async ({
   ).toBeVisible();
 });
 
-test('a prorated minimum survives a restart, and a discarded one is not saved', async ({
+test('stores a prorated minimum without an earlier discarded edit', async ({
   openDevice,
 }) => {
   const page = await openDevice({
@@ -88,13 +89,10 @@ test('a prorated minimum survives a restart, and a discarded one is not saved', 
   const periodRow = getButton(page, /^Aug 2026 to Jan 2027/);
   await getButton(page, /^Semiannual hours/).click();
   await periodRow.click();
-  await getButton(page, 'Decrease Months available').click();
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Discard').click();
+  await clickButtons(page, 'Decrease Months available', 'Close', 'Discard');
 
   await periodRow.click();
-  await getButton(page, 'Decrease Months available').click();
-  await getButton(page, 'Save').click();
+  await clickButtons(page, 'Decrease Months available', 'Save');
   await expect(getVisibleText(page, '39.0 h to go')).toBeVisible();
   await restartApp(page);
 

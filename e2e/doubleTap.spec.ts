@@ -1,16 +1,18 @@
 import type {Locator} from '@playwright/test';
 import {buildAirframe, buildProfile, buildRule} from '../dev/testing/builders';
-import {getButton, getVisibleText, openTab} from './support/deviceActions';
-import {expect, test} from './support/fixtures';
-import {chooseHours} from './support/flightActions';
 import {
-  getTextField,
+  getButton,
+  getField,
+  getVisibleText,
   openSetting,
-  submitProfileStep,
-} from './support/setupActions';
+  openTab,
+} from './support/deviceActions';
+import {expect, test} from './support/fixtures';
+import {chooseHours, openNewFlight} from './support/flightActions';
+import {submitProfileStep} from './support/setupActions';
 
-/** Long enough for a press that got through to finish its write and navigation. */
-const SETTLE_DELAY_MS = 800;
+/** An ignored tap changes nothing that can be awaited. A handled one writes and navigates within this delay. */
+const TAP_EFFECT_DELAY_MS = 800;
 
 const seed = {
   profile: buildProfile(),
@@ -23,41 +25,45 @@ const seed = {
  * dispatched in the page, because a round trip from the test can outlast the double-tap timeout.
  */
 async function doubleTap(control: Locator, nextText: string) {
-  await control.evaluate((element, text) => {
+  const tapHandle = await control.evaluateHandle((element, text) => {
     const {x, y, width, height} = element.getBoundingClientRect();
+    const secondTap = {isDispatched: false};
     const tapWhenRendered = () => {
       if (document.body.textContent?.includes(text)) {
         document
           .elementFromPoint(x + width / 2, y + height / 2)
           ?.dispatchEvent(new MouseEvent('click', {bubbles: true}));
+        secondTap.isDispatched = true;
       } else {
         requestAnimationFrame(tapWhenRendered);
       }
     };
     tapWhenRendered();
+    return secondTap;
   }, nextText);
   await control.click();
-  await control.page().waitForTimeout(SETTLE_DELAY_MS);
+  await expect.poll(() => tapHandle.jsonValue()).toEqual({isDispatched: true});
+  await control.page().waitForTimeout(TAP_EFFECT_DELAY_MS);
 }
 
-test('a double tap on Continue does not skip the starter rules', async ({
+test('does not skip the starter rules on a double tap of Continue', async ({
   openDevice,
 }) => {
   const page = await openDevice();
   await submitProfileStep(page);
-  await getTextField(page, 'Airframe name').fill('UH-60M');
+  await getField(page, 'Airframe name').fill('UH-60M');
 
   await doubleTap(getButton(page, 'Continue'), 'Skip for now');
 
   await expect(getButton(page, 'Confirm 5 minimums')).toBeVisible();
 });
 
-test('a double tap on Save flight does not press the tab bar', async ({
+test('does not press the tab bar on a double tap of Save flight', async ({
   openDevice,
 }) => {
   const page = await openDevice({seed});
   await openTab(page, 'Flights');
-  await getButton(page, 'New Flight').last().click();
+  await openNewFlight(page);
   await chooseHours(page, 'NVG', '1.5');
 
   await doubleTap(getButton(page, 'Save flight'), 'Flight saved');
@@ -65,7 +71,9 @@ test('a double tap on Save flight does not press the tab bar', async ({
   await expect(getVisibleText(page, '1 entry · 1.5 h')).toBeVisible();
 });
 
-test('a double tap on a row leaves its sheet open', async ({openDevice}) => {
+test('keeps the sheet open on a double tap of its row', async ({
+  openDevice,
+}) => {
   const page = await openDevice({seed});
   await openSetting(page, 'Airframes');
 

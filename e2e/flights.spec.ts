@@ -7,14 +7,21 @@ import {
   buildRule,
 } from '../dev/testing/builders';
 import {
+  clickButtons,
   getButton,
+  getRadio,
   getVisibleText,
   openTab,
   restartApp,
   setDeviceState,
 } from './support/deviceActions';
 import {expect, test, TODAY} from './support/fixtures';
-import {chooseHours, getFlightRows, swipeLeft} from './support/flightActions';
+import {
+  chooseHours,
+  getFlightRows,
+  openNewFlight,
+  swipeLeft,
+} from './support/flightActions';
 
 const seed = {
   profile: buildProfile(),
@@ -23,7 +30,7 @@ const seed = {
 };
 
 async function startNvgFlight(page: Page) {
-  await getButton(page, 'New Flight').last().click();
+  await openNewFlight(page);
   await chooseHours(page, 'NVG', '1.5');
 }
 
@@ -35,7 +42,7 @@ test('logs 1.5 NVG from the Dashboard in 4 taps and keeps it after a restart', a
   for (const target of [
     getButton(page, 'New Flight').last(),
     getButton(page, 'NVG quick values'),
-    page.getByRole('radio', {name: '1.5'}),
+    getRadio(page, '1.5'),
     getButton(page, 'Save flight'),
   ]) {
     await expect(target).toBeInViewport({ratio: 1});
@@ -55,8 +62,7 @@ test("rejects tomorrow's date with a visible inline error and saves nothing", as
 }) => {
   const page = await openDevice({seed});
   await startNvgFlight(page);
-  await getButton(page, 'Date: Today, 8 Jan').click();
-  await getButton(page, '9 Jan 2027').click();
+  await clickButtons(page, 'Date: Today, 8 Jan', '9 Jan 2027');
   await page.getByLabel('Remarks').click();
 
   await getButton(page, 'Save flight').click();
@@ -74,11 +80,11 @@ test('scrolls expanded quick values into view on a small phone', async ({
 }) => {
   const page = await openDevice({seed});
   await page.setViewportSize({width: 320, height: 568});
-  await getButton(page, 'New Flight').last().click();
+  await openNewFlight(page);
 
   await getButton(page, 'NVG quick values').click();
 
-  await expect(page.getByRole('radio', {name: '1.5'})).toBeInViewport({
+  await expect(getRadio(page, '1.5')).toBeInViewport({
     ratio: 1,
   });
 });
@@ -90,7 +96,7 @@ test('scrolls to the hours row that has the first error', async ({
   await page.setViewportSize({width: 320, height: 568});
   await startNvgFlight(page);
   await getButton(page, 'Add Combat time').click();
-  await page.getByRole('radio', {name: '2.0'}).click();
+  await getRadio(page, '2.0').click();
   await page.getByLabel('Remarks').click();
 
   await getButton(page, 'Save flight').click();
@@ -156,8 +162,7 @@ test('deletes a flight after a swipe and a confirmation', async ({
   await openTab(page, 'Flights');
 
   await swipeLeft(getFlightRows(page).first());
-  await getButton(page, 'Delete').click();
-  await getButton(page, 'Delete flight').click();
+  await clickButtons(page, 'Delete', 'Delete flight');
 
   await expect(getFlightRows(page)).toHaveCount(1);
   await expect(getButton(page, 'Delete')).toBeHidden();
@@ -174,10 +179,13 @@ test('filters the list by a preset and by a custom date range', async ({
   const page = await openDevice({seed: {...seed, flights}});
   await openTab(page, 'Flights');
 
-  await getButton(page, 'Dates: All dates').click();
-  await getButton(page, 'From: 1 Jan 2027').click();
-  await getButton(page, '5 Jan 2027').click();
-  await getButton(page, 'Use these dates').click();
+  await clickButtons(
+    page,
+    'Dates: All dates',
+    'From: 1 Jan 2027',
+    '5 Jan 2027',
+    'Use these dates',
+  );
   await expect(getFlightRows(page)).toHaveAccessibleName(/^7 Jan 2027/);
 
   await getButton(page, 'Dates: 5 Jan 2027 to 8 Jan 2027').click();
@@ -208,9 +216,7 @@ test('scrolls the list to a backdated flight', async ({openDevice}) => {
   const page = await openDevice({seed: buildSampleLogbook(TODAY)});
   await startNvgFlight(page);
   await page.getByLabel('New tag').fill('Backdated');
-  await getButton(page, 'Date: Today, 8 Jan').click();
-  await getButton(page, 'Previous year').click();
-  await getButton(page, '8 Jan 2026').click();
+  await clickButtons(page, 'Date: Today, 8 Jan', 'Previous year', '8 Jan 2026');
 
   await getButton(page, 'Save flight').click();
 

@@ -6,7 +6,9 @@ import {
 } from '../dev/testing/builders';
 import {
   chooseFile,
+  clickButtons,
   getButton,
+  getRadio,
   getVisibleText,
   openTab,
   restartApp,
@@ -45,7 +47,7 @@ test('imports 7 of 10 rows, skips 2 duplicates and lists 1 error', async ({
   await openImport(page);
   await pickFile(page, TEN_ROW_FILE);
   for (const name of ['7 Ready', '2 Duplicates', '1 Errors']) {
-    await expect(page.getByRole('radio', {name})).toBeVisible();
+    await expect(getRadio(page, name)).toBeVisible();
   }
 
   await getButton(page, 'Import 7 flights').click();
@@ -67,18 +69,16 @@ test('undoes an import after a restart and keeps the typed flights', async ({
   const page = await openDevice({seed});
   await openImport(page);
   await pickFile(page, TEN_ROW_FILE);
-  await getButton(page, 'Import 7 flights').click();
-  await getButton(page, 'Done').click();
+  await clickButtons(page, 'Import 7 flights', 'Done');
   await restartApp(page);
   await openImport(page);
 
-  await getButton(page, 'Undo records.csv').click();
-  await getButton(page, 'Undo import').click();
+  await clickButtons(page, 'Undo records.csv', 'Undo import');
 
   await expect(getVisibleText(page, 'No imports yet')).toBeVisible();
   await pickFile(page, TEN_ROW_FILE);
-  await expect(page.getByRole('radio', {name: '7 Ready'})).toBeVisible();
-  await expect(page.getByRole('radio', {name: '2 Duplicates'})).toBeVisible();
+  await expect(getRadio(page, '7 Ready')).toBeVisible();
+  await expect(getRadio(page, '2 Duplicates')).toBeVisible();
 });
 
 test('shows progress for a large file and virtualizes its rows', async ({

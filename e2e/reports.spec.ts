@@ -10,7 +10,9 @@ import {
 } from '../dev/testing/builders';
 import {
   chooseFile,
+  clickButtons,
   getButton,
+  getRadio,
   getVisibleText,
   openTab,
   saveSharedFile,
@@ -37,7 +39,7 @@ const seed = {
 
 async function openSemiannualExport(page: Page) {
   await openTab(page, 'Reports');
-  await page.getByRole('radio', {name: 'Semiannual'}).click();
+  await getRadio(page, 'Semiannual').click();
   await getButton(page, 'Export').click();
 }
 
@@ -52,7 +54,7 @@ async function exportCsv(page: Page): Promise<string> {
   return (await saveSharedFile(page)).content.toString();
 }
 
-test('the semiannual PDF and CSV have the totals that the screen shows', async ({
+test('exports the totals on screen to the semiannual PDF and CSV', async ({
   openDevice,
 }) => {
   const page = await openDevice({seed});
@@ -76,7 +78,7 @@ test('the semiannual PDF and CSV have the totals that the screen shows', async (
   expect(csvText).toContain('\n,Total,,,,2.3,0.4,1.5,0.0,0.8,0.0,0.0,4.2,2.0');
 });
 
-test('formulas and markup in remarks stay text', async ({openDevice}) => {
+test('exports formulas and markup in remarks as text', async ({openDevice}) => {
   const page = await openDevice({seed});
   await openSemiannualExport(page);
   await page.getByRole('switch', {name: 'Include remarks'}).click();
@@ -90,7 +92,7 @@ test('formulas and markup in remarks stay text', async ({openDevice}) => {
   expect(csvText).toContain(',<b>bold</b>');
 });
 
-test('text at its length limits is printed whole, and no page overflows', async ({
+test('prints text at its length limits without truncation or page overflow', async ({
   openDevice,
 }) => {
   const logbook = buildLongTextLogbook(12);
@@ -111,9 +113,7 @@ test('text at its length limits is printed whole, and no page overflows', async 
   expect(missingTexts).toEqual([]);
 });
 
-test('a cancelled share is no error, and a failed write is', async ({
-  openDevice,
-}) => {
+test('shows no error for a cancelled share', async ({openDevice}) => {
   const page = await openDevice({seed});
   await openSemiannualExport(page);
 
@@ -124,15 +124,22 @@ test('a cancelled share is no error, and a failed write is', async ({
   ).click();
   await expect(getButton(page, 'Export CSV')).toBeEnabled();
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
 
+test('shows an error when the export cannot be written', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({seed});
+  await openSemiannualExport(page);
   await setDeviceState(page, {isStorageFull: true});
+
   await getButton(page, 'Export CSV').click();
   await expect(page.getByRole('alert')).toContainText(
     'The file could not be written',
   );
 });
 
-test('a summary row opens its flights within the report dates', async ({
+test('opens the flights of a summary row within the report dates', async ({
   openDevice,
 }) => {
   const page = await openDevice({seed});
@@ -145,7 +152,7 @@ test('a summary row opens its flights within the report dates', async ({
   ]);
 });
 
-test('the report includes flights that were added while its tab was hidden', async ({
+test('includes flights that were added while the Reports tab was hidden', async ({
   openDevice,
 }) => {
   const page = await openDevice({seed});
@@ -159,8 +166,7 @@ test('the report includes flights that were added while its tab was hidden', asy
     'backup.json',
     JSON.stringify(version1Backup),
   );
-  await getButton(page, 'Restore').click();
-  await getButton(page, 'Back').click();
+  await clickButtons(page, 'Restore', 'Back');
   await openTab(page, 'Reports');
 
   await expect(page.getByRole('img', {name: 'Total: 6.5 hours'})).toBeVisible();

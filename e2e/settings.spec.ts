@@ -5,14 +5,16 @@ import {
   buildRule,
 } from '../dev/testing/builders';
 import {
+  clickButtons,
   getButton,
+  getField,
   getVisibleText,
+  openSetting,
   openTab,
   restartApp,
 } from './support/deviceActions';
 import {expect, test} from './support/fixtures';
 import {getFlightRows} from './support/flightActions';
-import {getTextField, openSetting} from './support/setupActions';
 
 const seed = {
   profile: buildProfile(),
@@ -26,9 +28,8 @@ test('shows an edited minimum on the Dashboard', async ({openDevice}) => {
   await openSetting(page, 'Minimums');
 
   await getButton(page, /^NVG, Current/).click();
-  await getTextField(page, 'Window in days').fill('5');
-  await getButton(page, 'Save minimum').click();
-  await getButton(page, 'Back').click();
+  await getField(page, 'Window in days').fill('5');
+  await clickButtons(page, 'Save minimum', 'Back');
   await openTab(page, 'Dashboard');
 
   await expect(getButton(page, /^NVG, Lapsed/)).toBeVisible();
@@ -41,7 +42,7 @@ test('keeps currency under a renamed airframe after a restart', async ({
   await openSetting(page, 'Airframes');
 
   await getButton(page, /^UH-60M/).click();
-  await getTextField(page, 'Name').fill('hh60m');
+  await getField(page, 'Name').fill('hh60m');
   await getButton(page, 'Rename').click();
   await expect(getButton(page, /^HH-60M/)).toBeVisible();
   await restartApp(page);
@@ -56,17 +57,13 @@ test('keeps the flights of a deleted airframe and restores it by name', async ({
   const page = await openDevice({seed});
   await openSetting(page, 'Airframes');
 
-  await getButton(page, /^UH-60M/).click();
-  await getButton(page, 'Delete').click();
-  await getButton(page, 'Delete airframe').click();
-  await getButton(page, 'Back').click();
+  await clickButtons(page, /^UH-60M/, 'Delete', 'Delete airframe', 'Back');
   await openTab(page, 'Flights');
   await expect(getFlightRows(page)).toHaveAccessibleName(/UH-60M/);
 
   await openSetting(page, 'Airframes');
   await getButton(page, 'Add airframe').click();
   await page.getByRole('checkbox', {name: 'UH-60M'}).click();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Confirm 5 minimums').click();
+  await clickButtons(page, 'Continue', 'Confirm 5 minimums');
   await expect(getVisibleText(page, '1 flight · 5 minimums')).toBeVisible();
 });

@@ -1,18 +1,27 @@
-import {getButton, getVisibleText, openTab} from './support/deviceActions';
+import {
+  clickButtons,
+  getButton,
+  getField,
+  getVisibleText,
+  openTab,
+} from './support/deviceActions';
 import {expect, test} from './support/fixtures';
-import {chooseHours, getFlightRows} from './support/flightActions';
-import {getTextField, submitProfileStep} from './support/setupActions';
+import {
+  chooseHours,
+  getFlightRows,
+  openNewFlight,
+} from './support/flightActions';
+import {submitProfileStep} from './support/setupActions';
 
-test('goes from a fresh install in airplane mode to a saved 1.5 NVG flight', async ({
+test('saves a 1.5 NVG flight from a fresh install in airplane mode', async ({
   openDevice,
 }) => {
   const page = await openDevice({deviceState: {isAirplaneMode: true}});
 
   await submitProfileStep(page);
-  await getTextField(page, 'Airframe name').fill('UH-60M');
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Confirm 5 minimums').click();
-  await getButton(page, 'New Flight').last().click();
+  await getField(page, 'Airframe name').fill('UH-60M');
+  await clickButtons(page, 'Continue', 'Confirm 5 minimums');
+  await openNewFlight(page);
   await chooseHours(page, 'NVG', '1.5');
   await getButton(page, 'Save flight').click();
 
@@ -24,16 +33,15 @@ test('goes from a fresh install in airplane mode to a saved 1.5 NVG flight', asy
   await expect(getButton(page, /^NVG, Current/)).toBeVisible();
 });
 
-test('steps back through setup and asks before discarding it', async ({
+test('keeps the setup input on Back until it is discarded', async ({
   openDevice,
 }) => {
   const page = await openDevice();
   await submitProfileStep(page);
 
   await getButton(page, 'Back').click();
-  await expect(getTextField(page, 'Initials')).toHaveValue('JRT');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard').click();
+  await expect(getField(page, 'Initials')).toHaveValue('JRT');
+  await clickButtons(page, 'Back', 'Discard');
 
   await expect(getButton(page, 'Use offline')).toBeVisible();
 });
@@ -41,9 +49,12 @@ test('steps back through setup and asks before discarding it', async ({
 test('opens sign-in after a purchase', async ({openDevice}) => {
   const page = await openDevice({deviceState: {isUnlocked: false}});
 
-  await getButton(page, 'Sign in / create account').click();
-  await getButton(page, 'Buy Bladetime').click();
-  await getButton(page, 'Sign in / create account').click();
+  await clickButtons(
+    page,
+    'Sign in / create account',
+    'Buy Bladetime',
+    'Sign in / create account',
+  );
 
-  await expect(getTextField(page, 'E-mail')).toBeVisible();
+  await expect(getField(page, 'E-mail')).toBeVisible();
 });

@@ -17,7 +17,11 @@ import {
   setDeviceState,
 } from './support/deviceActions';
 import {expect, test} from './support/fixtures';
-import {chooseHours, getFlightRows} from './support/flightActions';
+import {
+  chooseHours,
+  getFlightRows,
+  openNewFlight,
+} from './support/flightActions';
 
 const seed = {profile: buildProfile(), airframes: [buildAirframe()]};
 
@@ -30,36 +34,36 @@ async function saveNvgHours(page: Page, hours: string) {
 test('syncs 3 offline flights on reconnect, and a second device shows them', async ({
   openDevice,
 }) => {
-  const first = await openDevice({seed});
-  const credentials = await registerDevice(first);
-  await setDeviceState(first, {isAirplaneMode: true});
-  await expectSyncStatus(first, 'Offline');
+  const firstPage = await openDevice({seed});
+  const credentials = await registerDevice(firstPage);
+  await setDeviceState(firstPage, {isAirplaneMode: true});
+  await expectSyncStatus(firstPage, 'Offline');
   for (const hours of ['1.0', '1.5', '2.0']) {
-    await getButton(first, 'New Flight').last().click();
-    await saveNvgHours(first, hours);
+    await openNewFlight(firstPage);
+    await saveNvgHours(firstPage, hours);
   }
-  await expectSyncStatus(first, '3 changes pending');
+  await expectSyncStatus(firstPage, '3 changes pending');
 
-  await setDeviceState(first, {isAirplaneMode: false});
+  await setDeviceState(firstPage, {isAirplaneMode: false});
 
-  await expectSyncStatus(first, 'Synced');
-  const second = await openDevice();
-  await signInDevice(second, credentials);
-  await openTab(second, 'Flights');
-  await expect(getFlightRows(second)).toHaveCount(3);
+  await expectSyncStatus(firstPage, 'Synced');
+  const secondPage = await openDevice();
+  await signInDevice(secondPage, credentials);
+  await openTab(secondPage, 'Flights');
+  await expect(getFlightRows(secondPage)).toHaveCount(3);
 });
 
 test('prompts for a flight edited on two offline devices, and keeps the choice on both', async ({
   openDevice,
 }) => {
-  const first = await openDevice({
+  const firstPage = await openDevice({
     seed: {...seed, flights: [buildFlight({durationTenths: {nvg: 10}})]},
   });
-  const second = await openDevice();
-  await signInDevice(second, await registerDevice(first));
+  const secondPage = await openDevice();
+  await signInDevice(secondPage, await registerDevice(firstPage));
   for (const [page, hours] of [
-    [first, '1.5'],
-    [second, '2.0'],
+    [firstPage, '1.5'],
+    [secondPage, '2.0'],
   ] as const) {
     await setDeviceState(page, {isAirplaneMode: true});
     await openTab(page, 'Flights');
@@ -68,17 +72,17 @@ test('prompts for a flight edited on two offline devices, and keeps the choice o
     await expectSyncStatus(page, '1 change pending');
   }
 
-  await setDeviceState(first, {isAirplaneMode: false});
-  await expectSyncStatus(first, 'Synced');
-  await setDeviceState(second, {isAirplaneMode: false});
+  await setDeviceState(firstPage, {isAirplaneMode: false});
+  await expectSyncStatus(firstPage, 'Synced');
+  await setDeviceState(secondPage, {isAirplaneMode: false});
 
   await expect(
-    second.getByLabel('NVG. This device: 2.0. Other device: 1.5.'),
+    secondPage.getByLabel('NVG. This device: 2.0. Other device: 1.5.'),
   ).toBeVisible();
-  await getButton(second, 'Keep this device’s').click();
-  await expectSyncStatus(second, 'Synced');
-  await syncDevice(first);
-  for (const page of [first, second]) {
+  await getButton(secondPage, 'Keep this device’s').click();
+  await expectSyncStatus(secondPage, 'Synced');
+  await syncDevice(firstPage);
+  for (const page of [firstPage, secondPage]) {
     await restartApp(page);
     await openTab(page, 'Flights');
     await expect(getFlightRows(page)).toHaveAccessibleName(/NVG\s2\.0/);

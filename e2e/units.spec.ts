@@ -13,19 +13,19 @@ import {
   signInDevice,
 } from './support/accountActions';
 import {
+  clickButtons,
   getButton,
   getDeviceState,
   getVisibleText,
   restartApp,
+  resumeApp,
   saveSharedFile,
   setDeviceState,
 } from './support/deviceActions';
 import {expect, test, type OpenDevice} from './support/fixtures';
 import {
-  clickButtons,
   createUnit,
   getSharingSwitch,
-  resumeApp,
   submitJoinCode,
   toggleSharing,
 } from './support/unitActions';
@@ -136,7 +136,7 @@ test('removes a member from the board after they stop sharing, online or offline
   await expect(memberRow).toBeHidden();
 });
 
-test('gives the board to a promoted member and takes it away at demotion', async ({
+test('grants board access on promotion and revokes it on demotion', async ({
   openDevice,
 }) => {
   const {commander, aviator} = await openUnitDevices(openDevice);
@@ -160,7 +160,9 @@ test('gives the board to a promoted member and takes it away at demotion', async
   await expect(getVisibleText(aviator, 'For commanders only')).toBeVisible();
 });
 
-test('removes a member and replaces the code', async ({openDevice}) => {
+test('rejects the replaced join code of a removed member', async ({
+  openDevice,
+}) => {
   const {commander, aviator, joinCode} = await openUnitDevices(openDevice);
 
   await clickButtons(commander, 'Export and manage', 'Manage unit');
@@ -182,7 +184,7 @@ test('removes a member and replaces the code', async ({openDevice}) => {
   await expect(getVisibleText(aviator, 'Code not found')).toBeVisible();
 });
 
-test('drops a removed member from the stored board while it is covered', async ({
+test('deletes a removed member from the stored board while it is unfocused', async ({
   openDevice,
 }) => {
   const {commander} = await openUnitDevices(openDevice);
@@ -203,7 +205,9 @@ test('drops a removed member from the stored board while it is covered', async (
   await expect(getVisibleText(commander, /^0 of 1 sharing/)).toBeVisible();
 });
 
-test('lets the owner hand over and leave', async ({openDevice}) => {
+test('lets the owner leave after a transfer of ownership', async ({
+  openDevice,
+}) => {
   const {commander, aviator} = await openUnitDevices(openDevice);
 
   await clickButtons(commander, 'Back', 'Manage unit', /^CW3 JRT Member/);

@@ -6,9 +6,14 @@ import {
   buildProfile,
   buildRule,
 } from '../../dev/testing/builders';
-import {getButton, getVisibleText, openTab} from '../support/deviceActions';
+import {
+  getButton,
+  getRadio,
+  getVisibleText,
+  openSetting,
+  openTab,
+} from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
-import {getRadio, openSetting} from '../support/setupActions';
 import {captureScreen} from './captureScreen';
 
 async function captureDetail(page, itemLabel, name) {

@@ -7,10 +7,9 @@ import {
   buildProfile,
   buildRule,
 } from '../../dev/testing/builders';
-import {getButton, setDeviceState} from '../support/deviceActions';
+import {getButton, openSetting, setDeviceState} from '../support/deviceActions';
 import {test, TODAY} from '../support/fixtures';
 import {fillFields} from '../support/planningActions';
-import {openSetting} from '../support/setupActions';
 import {captureScreen} from './captureScreen';
 
 const LONG_NAME = 'Underwater egress and sea survival class';

@@ -4,9 +4,15 @@ import {
   buildProfile,
   buildRule,
 } from '../../dev/testing/builders';
-import {getButton, getVisibleText, openTab} from '../support/deviceActions';
+import {
+  getButton,
+  getField,
+  getRadio,
+  getVisibleText,
+  openSetting,
+  openTab,
+} from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
-import {getRadio, getTextField, openSetting} from '../support/setupActions';
 import {captureScreen} from './captureScreen';
 
 test('settings', async ({openDevice}) => {
@@ -23,7 +29,7 @@ test('settings', async ({openDevice}) => {
   await captureScreen(page, 'settings-airframes');
   await getButton(page, /^UH-72A/).click();
   await captureScreen(page, 'settings-airframe-editor');
-  await getTextField(page, 'Name').fill('uh60m');
+  await getField(page, 'Name').fill('uh60m');
   await getButton(page, 'Rename').click();
   await captureScreen(page, 'settings-airframe-merge');
   await getButton(page, 'Merge').click();
@@ -45,8 +51,8 @@ test('minimums', async ({openDevice}) => {
   await captureScreen(page, 'minimums-list');
   await getButton(page, /^NVG, /).click();
   await captureScreen(page, 'minimums-editor');
-  await getTextField(page, 'Name').fill('');
-  await getTextField(page, 'Hours required').fill('0');
+  await getField(page, 'Name').fill('');
+  await getField(page, 'Hours required').fill('0');
   await captureScreen(page, 'minimums-editor-errors');
 });
 

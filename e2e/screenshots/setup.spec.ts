@@ -1,6 +1,10 @@
-import {getButton, setDeviceState} from '../support/deviceActions';
+import {
+  getButton,
+  getField,
+  getRadio,
+  setDeviceState,
+} from '../support/deviceActions';
 import {expect, test} from '../support/fixtures';
-import {getRadio, getTextField} from '../support/setupActions';
 import {captureScreen} from './captureScreen';
 
 test('welcome and setup', async ({openDevice}) => {
@@ -11,8 +15,8 @@ test('welcome and setup', async ({openDevice}) => {
   await getButton(page, 'Use offline').click();
   await getButton(page, 'Continue').click();
   await captureScreen(page, 'setup-profile-errors');
-  await getTextField(page, 'Initials').fill('JRT');
-  await getTextField(page, 'Rank (optional)').fill('CW3');
+  await getField(page, 'Initials').fill('JRT');
+  await getField(page, 'Rank (optional)').fill('CW3');
   await getRadio(page, 'August').click();
   await captureScreen(page, 'setup-profile');
 

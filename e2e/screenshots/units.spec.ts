@@ -9,16 +9,16 @@ import {
 import {TEST_LOGINS} from '../../dev/testLogins';
 import {registerDevice, signInDevice} from '../support/accountActions';
 import {
+  clickButtons,
   getButton,
   getVisibleText,
   restartApp,
+  resumeApp,
   setDeviceState,
 } from '../support/deviceActions';
 import {test, TODAY} from '../support/fixtures';
 import {
-  clickButtons,
   createUnit,
-  resumeApp,
   submitJoinCode,
   toggleSharing,
 } from '../support/unitActions';

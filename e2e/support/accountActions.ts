@@ -1,7 +1,7 @@
 import type {LoginRequest} from '@bladetime/core';
 import {expect, type Locator, type Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
-import {getButton} from './deviceActions';
+import {getButton, getField, getRadio} from './deviceActions';
 
 /** Tests share one server, so each uses an account of its own. */
 export function buildCredentials(): LoginRequest {
@@ -9,10 +9,6 @@ export function buildCredentials(): LoginRequest {
     email: `aviator-${randomUUID().slice(0, 8)}@example.com`,
     password: 'correct-password',
   };
-}
-
-export function getField(page: Page, label: string): Locator {
-  return page.getByRole('textbox', {name: label, exact: true});
 }
 
 /** The indicator on the Dashboard, or the status on the account card. */
@@ -42,7 +38,7 @@ export async function submitCredentials(
   {email, password}: LoginRequest,
   action: 'Sign in' | 'Create account',
 ): Promise<void> {
-  await page.getByRole('radio', {name: action}).click();
+  await getRadio(page, action).click();
   await getField(page, 'E-mail').fill(email);
   await getField(page, 'Password').fill(password);
   await getButton(page, action).click();
@@ -88,3 +84,5 @@ export async function syncDevice(page: Page): Promise<void> {
   await getButton(sheet, 'Close').click();
   await expectSyncStatus(page, 'Synced');
 }
+
+export {getField} from './deviceActions';

@@ -9,6 +9,14 @@ export function getButton(
   return scope.getByRole('button', {name, exact: true});
 }
 
+export function getRadio(page: Page, name: string): Locator {
+  return page.getByRole('radio', {name, exact: true});
+}
+
+export function getField(page: Page, label: string): Locator {
+  return page.getByRole('textbox', {name: label, exact: true});
+}
+
 /** Unlike `getByText`, ignores the screens that are mounted under the current one. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page
@@ -16,8 +24,22 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
     .and(page.locator(':visible:not([aria-hidden="true"] *)'));
 }
 
+export async function clickButtons(
+  page: Page,
+  ...names: (string | RegExp)[]
+): Promise<void> {
+  for (const name of names) {
+    await getButton(page, name).click();
+  }
+}
+
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', {name}).click();
+}
+
+export async function openSetting(page: Page, title: string): Promise<void> {
+  await openTab(page, 'Settings');
+  await getButton(page, new RegExp(`^${title}`)).click();
 }
 
 export function setDeviceState(
@@ -34,13 +56,18 @@ export function getDeviceState(page: Page): Promise<DeviceState> {
   return page.evaluate(() => window.deviceControls.deviceStore.getState());
 }
 
-/** Sends the app to the background and brings it back at local time `now`. */
-export async function resumeAppAt(page: Page, now: string): Promise<void> {
+/** Moves the app to the background and, with `changes` applied, back to the foreground, which starts a sync. */
+export async function resumeApp(
+  page: Page,
+  changes?: Partial<DeviceState>,
+): Promise<void> {
   await setDeviceState(page, {isForeground: false});
-  await setDeviceState(page, {
-    isForeground: true,
-    clockOffsetMs: new Date(now).getTime() - Date.now(),
-  });
+  await setDeviceState(page, {...changes, isForeground: true});
+}
+
+/** `now` is local time. */
+export function resumeAppAt(page: Page, now: string): Promise<void> {
+  return resumeApp(page, {clockOffsetMs: new Date(now).getTime() - Date.now()});
 }
 
 export async function restartApp(page: Page): Promise<void> {

@@ -1,10 +1,15 @@
 import type {Locator, Page} from '@playwright/test';
-import {getButton} from './deviceActions';
+import {getButton, getRadio} from './deviceActions';
 
 const SWIPE_DISTANCE = 140;
 
 export function getFlightRows(page: Page): Locator {
   return getButton(page, /^\d+ \w{3} \d{4}, /);
+}
+
+/** Presses the floating button. An empty state has an earlier button of the same name. */
+export function openNewFlight(page: Page): Promise<void> {
+  return getButton(page, 'New Flight').last().click();
 }
 
 /** Expands the quick values of `category` in the editor and presses `hours`. */
@@ -14,7 +19,7 @@ export async function chooseHours(
   hours: string,
 ): Promise<void> {
   await getButton(page, `${category} quick values`).click();
-  await page.getByRole('radio', {name: hours, exact: true}).click();
+  await getRadio(page, hours).click();
 }
 
 export async function swipeLeft(row: Locator): Promise<void> {
