@@ -3,7 +3,7 @@ import {text as readText} from 'node:stream/consumers';
 import type {Plugin, PreviewServer, ViteDevServer} from 'vite';
 import {findChromium} from '../findChromium';
 
-export async function printPdf(html: string): Promise<Buffer> {
+async function printPdf(html: string): Promise<Buffer> {
   const browser = await chromium.launch({executablePath: findChromium()});
   try {
     const page = await browser.newPage({

@@ -1,6 +1,6 @@
 import type {Clock} from '@services/types';
 
-export interface ManualClock extends Clock {
+interface ManualClock extends Clock {
   /** Moves the time forward and runs each timer that comes due, in order. */
   advanceTime(durationMs: number): void;
   /** Sets the time without running timers, as when the app is suspended. */

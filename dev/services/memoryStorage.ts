@@ -1,6 +1,6 @@
 import type {KeyValueStorage} from '@services/types';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   readonly values: Map<string, string>;
 }
 

@@ -1,10 +1,11 @@
 import {AxiosError} from 'axios';
 import assert from 'node:assert/strict';
 import type {Random} from '../sample/random';
-import type {
-  TestNetwork,
-  TestRequest,
-  TestResponse,
+import {
+  PUSH_ROUTE,
+  type TestNetwork,
+  type TestRequest,
+  type TestResponse,
 } from '../testing/createTestNetwork';
 
 interface InFlightRequest {
@@ -99,7 +100,7 @@ export class UnreliableNetwork {
   /** Delivers a late duplicate of any earlier push. */
   async replayPush(): Promise<void> {
     const pushes = this.network.requests.filter(
-      ({route}) => route === 'POST /sync/push',
+      ({route}) => route === PUSH_ROUTE,
     );
     if (pushes.length > 0) {
       await this.network.deliverRequest(this.random.pickItem(pushes));

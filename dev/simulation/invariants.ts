@@ -44,7 +44,7 @@ function serializeStoredRecord({record, syncState}: StoredRecord): string {
   return JSON.stringify([syncState, Object.entries(record).sort()]);
 }
 
-function assertNoFlightIsDoubled(flights: readonly Flight[]): void {
+function assertNoDuplicateFlight(flights: readonly Flight[]): void {
   for (const [tail, copies] of groupByKey(flights, flight => flight.tail)) {
     const maxCount = Math.max(
       1,
@@ -66,5 +66,5 @@ export function assertFinalInvariants(
   );
   devices.forEach(device => assertDeviceMatchesServer(device, serverChanges));
   editLog.assertNoEditIsLost(serverChanges);
-  assertNoFlightIsDoubled(flights);
+  assertNoDuplicateFlight(flights);
 }

@@ -5,7 +5,7 @@ const server = buildMemoryServer();
 const seeds = Array.from({length: 25}, (_, index) => index + 1);
 
 it.each(seeds)(
-  'converges with no lost edit, doubled flight or false conflict for seed %i',
+  'converges with no lost edit, duplicate flight or false conflict for seed %i',
   async seed => {
     await expect(runSchedule(server, seed)).resolves.toBeUndefined();
   },

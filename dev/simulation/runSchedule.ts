@@ -98,9 +98,9 @@ async function convergeDevices(simulation: Simulation): Promise<void> {
   );
   await runOnReliableNetwork(simulation, signIn);
   for (
-    let round = 0;
-    round < MAX_CONVERGENCE_ROUND_COUNT && hasUnsyncedChange();
-    round++
+    let roundIndex = 0;
+    roundIndex < MAX_CONVERGENCE_ROUND_COUNT && hasUnsyncedChange();
+    roundIndex++
   ) {
     await runOnReliableNetwork(simulation, createChoiceStep('local'));
     await runOnReliableNetwork(simulation, syncDevice);

@@ -1,13 +1,13 @@
 import type {Board, BoardSnapshot, CalendarDate} from '@bladetime/core';
 import {buildSampleSnapshot} from '../sample/buildSampleMembers';
-import {buildFlight, buildProfile, buildRule} from './builders';
+import {buildNvgFlight, buildProfile, buildRule} from './builders';
 import type {LogbookSeed} from './createTestLogbook';
 
 /** Returns a logbook with the default NVG rule and one flight that meets it. */
 export function buildNvgLogbook(date: CalendarDate, airframeId = 'UH60M') {
   return {
     rules: [buildRule({airframeId})],
-    flights: [buildFlight({date, airframeId, durationTenths: {nvg: 10}})],
+    flights: [buildNvgFlight(date, 10, {airframeId})],
   };
 }
 

@@ -3,6 +3,7 @@ import {
   deriveAirframeId,
   PROFILE_ID,
   type Airframe,
+  type CalendarDate,
   type Deadline,
   type DurationTenths,
   type Flight,
@@ -73,6 +74,14 @@ export function buildFlight(
     ...overrides,
     durationTenths: createDuration(overrides.durationTenths ?? {day: 10}),
   };
+}
+
+export function buildNvgFlight(
+  date: CalendarDate,
+  nvgTenths: number,
+  overrides: Partial<Flight> = {},
+): Flight {
+  return buildFlight({date, durationTenths: {nvg: nvgTenths}, ...overrides});
 }
 
 function buildRuleFields() {

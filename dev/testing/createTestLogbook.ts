@@ -52,20 +52,26 @@ export function seedLogbook(
   }));
 }
 
+export async function loadLogbook(
+  storage: KeyValueStorage,
+  clock = createManualClock(),
+): Promise<Logbook> {
+  const logbook = new Logbook({storage, clock});
+  await logbook.load();
+  return logbook;
+}
+
 export async function seedStorage(
   storage: KeyValueStorage,
   seed: LogbookSeed,
 ): Promise<void> {
-  const logbook = new Logbook({storage, clock: createManualClock()});
-  await logbook.load();
-  await seedLogbook(logbook, seed);
+  await seedLogbook(await loadLogbook(storage), seed);
 }
 
 export async function createTestLogbook(seed: LogbookSeed = {}) {
   const storage = createMemoryStorage();
   const clock = createManualClock();
-  const logbook = new Logbook({storage, clock});
-  await logbook.load();
+  const logbook = await loadLogbook(storage, clock);
   await seedLogbook(logbook, seed);
   return {logbook, storage, clock};
 }

@@ -4,6 +4,9 @@ import {buildServer} from '../../server/src/buildServer';
 import {createMemoryRepositories} from '../api/createMemoryRepositories';
 import {fakePasswordHasher} from '../api/fakePasswordHasher';
 
+export const PUSH_ROUTE = 'POST /sync/push';
+export const PULL_ROUTE = 'GET /sync/pull';
+
 export interface TestRequest {
   serverUrl: string;
   /** As `POST /sync/push`, without the query. */

@@ -1,11 +1,10 @@
 import type {StoredEntry} from '@db/storedRecord';
-import {Logbook} from '@store/Logbook';
 import {buildProfile} from './builders';
 import {createTestDevice, type TestDevice} from './createTestDevice';
-import {seedLogbook} from './createTestLogbook';
+import {loadLogbook, seedLogbook} from './createTestLogbook';
 import {launchApp} from './renderApp';
 
-const account = {
+export const TEST_ACCOUNT = {
   userId: 'user',
   email: 'jrt@example.com',
   serverUrl: 'https://sync.test',
@@ -20,12 +19,11 @@ export async function renderSignedInApp(
   const device = createTestDevice({
     deviceState: {keychainToken: 'token', isAirplaneMode: true},
   });
-  const logbook = new Logbook(device.services);
-  await logbook.load();
+  const logbook = await loadLogbook(device.storage);
   await seedLogbook(logbook, {
     profile: buildProfile(),
     syncState: 'synced',
-    documents: {account},
+    documents: {account: TEST_ACCOUNT},
   });
   await logbook.commitTransaction(() => ({entries}));
   await launchApp(device);

@@ -3,8 +3,7 @@ import {buildProfile} from './builders';
 import type {TestDevice} from './createTestDevice';
 import type {LogbookSeed} from './createTestLogbook';
 import {renderApp} from './renderApp';
-
-const SYNCED_AT = new Date('2027-01-07T18:30').toISOString();
+import {TEST_ACCOUNT} from './renderSignedInApp';
 
 interface UnitAppOptions extends LogbookSeed {
   role: UnitRole;
@@ -31,18 +30,14 @@ export function renderUnitApp({
       profile: buildProfile(),
       syncState: 'synced',
       documents: {
-        account: {
-          userId: 'user',
-          email: 'jrt@example.com',
-          serverUrl: 'https://sync.test',
-          cursor: 1,
-          lastSyncedAt: SYNCED_AT,
-        },
+        account: TEST_ACCOUNT,
         unit: {
           membership: {unit, role, isOwner, shareStatus},
           uploadedSnapshotKey: null,
         },
-        unitBoard: board ? {...board, fetchedAt: SYNCED_AT} : null,
+        unitBoard: board
+          ? {...board, fetchedAt: TEST_ACCOUNT.lastSyncedAt}
+          : null,
       },
     },
     {deviceState: {keychainToken: 'token', isAirplaneMode: true}},

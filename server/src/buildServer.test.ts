@@ -60,8 +60,8 @@ describe('bad input', () => {
     ['a malformed path', {url: '/units/%zz/board'}, 400, 'invalidRequest'],
     ['an unknown path', {url: '/unknown'}, 404, 'notFound'],
   ])(
-    'answers %s with a code and a message',
-    async (_name, request, statusCode, code) => {
+    'responds to %s with a code and a message',
+    async (_description, request, statusCode, code) => {
       const {token} = await api.registerUser();
 
       const response = await api.server.inject({

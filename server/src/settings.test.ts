@@ -28,7 +28,7 @@ it.each([
     {TLS_CERT_FILE: __filename, TLS_KEY_FILE: __filename},
     'must name a PEM certificate',
   ],
-])('refuses invalid settings %#', (environment, expectedMessage) => {
+])('rejects invalid settings %#', (environment, expectedMessage) => {
   expect(() => readSettings({DATABASE_URL, ...environment})).toThrow(
     expectedMessage,
   );

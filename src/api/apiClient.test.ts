@@ -6,7 +6,7 @@ import {createApiClient} from './apiClient';
 const request = {method: 'GET', path: '/health', responseSchema: z.object({})};
 let server;
 
-async function listen(handleRequest) {
+async function startServer(handleRequest) {
   server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {serverUrl: `http://127.0.0.1:${server.address().port}`};
@@ -22,7 +22,7 @@ afterEach(() => {
 });
 
 it('times out after 10 seconds', async () => {
-  const target = await listen(() => {});
+  const target = await startServer(() => {});
   jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
   const onRejected = jest.fn();
   const result = sendRequest(target).catch(onRejected);
@@ -44,7 +44,7 @@ it.each([
   [502, '<html>Bad Gateway</html>', 'internalError'],
   [200, '<html>Log in to Wi-Fi</html>', 'invalidResponse'],
 ])('maps status %i with body %s to %s', async (status, body, code) => {
-  const target = await listen((_request, response) =>
+  const target = await startServer((_request, response) =>
     response.writeHead(status).end(body),
   );
 
@@ -52,7 +52,7 @@ it.each([
 });
 
 it('reports a dropped connection as unreachable', async () => {
-  const target = await listen(({socket}) => socket.destroy());
+  const target = await startServer(({socket}) => socket.destroy());
 
   await expect(sendRequest(target)).rejects.toMatchObject({
     code: 'unreachable',
@@ -63,7 +63,7 @@ it('sends nothing while offline', async () => {
   const handleRequest = jest.fn();
 
   await expect(
-    sendRequest(await listen(handleRequest), false),
+    sendRequest(await startServer(handleRequest), false),
   ).rejects.toMatchObject({code: 'offline'});
 
   expect(handleRequest).not.toHaveBeenCalled();

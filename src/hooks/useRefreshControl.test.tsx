@@ -3,7 +3,7 @@ import {RefreshControl} from 'react-native';
 import {flushUpdates} from '../../dev/testing/renderApp';
 import {renderSignedInApp} from '../../dev/testing/renderSignedInApp';
 
-it('says why a pull to refresh did not sync', async () => {
+it('shows the offline message after a pull to refresh', async () => {
   await renderSignedInApp();
 
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
@@ -11,5 +11,5 @@ it('says why a pull to refresh did not sync', async () => {
 
   expect(
     screen.getByText('You are offline. Sync starts when you have a signal.'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });

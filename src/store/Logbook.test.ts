@@ -1,22 +1,15 @@
-import {createManualClock} from '../../dev/services/manualClock';
 import {createMemoryStorage} from '../../dev/services/memoryStorage';
 import {buildFlight} from '../../dev/testing/builders';
 import {
   createTestLogbook,
+  loadLogbook,
   seedLogbook,
 } from '../../dev/testing/createTestLogbook';
-import {Logbook} from './Logbook';
 
 function saveFlights(logbook, ...flights) {
   return logbook.saveEdit(() => ({
     drafts: flights.map(record => ({type: 'flight', record})),
   }));
-}
-
-async function loadLogbook(storage) {
-  const logbook = new Logbook({storage, clock: createManualClock()});
-  await logbook.load();
-  return logbook;
 }
 
 const getFlightDates = logbook =>

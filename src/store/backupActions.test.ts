@@ -42,15 +42,15 @@ function listRecordsById(logbook) {
 }
 
 it('returns every field of every record after backup and restore', async () => {
-  const createList = arbitrary =>
+  const createListArbitrary = arbitrary =>
     fc.uniqueArray(arbitrary, {selector: record => record.id});
   const seedArbitrary = fc.record({
     profile: fc.constant(buildProfile()),
     airframes: fc.constant([buildAirframe({deleted: true})]),
-    flights: createList(flightArbitrary),
-    rules: createList(ruleArbitrary),
-    deadlines: createList(deadlineArbitrary),
-    openingTotals: createList(openingTotalArbitrary),
+    flights: createListArbitrary(flightArbitrary),
+    rules: createListArbitrary(ruleArbitrary),
+    deadlines: createListArbitrary(deadlineArbitrary),
+    openingTotals: createListArbitrary(openingTotalArbitrary),
   });
 
   await fc.assert(

@@ -31,13 +31,13 @@ const listDayTenths = logbook =>
     .flights.map(flight => flight.durationTenths.day)
     .sort();
 
-const resolveAll = ({preview}, resolution) => ({
+const buildDecisions = ({preview}, resolution) => ({
   dayResolutions: new Map(preview.conflicts.map(({key}) => [key, resolution])),
 });
 
 function importWithResolution(logbook, row, resolution) {
   const file = previewFile(logbook, buildFile(row));
-  return confirmFile(logbook, file, resolveAll(file, resolution));
+  return confirmFile(logbook, file, buildDecisions(file, resolution));
 }
 
 describe('duplicates', () => {
@@ -49,7 +49,7 @@ describe('duplicates', () => {
     expect(listDayTenths(logbook)).toEqual([10, 10]);
   });
 
-  it('cancels one row for each stored flight', async () => {
+  it('skips one row for each stored flight', async () => {
     const logbook = await createLogbook(buildFlight());
 
     const {job} = await importFile(
@@ -72,7 +72,7 @@ describe('duplicates', () => {
     expect(listDayTenths(logbook)).toEqual([0, 10]);
   });
 
-  it('cancels a row with the same hash and other categories', async () => {
+  it('matches a row with the same hash and other categories', async () => {
     const {preview} = previewFile(
       await createLogbook(buildFlight()),
       buildFile('Training,,1.0'),
@@ -81,7 +81,7 @@ describe('duplicates', () => {
     expect([...preview.duplicates.values()]).toEqual(['sameHash']);
   });
 
-  it('cancels simulator rows that add up to a stored session', async () => {
+  it('matches simulator rows that sum to a stored session', async () => {
     const logbook = await createLogbook(
       buildFlight({durationTenths: {simulator: 20}}),
     );
@@ -156,7 +156,7 @@ describe('duplicates', () => {
       flights: [buildFlight({durationTenths: {day: 30}})],
     });
 
-    await confirmFile(logbook, file, resolveAll(file, 'useFile'));
+    await confirmFile(logbook, file, buildDecisions(file, 'useFile'));
 
     expect(listDayTenths(logbook)).toEqual([10, 30]);
   });
@@ -173,7 +173,7 @@ describe('commitImport', () => {
     );
   });
 
-  it('stores no name, personal identifier or place', async () => {
+  it('stores no name, personal identifier or location', async () => {
     const {logbook, storage} = await createTestLogbook();
 
     await importFile(
@@ -246,7 +246,7 @@ describe('undoImport', () => {
     ['oldest', [0, 1], [[30], [10]]],
   ])(
     'keeps one flight when successive replacements are undone %s first',
-    async (_name, jobIndexes, expected) => {
+    async (_description, jobIndexes, expected) => {
       const logbook = await createLogbook(buildFlight());
       const results = [
         await importWithResolution(logbook, 'Training,2.0', 'useFile'),

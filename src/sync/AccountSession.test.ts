@@ -22,6 +22,8 @@ import {createTestDevice} from '../../dev/testing/createTestDevice';
 import {
   buildMemoryServer,
   createTestNetwork,
+  PULL_ROUTE,
+  PUSH_ROUTE,
 } from '../../dev/testing/createTestNetwork';
 import {AccountMismatchError} from './AccountSession';
 
@@ -36,14 +38,12 @@ const listMissions = ({logbook}) =>
   logbook.getState().flights.map(({mission}) => mission);
 
 async function createUnit(device) {
-  await device.session
-    .getConnection()
-    .sendRequest({
-      method: 'POST',
-      path: '/units',
-      body: {name: 'B Company'},
-      responseSchema: z.unknown(),
-    });
+  await device.session.getConnection().sendRequest({
+    method: 'POST',
+    path: '/units',
+    body: {name: 'B Company'},
+    responseSchema: z.unknown(),
+  });
   await syncDevices(device);
 }
 
@@ -52,12 +52,12 @@ beforeEach(() => {
 });
 
 describe('signIn', () => {
-  it("takes the account's profile, even after an interrupted first sync", async () => {
+  it("uses the account's profile, even after an interrupted first sync", async () => {
     await createRegisteredDevice({profile: buildProfile({initials: 'ACC'})});
     const device = await createSyncDevice({
       profile: buildProfile({initials: 'NEW'}),
     });
-    network.interceptOnce('POST /sync/push', () =>
+    network.interceptOnce(PUSH_ROUTE, () =>
       Promise.reject(new Error('Request lost')),
     );
 
@@ -68,7 +68,7 @@ describe('signIn', () => {
     ]);
   });
 
-  it('leaves the logbook untouched when the password is refused', async () => {
+  it('leaves the logbook unchanged when the password is rejected', async () => {
     const device = await createSyncDevice({flights: [flight]});
     const storedValues = [...device.storage.values];
 
@@ -79,7 +79,7 @@ describe('signIn', () => {
     expect([...device.storage.values]).toEqual(storedValues);
   });
 
-  it('refills a server that was restored from a backup', async () => {
+  it('uploads every record to a server that was restored from a backup', async () => {
     const device = await createRegisteredDevice({flights: [flight]});
     await saveFlight(device.logbook, {...flight, mission: 'Edited'});
     await saveFlight(
@@ -97,7 +97,7 @@ describe('signIn', () => {
     expect(listMissions(staleDevice)).toEqual(['Added', 'Edited']);
   });
 
-  it('refuses an http address in a release build', async () => {
+  it('rejects an http address in a release build', async () => {
     const device = await createSyncDevice();
     device.services.server.isHttpAllowed = false;
 
@@ -146,7 +146,7 @@ describe('signIn to another account', () => {
     network.requests = [];
   });
 
-  it('sends nothing without consent to erase', async () => {
+  it('sends nothing without canEraseLogbook', async () => {
     await expect(
       signInDevice(device, buildLoginRequest(OTHER_CREDENTIALS)),
     ).rejects.toThrow(AccountMismatchError);
@@ -165,10 +165,10 @@ describe('signIn to another account', () => {
     ]);
   });
 
-  it('erases nothing when the password is refused', async () => {
+  it('erases nothing when the password is rejected', async () => {
     await expect(
       switchAccount(device, {...OTHER_CREDENTIALS, password: 'wrong'}),
-    ).rejects.toThrow();
+    ).rejects.toMatchObject({code: 'invalidCredentials'});
 
     expect(listMissions(device)).toEqual(['Own flight']);
   });
@@ -210,22 +210,22 @@ it('stores the membership that a pull returns', async () => {
 it.each(['signOut', 'deleteAllData'])(
   'drops a response that arrives after %s',
   async method => {
-    const [first, second] = await createDevicePair({});
-    await saveFlight(first.logbook, flight);
-    await syncDevices(first);
-    network.interceptOnce('GET /sync/pull', async request => {
+    const [firstDevice, secondDevice] = await createDevicePair({});
+    await saveFlight(firstDevice.logbook, flight);
+    await syncDevices(firstDevice);
+    network.interceptOnce(PULL_ROUTE, async request => {
       const response = await network.deliverRequest(request);
-      await second.session[method]();
+      await secondDevice.session[method]();
       return response;
     });
 
-    await syncDevices(second);
+    await syncDevices(secondDevice);
 
-    expect(listMissions(await restartDevice(second))).toEqual([]);
+    expect(listMissions(await restartDevice(secondDevice))).toEqual([]);
   },
 );
 
-it('deleteAllData erases storage, the token and temporary files', async () => {
+it('erases storage, the token and temporary files in deleteAllData', async () => {
   const device = await createRegisteredDevice({flights: [flight]});
   const deleteFiles = jest.spyOn(
     device.services.fileWriter,
@@ -239,7 +239,7 @@ it('deleteAllData erases storage, the token and temporary files', async () => {
   expect(deleteFiles).toHaveBeenCalledTimes(1);
 });
 
-it('deleteAccount frees a kept logbook to join another account', async () => {
+it('uploads a kept logbook to another account after deleteAccount', async () => {
   const device = await createRegisteredDevice({flights: [flight]});
 
   await device.session.deleteAccount(TEST_CREDENTIALS.password, {

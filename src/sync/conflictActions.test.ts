@@ -31,11 +31,13 @@ async function syncConcurrentEdits(
   firstChanges = {remarks: 'First'},
   secondChanges = {remarks: 'Second'},
 ) {
-  const [first, second] = await createDevicePair({flights: [flight]});
-  await editFlight(first, firstChanges);
-  await editFlight(second, secondChanges);
-  await syncDevices(first, second);
-  return [first, second];
+  const [firstDevice, secondDevice] = await createDevicePair({
+    flights: [flight],
+  });
+  await editFlight(firstDevice, firstChanges);
+  await editFlight(secondDevice, secondChanges);
+  await syncDevices(firstDevice, secondDevice);
+  return [firstDevice, secondDevice];
 }
 
 beforeEach(() => {
@@ -46,22 +48,26 @@ it.each([
   ['local', 'Second'],
   ['server', 'First'],
 ])('stores the %s version on both devices', async (side, remarks) => {
-  const [first, second] = await syncConcurrentEdits();
+  const [firstDevice, secondDevice] = await syncConcurrentEdits();
 
-  await resolveConflicts(second.logbook, listConflicts(second), side);
-  await syncDevices(second, first);
+  await resolveConflicts(
+    secondDevice.logbook,
+    listConflicts(secondDevice),
+    side,
+  );
+  await syncDevices(secondDevice, firstDevice);
 
   const expected = {syncState: 'synced', record: {remarks}};
-  expect([first, second].map(getStoredFlight)).toMatchObject([
+  expect([firstDevice, secondDevice].map(getStoredFlight)).toMatchObject([
     expected,
     expected,
   ]);
 });
 
 it('keeps both versions of an edit against a delete through a restart', async () => {
-  const [, second] = await syncConcurrentEdits({deleted: true});
+  const [, secondDevice] = await syncConcurrentEdits({deleted: true});
 
-  expect(getStoredFlight(await restartDevice(second))).toMatchObject({
+  expect(getStoredFlight(await restartDevice(secondDevice))).toMatchObject({
     syncState: 'conflict',
     record: {remarks: 'Second', deleted: false},
     serverRecord: {deleted: true},
@@ -71,33 +77,39 @@ it('keeps both versions of an edit against a delete through a restart', async ()
 it.each([
   ['equal edits', {remarks: 'Same'}, {remarks: 'Same'}],
   ['two deletes', {deleted: true}, {deleted: true, remarks: 'Second'}],
-])('reports no conflict for %s', async (_name, firstChanges, secondChanges) => {
-  const [, second] = await syncConcurrentEdits(firstChanges, secondChanges);
+])(
+  'reports no conflict for %s',
+  async (_description, firstChanges, secondChanges) => {
+    const [, secondDevice] = await syncConcurrentEdits(
+      firstChanges,
+      secondChanges,
+    );
 
-  expect(getStoredFlight(second).syncState).toBe('synced');
-});
+    expect(getStoredFlight(secondDevice).syncState).toBe('synced');
+  },
+);
 
 it('refreshes the other version, and ignores a choice made before the refresh', async () => {
-  const [first, second] = await syncConcurrentEdits();
-  const staleConflicts = listConflicts(second);
-  await editFlight(first, {remarks: 'First again'});
-  await syncDevices(first, second);
+  const [firstDevice, secondDevice] = await syncConcurrentEdits();
+  const staleConflicts = listConflicts(secondDevice);
+  await editFlight(firstDevice, {remarks: 'First again'});
+  await syncDevices(firstDevice, secondDevice);
 
-  await resolveConflicts(second.logbook, staleConflicts, 'server');
+  await resolveConflicts(secondDevice.logbook, staleConflicts, 'server');
 
-  expect(getStoredFlight(second)).toMatchObject({
+  expect(getStoredFlight(secondDevice)).toMatchObject({
     record: {remarks: 'Second'},
     serverRecord: {remarks: 'First again'},
   });
 });
 
-it('settles a conflict when the other device arrives at the same content', async () => {
-  const [first, second] = await syncConcurrentEdits();
+it('clears a conflict when the other device saves equal content', async () => {
+  const [firstDevice, secondDevice] = await syncConcurrentEdits();
 
-  await editFlight(first, {remarks: 'Second'});
-  await syncDevices(first, second);
+  await editFlight(firstDevice, {remarks: 'Second'});
+  await syncDevices(firstDevice, secondDevice);
 
-  expect(getStoredFlight(second).syncState).toBe('synced');
+  expect(getStoredFlight(secondDevice).syncState).toBe('synced');
 });
 
 it('reports a conflict for a synced profile that two devices edit', async () => {

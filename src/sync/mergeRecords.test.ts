@@ -36,18 +36,18 @@ it('keeps both versions when the server diverged from a synced record', () => {
   ).toEqual(conflict);
 });
 
-it('never moves the other version of a conflict back', () => {
+it('ignores a version older than the serverRecord of a conflict', () => {
   expect(pullVersion(conflict, 'ac')).toBeNull();
 });
 
-it('settles a conflict that another device resolved', () => {
+it('clears a conflict that another device resolved', () => {
   expect(pullVersion(conflict, 'abcde')).toMatchObject({
     syncState: 'synced',
     record: {remarks: 'abcde'},
   });
 });
 
-it('offers the change of another device against a rejected record', () => {
+it('reports a conflict between a rejected record and a diverged version', () => {
   expect(
     pullVersion(
       {syncState: 'rejected', record: buildVersion('ab'), rejectionMessage: ''},

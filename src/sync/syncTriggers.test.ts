@@ -6,10 +6,12 @@ import {
   restartDevice,
   waitForSync,
 } from '../../dev/testing/createSyncDevice';
-import {createTestNetwork} from '../../dev/testing/createTestNetwork';
+import {
+  createTestNetwork,
+  PULL_ROUTE,
+  PUSH_ROUTE,
+} from '../../dev/testing/createTestNetwork';
 
-const PUSH = 'POST /sync/push';
-const PULL = 'GET /sync/pull';
 let network;
 let device;
 
@@ -27,7 +29,7 @@ beforeEach(async () => {
 it('syncs at launch', async () => {
   await restartDevice(device);
 
-  expect(network.listRoutes()).toEqual([PULL]);
+  expect(network.listRoutes()).toEqual([PULL_ROUTE]);
 });
 
 it('syncs every 5 minutes', async () => {
@@ -36,7 +38,7 @@ it('syncs every 5 minutes', async () => {
 
   await advanceTime(1);
   await advanceTime(300_000);
-  expect(network.listRoutes()).toEqual([PULL, PULL]);
+  expect(network.listRoutes()).toEqual([PULL_ROUTE, PULL_ROUTE]);
 });
 
 it('syncs once, a second after consecutive saves', async () => {
@@ -46,7 +48,7 @@ it('syncs once, a second after consecutive saves', async () => {
   await advanceTime(1000);
   await advanceTime(60_000);
 
-  expect(network.listRoutes()).toEqual([PUSH, PULL]);
+  expect(network.listRoutes()).toEqual([PUSH_ROUTE, PULL_ROUTE]);
 });
 
 it.each([
@@ -54,7 +56,7 @@ it.each([
   ['returns to the foreground', {isForeground: false}, {isForeground: true}],
 ])(
   'sends nothing until the device %s',
-  async (_name, inactiveState, activeState) => {
+  async (_description, inactiveState, activeState) => {
     await saveFlight(device.logbook, buildFlight());
     device.deviceStore.setState(inactiveState);
     await advanceTime(900_000);
@@ -62,7 +64,7 @@ it.each([
 
     device.deviceStore.setState(activeState);
     await waitForSync(device);
-    expect(network.listRoutes()).toEqual([PUSH, PULL]);
+    expect(network.listRoutes()).toEqual([PUSH_ROUTE, PULL_ROUTE]);
   },
 );
 

@@ -16,47 +16,53 @@ import {getStatusOnDate} from './status';
 
 const SEED = 20270108;
 
-const generateInteger = (min, max) => fc.integer({min, max});
+const createIntegerArbitrary = (min, max) => fc.integer({min, max});
 /** Most filters must match, or nearly every generated rule would be red. */
-const generateWeighted = (commonValue, ...rareValues) =>
+const createWeightedArbitrary = (commonValue, ...rareValues) =>
   fc.oneof(
     {arbitrary: fc.constant(commonValue), weight: 3},
     fc.constantFrom(...rareValues),
   );
 
 const contextArbitrary = fc.record({
-  today: generateInteger(0, 730).map(dayCount =>
+  today: createIntegerArbitrary(0, 730).map(dayCount =>
     shiftDate('2027-01-01', dayCount),
   ),
-  periodStartMonth: generateInteger(1, 12),
+  periodStartMonth: createIntegerArbitrary(1, 12),
 });
 
 const ruleFieldArbitraries = {
   category: fc.constantFrom(...RULE_CATEGORIES),
-  measurementUnit: generateWeighted('hours', 'events'),
-  requiredAmount: fc.oneof(generateInteger(1, 3), generateInteger(1, 40)),
-  minEventTenths: generateInteger(1, 15),
-  tag: generateWeighted(null, 'hoist'),
-  dutyPositions: generateWeighted([], ['PC'], ['pc', 'IP']),
+  measurementUnit: createWeightedArbitrary('hours', 'events'),
+  requiredAmount: fc.oneof(
+    createIntegerArbitrary(1, 3),
+    createIntegerArbitrary(1, 40),
+  ),
+  minEventTenths: createIntegerArbitrary(1, 15),
+  tag: createWeightedArbitrary(null, 'hoist'),
+  dutyPositions: createWeightedArbitrary([], ['PC'], ['pc', 'IP']),
   similarAirframeIds: fc.subarray(['UH60L']),
   simulatorCreditTenths: fc.constantFrom(0, 3, 12, 100),
 };
 
-function generateFlights(today, maxDaysAgo) {
+function createFlightListArbitrary(today, maxDaysAgo) {
   const flightArbitrary = fc.record({
-    date: generateInteger(-3, maxDaysAgo).map(daysAgo =>
+    date: createIntegerArbitrary(-3, maxDaysAgo).map(daysAgo =>
       shiftDate(today, -daysAgo),
     ),
-    airframeId: generateWeighted('UH60M', 'UH60L', 'UH72A'),
-    dutyPosition: generateWeighted('PC', 'ip', 'PI', ''),
+    airframeId: createWeightedArbitrary('UH60M', 'UH60L', 'UH72A'),
+    dutyPosition: createWeightedArbitrary('PC', 'ip', 'PI', ''),
     tags: fc.subarray(['Hoist', 'Gunnery']),
     durationTenths: fc.record(
       Object.fromEntries(
-        TIME_CATEGORIES.map(category => [category, generateInteger(0, 10)]),
+        TIME_CATEGORIES.map(category => [
+          category,
+          createIntegerArbitrary(0, 10),
+        ]),
       ),
     ),
     simulatorCondition: fc.constantFrom(null, ...CONDITIONS),
-    deleted: generateWeighted(false, true),
+    deleted: createWeightedArbitrary(false, true),
   });
   return fc.array(flightArbitrary.map(buildFlight), {
     maxLength: 20,
@@ -67,21 +73,21 @@ function generateFlights(today, maxDaysAgo) {
 const rollingCaseArbitrary = contextArbitrary.chain(context =>
   fc.record({
     context: fc.constant(context),
-    flights: generateFlights(context.today, 150),
+    flights: createFlightListArbitrary(context.today, 150),
     rule: fc
       .record({
         ...ruleFieldArbitraries,
-        windowDays: generateInteger(1, 90),
-        amberDays: generateInteger(0, 40),
+        windowDays: createIntegerArbitrary(1, 90),
+        amberDays: createIntegerArbitrary(0, 40),
       })
       .map(buildRule),
   }),
 );
 
-function generatePeriodRule({today, periodStartMonth}, kind) {
+function createPeriodRuleArbitrary({today, periodStartMonth}, kind) {
   const currentPeriod = getPeriod(today, periodStartMonth, kind);
   const overrideArbitrary = fc.record({
-    periodStart: generateInteger(-2, 0).map(
+    periodStart: createIntegerArbitrary(-2, 0).map(
       offset => shiftPeriod(currentPeriod, offset, kind).start,
     ),
     requiredAmount: fc.constantFrom(0, 2, 20, 60),
@@ -91,7 +97,7 @@ function generatePeriodRule({today, periodStartMonth}, kind) {
     .record({
       ...ruleFieldArbitraries,
       kind: fc.constant(kind),
-      effectiveDate: generateInteger(0, 400).map(daysAgo =>
+      effectiveDate: createIntegerArbitrary(0, 400).map(daysAgo =>
         shiftDate(today, -daysAgo),
       ),
       periodOverrides: fc.uniqueArray(overrideArbitrary, {
@@ -107,8 +113,8 @@ const periodCaseArbitrary = fc
   .chain(([context, kind]) =>
     fc.record({
       context: fc.constant(context),
-      flights: generateFlights(context.today, 500),
-      rule: generatePeriodRule(context, kind),
+      flights: createFlightListArbitrary(context.today, 500),
+      rule: createPeriodRuleArbitrary(context, kind),
     }),
   );
 

@@ -1,5 +1,5 @@
 import {
-  buildFlight,
+  buildNvgFlight,
   buildPeriodRule,
   buildRule,
 } from '../../../dev/testing/builders';
@@ -7,9 +7,6 @@ import {computeFlightEffects} from './flightEffects';
 
 const TODAY = '2027-01-08';
 const PERIOD_RULE = buildPeriodRule({requiredAmount: 30});
-
-const buildNvgFlight = (date, nvg, id = date) =>
-  buildFlight({id, date, durationTenths: {nvg}});
 
 function listEffects(flight, flights, rule = buildRule()) {
   return computeFlightEffects(
@@ -82,7 +79,7 @@ describe('a new flight', () => {
 });
 
 describe('an edited flight', () => {
-  const storedFlight = buildNvgFlight('2027-01-01', 10, 'edited');
+  const storedFlight = buildNvgFlight('2027-01-01', 10, {id: 'edited'});
 
   it('has no effect while it equals its stored version', () => {
     expect(listEffects({...storedFlight}, [storedFlight], PERIOD_RULE)).toEqual(
@@ -94,7 +91,7 @@ describe('an edited flight', () => {
     const flights = [storedFlight, buildNvgFlight('2026-11-29', 10)];
 
     expect(
-      listEffects(buildNvgFlight('2027-01-01', 5, 'edited'), flights),
+      listEffects(buildNvgFlight('2027-01-01', 5, {id: 'edited'}), flights),
     ).toEqual([['reduced', '2027-01-28']]);
   });
 

@@ -1,21 +1,15 @@
 import {
   buildDeadline,
   buildFlight,
+  buildNvgFlight,
   buildPeriodRule,
   buildRule,
 } from '../../../dev/testing/builders';
+import {buildReadinessItems} from '../../../dev/testing/buildReadinessItems';
 import {snapshotItemSchema} from '../protocol';
-import {computeReadinessItems} from './readinessItems';
-
-function computeItems({rules = [], deadlines = [], flights = []}) {
-  return computeReadinessItems(
-    {rules, deadlines, flights, airframeNames: new Map()},
-    {today: '2027-01-08', periodStartMonth: 8},
-  );
-}
 
 it('orders lapsed, never-met, amber and green items', () => {
-  const items = computeItems({
+  const items = buildReadinessItems({
     rules: [
       buildRule({name: 'Green', category: 'day'}),
       buildPeriodRule({name: 'Amber later'}),
@@ -23,10 +17,7 @@ it('orders lapsed, never-met, amber and green items', () => {
       buildRule({name: 'Lapsed'}),
     ],
     deadlines: [buildDeadline({name: 'Amber sooner', dueDate: '2027-01-20'})],
-    flights: [
-      buildFlight(),
-      buildFlight({date: '2026-10-30', durationTenths: {nvg: 10}}),
-    ],
+    flights: [buildFlight(), buildNvgFlight('2026-10-30', 10)],
   });
 
   expect(items.map(({name}) => name)).toEqual([
@@ -46,11 +37,11 @@ it.each([
 ])('colors a deadline due %s with 10 amber days %s', (dueDate, status) => {
   const deadlines = [buildDeadline({dueDate, amberDays: 10})];
 
-  expect(computeItems({deadlines})).toMatchObject([{status}]);
+  expect(buildReadinessItems({deadlines})).toMatchObject([{status}]);
 });
 
 it('gives each kind of item valid snapshot fields', () => {
-  const items = computeItems({
+  const items = buildReadinessItems({
     rules: [buildRule(), buildPeriodRule()],
     deadlines: [buildDeadline()],
   });

@@ -1,15 +1,14 @@
-import {buildFlight, buildRule} from '../../../dev/testing/builders';
+import {
+  buildFlight,
+  buildNvgFlight,
+  buildRule,
+} from '../../../dev/testing/builders';
 import {addCalendarDays} from '../calendar';
 import {computeCurrencyStatus} from './computeCurrencyStatus';
 
 const CONTEXT = {today: '2027-01-08', periodStartMonth: 8};
 
-const buildNvgFlight = (daysAgo, nvg, overrides = {}) =>
-  buildFlight({
-    date: addCalendarDays(CONTEXT.today, -daysAgo),
-    durationTenths: {nvg},
-    ...overrides,
-  });
+const getDateDaysAgo = dayCount => addCalendarDays(CONTEXT.today, -dayCount);
 
 const SIMULATOR_FLIGHT = buildFlight({
   date: '2027-01-07',
@@ -28,7 +27,7 @@ describe('NVG 1.0 h in 60 days, amber at 30', () => {
   ])(
     'with 1.0 flown %i days ago returns %s, due %s',
     (daysAgo, status, dueDate) => {
-      const flights = [buildNvgFlight(daysAgo, 10)];
+      const flights = [buildNvgFlight(getDateDaysAgo(daysAgo), 10)];
 
       expect(
         computeCurrencyStatus(buildRule(), flights, CONTEXT),
@@ -44,31 +43,39 @@ describe('NVG 1.0 h in 60 days, amber at 30', () => {
     },
     {
       name: 'takes dueDate from the oldest flight that the sum needs',
-      flights: [buildNvgFlight(5, 5), buildNvgFlight(50, 5)],
+      flights: [
+        buildNvgFlight(getDateDaysAgo(5), 5),
+        buildNvgFlight(getDateDaysAgo(50), 5),
+      ],
       expected: {status: 'amber', dueDate: '2027-01-18'},
     },
     {
       name: 'does not sum flights that never share a window',
-      flights: [buildNvgFlight(5, 5), buildNvgFlight(100, 5)],
+      flights: [
+        buildNvgFlight(getDateDaysAgo(5), 5),
+        buildNvgFlight(getDateDaysAgo(100), 5),
+      ],
       expected: {status: 'red', dueDate: null},
     },
     {
       name: 'returns the past dueDate of the last window that was met',
       flights: [
-        buildNvgFlight(5, 5),
-        buildNvgFlight(100, 5),
-        buildNvgFlight(110, 5),
+        buildNvgFlight(getDateDaysAgo(5), 5),
+        buildNvgFlight(getDateDaysAgo(100), 5),
+        buildNvgFlight(getDateDaysAgo(110), 5),
       ],
       expected: {status: 'red', dueDate: '2026-11-19', completedAmount: 5},
     },
     {
       name: 'sums 0.7, 0.2 and 0.1 to exactly 1.0',
-      flights: [7, 2, 1].map(tenths => buildNvgFlight(0, tenths)),
+      flights: [7, 2, 1].map(tenths =>
+        buildNvgFlight(getDateDaysAgo(0), tenths),
+      ),
       expected: {status: 'green', dueDate: '2027-03-09'},
     },
     {
       name: 'ignores a flight in another airframe',
-      flights: [buildNvgFlight(1, 20, {airframeId: 'UH72A'})],
+      flights: [buildNvgFlight(getDateDaysAgo(1), 20, {airframeId: 'UH72A'})],
       expected: {status: 'red', dueDate: null},
     },
     {
@@ -79,7 +86,7 @@ describe('NVG 1.0 h in 60 days, amber at 30', () => {
     {
       name: 'counts simulator time up to simulatorCreditTenths',
       ruleValues: {simulatorCreditTenths: 5},
-      flights: [SIMULATOR_FLIGHT, buildNvgFlight(50, 5)],
+      flights: [SIMULATOR_FLIGHT, buildNvgFlight(getDateDaysAgo(50), 5)],
       expected: {status: 'amber', dueDate: '2027-01-18'},
     },
     {
@@ -89,17 +96,20 @@ describe('NVG 1.0 h in 60 days, amber at 30', () => {
         requiredAmount: 1,
         minEventTenths: 10,
       },
-      flights: [buildNvgFlight(5, 5), buildNvgFlight(6, 5)],
+      flights: [
+        buildNvgFlight(getDateDaysAgo(5), 5),
+        buildNvgFlight(getDateDaysAgo(6), 5),
+      ],
       expected: {status: 'red', dueDate: null},
     },
     {
       name: 'ignores a deleted flight',
-      flights: [buildNvgFlight(1, 10, {deleted: true})],
+      flights: [buildNvgFlight(getDateDaysAgo(1), 10, {deleted: true})],
       expected: {status: 'red', dueDate: null},
     },
     {
       name: 'ignores a flight dated after today',
-      flights: [buildNvgFlight(-1, 10)],
+      flights: [buildNvgFlight(getDateDaysAgo(-1), 10)],
       expected: {status: 'red', dueDate: null},
     },
   ])('$name', ({ruleValues, flights, expected}) => {

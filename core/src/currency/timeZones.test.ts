@@ -1,6 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import {
-  buildFlight,
+  buildNvgFlight,
   buildPeriodRule,
   buildRule,
 } from '../../../dev/testing/builders';
@@ -20,7 +20,7 @@ const CHILD_SCRIPT = `
 
 const buildNvgInput = date => ({
   rule: buildRule(),
-  flights: [buildFlight({date, durationTenths: {nvg: 10}})],
+  flights: [buildNvgFlight(date, 10)],
 });
 const PERIOD_INPUT = {
   rule: buildPeriodRule({effectiveDate: '2027-09-01'}),

@@ -15,6 +15,6 @@ it.each([
   ['words in different fields', 'hoist training', ['hoist']],
   ['nothing unless every word is present', 'hoist service', []],
   ['every flight for a blank query', '  ', ['hoist', 'service']],
-])('matches %s', (_name, query, expectedIds) => {
+])('matches %s', (_description, query, expectedIds) => {
   expect(searchFlights(flights, query).map(({id}) => id)).toEqual(expectedIds);
 });

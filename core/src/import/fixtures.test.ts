@@ -19,7 +19,7 @@ describe.each(cases)(
       };
     }
 
-    it('gives the expected result', async () => {
+    it('matches its entry in expected.json', async () => {
       const {job, plan, totals, rejectedRows} = await importFixture();
 
       expect({

@@ -4,15 +4,11 @@ import {
   buildProfile,
   buildRule,
 } from '../../../dev/testing/builders';
-import {computeReadinessItems} from '../currency';
+import {buildReadinessItems} from '../../../dev/testing/buildReadinessItems';
 import {buildSnapshotContent, getAgeDays, isSnapshotStale} from './snapshot';
 
-function buildContent({rules = [], deadlines = [], flights = []}) {
-  const items = computeReadinessItems(
-    {rules, deadlines, flights, airframeNames: new Map()},
-    {today: '2027-01-08', periodStartMonth: 8},
-  );
-  return buildSnapshotContent(buildProfile(), items);
+function buildContent(seed) {
+  return buildSnapshotContent(buildProfile(), buildReadinessItems(seed));
 }
 
 it('contains only the allowed fields', () => {

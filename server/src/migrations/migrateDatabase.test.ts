@@ -1,3 +1,6 @@
+import {randomUUID} from 'node:crypto';
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
 import {buildFlight} from '../../../dev/testing/builders';
 import {
   createTestDatabase,
@@ -11,9 +14,6 @@ import {createTestApi} from '../../../dev/testing/server/createTestApi';
 import {describeWithDatabase} from '../../../dev/testing/server/describeServer';
 import {openPostgresRepositories} from '../repositories/postgres/openPostgresRepositories';
 import {migrateDatabase} from './migrateDatabase';
-import {randomUUID} from 'node:crypto';
-import {readFileSync} from 'node:fs';
-import {join} from 'node:path';
 
 describeWithDatabase('migrations', () => {
   it('applies each migration once when instances of two databases start together', async () => {
@@ -97,7 +97,7 @@ describeWithDatabase('a database user who is not a superuser', () => {
     );
   });
 
-  it('is told which grant is missing', async () => {
+  it('gets an error that names the missing grant', async () => {
     await grantOwnership();
 
     await expect(migrateDatabase(roleUrl)).rejects.toThrow(
@@ -140,7 +140,7 @@ describeWithDatabase('a database user who is not a superuser', () => {
     ).toEqual([]);
   });
 
-  it('signs everyone out and stops sharing with after-restore.sql', async () => {
+  it('revokes every token and stops sharing with after-restore.sql', async () => {
     await startAsOwner();
     const member = await (await createTestUnit(api)).addSharingMember();
     const {email, password} = member;

@@ -14,7 +14,7 @@ describeApiContract('registration and sign-in', api => {
     expect(response.json()).toEqual({userId, token: expect.any(String)});
   });
 
-  it('refuses an email that is taken in another case', async () => {
+  it('rejects an email that is taken in another case', async () => {
     const {email, password} = await api.registerUser();
     const request = {email: email.toUpperCase(), password};
 
@@ -35,7 +35,7 @@ describeApiContract('registration and sign-in', api => {
     expect(statuses.sort()).toEqual(['201', '409 emailTaken']);
   });
 
-  it('refuses a password of 9 characters', async () => {
+  it('rejects a password of 9 characters', async () => {
     const request = {email: 'short@example.com', password: '123456789'};
 
     expect(

@@ -6,7 +6,7 @@ import {describeApiContract} from '../../../dev/testing/server/describeServer';
 
 const CALLER_FACTORIES = {
   anonymous: api => api.anonymous,
-  stranger: api => api.registerUser(),
+  nonMember: api => api.registerUser(),
   member: (_api, unit) => unit.addSharingMember(),
   commander: (_api, unit) => unit.addCommander(),
   owner: (_api, unit) => unit.owner,
@@ -96,7 +96,7 @@ describeApiContract('authorization', api => {
   });
 
   it.each(Object.entries(EXPECTED_STATUSES))(
-    'answers %s with %j',
+    'responds to %s with %j',
     async (route, expectedStatuses) => {
       const statuses = await Promise.all(
         Object.values(CALLER_FACTORIES).map(createCaller =>

@@ -39,7 +39,7 @@ describeApiContract('membership', api => {
     );
   });
 
-  it('admits a user to one of two units joined in parallel', async () => {
+  it('adds a user to only one of two units joined in parallel', async () => {
     const otherUnit = await createTestUnit(api);
     const user = await api.registerUser();
 
@@ -66,7 +66,7 @@ describeApiContract('membership', api => {
     });
   });
 
-  it('refuses to let an owner leave other members', async () => {
+  it('rejects the owner leaving a unit that has other members', async () => {
     await unit.addMember();
 
     expect(await unit.owner.fetchStatus('DELETE', '/units/membership')).toBe(

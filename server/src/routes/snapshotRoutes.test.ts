@@ -60,11 +60,11 @@ describeApiContract('snapshots', api => {
   it.each([
     ['the snapshot', {flights: []}],
     ['an item', {items: [{...request.items[0], lastFlightDate: '2027-01-07'}]}],
-  ])('refuses an extra field in %s', async (_name, overrides) => {
+  ])('rejects an extra field in %s', async (_description, overrides) => {
     expect(await uploadSnapshot(overrides)).toBe('400 invalidRequest');
   });
 
-  it('refuses a snapshot with a stale cursor', async () => {
+  it('rejects a snapshot with a stale cursor', async () => {
     await pushFlights(member, [buildFlight()]);
 
     expect(await uploadSnapshot({cursor: 0})).toBe('409 staleCursor');

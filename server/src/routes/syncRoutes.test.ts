@@ -59,7 +59,7 @@ describeApiContract('sync', api => {
     ],
   ])(
     'keeps and returns the stored record on %s',
-    async (_name, record, outcome) => {
+    async (_description, record, outcome) => {
       const {cursor} = await pushFlights(user, [editedFlight]);
 
       expect(await pushFlights(user, [record])).toEqual({
@@ -89,7 +89,7 @@ describeApiContract('sync', api => {
     ['a null record', 'flight', null],
     ['no record', 'flight', undefined],
     ['an unknown type', 'note', buildFlight()],
-  ])('rejects only the change with %s', async (_name, type, record) => {
+  ])('rejects only the change with %s', async (_description, type, record) => {
     const changes = [
       {type, record},
       {type: 'flight', record: flight},
@@ -127,7 +127,7 @@ describeApiContract('sync', api => {
     [1000, '200'],
     [1001, '400 invalidRequest'],
   ])(
-    'answers a batch of %i long flights with %s',
+    'responds to a batch of %i long flights with %s',
     async (length, expectedStatus) => {
       const flights = Array.from({length}, () =>
         buildFlight({remarks: '飛'.repeat(500)}),

@@ -98,13 +98,13 @@ describeApiContract('unit administration', api => {
     ]);
   });
 
-  it('refuses member actions on the owner', async () => {
+  it('rejects member actions on the owner', async () => {
     expect(await tryMemberActions(owner)).toEqual(
       Array(3).fill('409 ownerCannotLeave'),
     );
   });
 
-  it("refuses member actions on another unit's member", async () => {
+  it("rejects member actions on another unit's member", async () => {
     const otherUnit = await createTestUnit(api);
 
     expect(await tryMemberActions(await otherUnit.addMember())).toEqual(

@@ -53,7 +53,7 @@ describeApiContract('failed attempt limit', api => {
     },
   );
 
-  it('refuses the correct password until the window ends', async () => {
+  it('rejects the correct password until the window ends', async () => {
     await failSignIns(10);
 
     api.clock.advanceTime(WINDOW_MS - 1);
@@ -81,8 +81,8 @@ describeApiContract('failed attempt limit', api => {
     ['from the same address', index => ({email: `user${index}@example.com`})],
     ['for the same email', index => ({remoteAddress: `192.0.2.${index}`})],
   ])(
-    'admits a user, with 2 attempts, after 101 failures by others %s',
-    async (_name, buildAttempt) => {
+    'allows a user 2 attempts after 101 failures by others %s',
+    async (_description, buildAttempt) => {
       await runInParallel(101, index =>
         signIn({...buildAttempt(index), password: 'wrong'}),
       );
@@ -101,7 +101,7 @@ describeApiContract('registration limit', api => {
       password: '0123456789',
     });
 
-  it('admits 200 registrations for each address and window', async () => {
+  it('allows 200 registrations for each address and window', async () => {
     const statuses = await runInParallel(200, () =>
       registerAccount('192.0.2.1'),
     );

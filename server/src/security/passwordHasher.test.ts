@@ -8,7 +8,7 @@ it('hashes with Argon2id', async () => {
   );
 });
 
-it('refuses another password', async () => {
+it('rejects another password', async () => {
   expect(
     await verifyPassword(await hashPassword('0123456789'), '0123456780'),
   ).toBe(false);

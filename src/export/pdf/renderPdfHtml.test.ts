@@ -28,7 +28,7 @@ it.each([
   [0, 1],
   [16, 1],
   [17, 2],
-])('lays %i rows out on %i pages', (rowCount, pageCount) => {
+])('paginates %i rows into %i pages', (rowCount, pageCount) => {
   expect(renderPages(rowCount)).toHaveLength(pageCount);
 });
 

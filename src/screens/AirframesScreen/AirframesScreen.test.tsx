@@ -5,14 +5,14 @@ import {
   buildProfile,
   buildRule,
 } from '../../../dev/testing/builders';
-import {enterText} from '../../../dev/testing/flightScreenActions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {
+  enterText,
   openSetting,
   pressButtons,
   pressControl,
   readStoredState,
-} from '../../../dev/testing/settingsScreenActions';
+} from '../../../dev/testing/screenActions';
 
 async function openAirframes() {
   const device = await renderApp({
@@ -32,7 +32,7 @@ it('adds an airframe with its starter rules and goes back', async () => {
 
   await pressButtons('Continue', 'Confirm 2 minimums');
 
-  expect(screen.getByText('No flights · 2 minimums')).toBeTruthy();
+  expect(screen.getByText('No flights · 2 minimums')).toBeOnTheScreen();
 });
 
 it('rejects adding a name that the logbook has', async () => {
@@ -42,7 +42,9 @@ it('rejects adding a name that the logbook has', async () => {
 
   await pressButtons('Continue');
 
-  expect(screen.getByText('UH-60M is already in your logbook.')).toBeTruthy();
+  expect(
+    screen.getByText('UH-60M is already in your logbook.'),
+  ).toBeOnTheScreen();
 });
 
 it('rejects renaming to separators only', async () => {
@@ -52,7 +54,9 @@ it('rejects renaming to separators only', async () => {
 
   await pressButtons('Rename');
 
-  expect(screen.getByText(/^Enter a name of up to 20 characters/)).toBeTruthy();
+  expect(
+    screen.getByText(/^Enter a name of up to 20 characters/),
+  ).toBeOnTheScreen();
 });
 
 it('merges into an existing airframe after confirmation', async () => {

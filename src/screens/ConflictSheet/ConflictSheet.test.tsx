@@ -1,11 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildFlight} from '../../../dev/testing/builders';
-import {
-  pressLabels,
-  readStoredFlights,
-} from '../../../dev/testing/flightScreenActions';
 import {flushUpdates} from '../../../dev/testing/renderApp';
 import {renderSignedInApp} from '../../../dev/testing/renderSignedInApp';
+import {
+  pressLabels,
+  pressText,
+  readStoredFlights,
+} from '../../../dev/testing/screenActions';
 
 function buildConflict(date) {
   const record = buildFlight({
@@ -30,18 +31,18 @@ const conflicts = ['2027-01-07', '2027-01-06'].map(buildConflict);
 const readMissions = async device =>
   (await readStoredFlights(device)).map(({mission}) => mission);
 
-it('opens by itself with both versions, and names the newer', async () => {
+it('opens automatically with both versions, and labels the newer', async () => {
   await renderSignedInApp(conflicts);
 
   expect(
     screen.getByLabelText(
       'Mission. This device: Training. Other device: Service.',
     ),
-  ).toBeTruthy();
-  expect(screen.getByText('Today 09:05 · newer')).toBeTruthy();
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Today 09:05 · newer')).toBeOnTheScreen();
 });
 
-it('decides only the shown conflict on a double tap', async () => {
+it('resolves only the shown conflict on a double tap', async () => {
   const device = await renderSignedInApp(conflicts);
 
   fireEvent.press(screen.getByLabelText('Keep the other'));
@@ -54,7 +55,7 @@ it('decides only the shown conflict on a double tap', async () => {
 it('applies one choice to all conflicts', async () => {
   const device = await renderSignedInApp(conflicts);
 
-  fireEvent.press(screen.getByText('Same choice for all 2'));
+  await pressText('Same choice for all 2');
   await pressLabels('Keep the other');
 
   expect(await readMissions(device)).toEqual(['Service', 'Service']);
@@ -65,9 +66,8 @@ it('reopens postponed conflicts from the sync sheet', async () => {
   await pressLabels('Decide later', 'Sync status: Needs attention');
   expect(screen.queryByText('Which version is right?')).toBeNull();
 
-  fireEvent.press(screen.getByText('2 entries changed on two devices'));
-  await flushUpdates();
+  await pressText('2 entries changed on two devices');
   await flushUpdates();
 
-  expect(screen.getByText('Which version is right?')).toBeTruthy();
+  expect(screen.getByText('Which version is right?')).toBeOnTheScreen();
 });

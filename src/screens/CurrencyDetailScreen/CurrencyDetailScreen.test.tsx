@@ -1,20 +1,18 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {
   buildAirframe,
-  buildFlight,
+  buildNvgFlight,
   buildPeriodRule,
   buildProfile,
   buildRule,
 } from '../../../dev/testing/builders';
+import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
 import {
   enterText,
   pressLabels,
+  pressText,
   readStoredFlights,
-} from '../../../dev/testing/flightScreenActions';
-import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
-
-const buildNvgFlight = (date, nvg = 10) =>
-  buildFlight({date, durationTenths: {nvg}});
+} from '../../../dev/testing/screenActions';
 
 async function openDetail(rule, flights = []) {
   const device = await renderApp({
@@ -27,23 +25,18 @@ async function openDetail(rule, flights = []) {
   return device;
 }
 
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await flushUpdates();
-}
-
 describe('a rolling rule', () => {
-  it('asks only for the amount that leaves the window', async () => {
+  it('requires only the amount that expires from the window', async () => {
     await openDetail(buildRule(), [
       buildNvgFlight('2027-01-03', 6),
-      buildNvgFlight('2026-11-19'),
+      buildNvgFlight('2026-11-19', 10),
     ]);
 
     expect(
       screen.getByText(
         'Fly 0.4 h NVG by 18 Jan. Flown today, it keeps you current through 4 Mar.',
       ),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
   });
 
   it('names the filters in the next step', async () => {
@@ -61,25 +54,25 @@ describe('a rolling rule', () => {
       screen.getByText(
         /^Fly 2 NVG flights of at least 1.0 h tagged Hoist as PC or IP/,
       ),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
   });
 
   it('shows the due date, shortfall and evaluation notice after a lapse', async () => {
     await openDetail(buildRule(), [
       buildNvgFlight('2027-01-03', 3),
-      buildNvgFlight('2026-10-30'),
+      buildNvgFlight('2026-10-30', 10),
     ]);
 
     expect(
       screen.getByText('Was due Tue 29 Dec 2026 · 0.7 h short'),
-    ).toBeTruthy();
-    expect(screen.getByText(/may need an evaluation/)).toBeTruthy();
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/may need an evaluation/)).toBeOnTheScreen();
   });
 
   it('lists only the flights in the window', async () => {
     await openDetail(buildRule(), [
-      buildNvgFlight('2026-11-09'),
-      buildNvgFlight('2026-11-08'),
+      buildNvgFlight('2026-11-09', 10),
+      buildNvgFlight('2026-11-08', 10),
     ]);
 
     expect(screen.getByText(/^Counts through/)).toHaveTextContent(
@@ -100,11 +93,11 @@ describe('a rolling rule', () => {
   });
 
   it('opens a listed flight in the editor', async () => {
-    await openDetail(buildRule(), [buildNvgFlight('2026-11-29')]);
+    await openDetail(buildRule(), [buildNvgFlight('2026-11-29', 10)]);
 
     await pressLabels(/^29 Nov 2026/);
 
-    expect(screen.getByText('Edit flight')).toBeTruthy();
+    expect(screen.getByText('Edit flight')).toBeOnTheScreen();
   });
 });
 
@@ -115,7 +108,7 @@ it('reports a rule that was deleted from Minimums', async () => {
   await flushUpdates();
   await pressLabels('Back');
 
-  expect(screen.getByText('This minimum was deleted')).toBeTruthy();
+  expect(screen.getByText('This minimum was deleted')).toBeOnTheScreen();
 });
 
 describe('a missed period', () => {
@@ -133,8 +126,8 @@ describe('a missed period', () => {
 
     await pressLabels(label);
 
-    expect(screen.getByText('Due soon')).toBeTruthy();
-    expect(screen.getByText(expectedRow)).toBeTruthy();
+    expect(screen.getByText('Due soon')).toBeOnTheScreen();
+    expect(screen.getByText(expectedRow)).toBeOnTheScreen();
   });
 
   it('is red again after its override is removed', async () => {
@@ -145,7 +138,7 @@ describe('a missed period', () => {
     await pressLabels('Remove adjustment');
     await flushUpdates();
 
-    expect(screen.getByText('Missed last period by 2.0')).toBeTruthy();
+    expect(screen.getByText('Missed last period by 2.0')).toBeOnTheScreen();
   });
 });
 
@@ -164,7 +157,7 @@ describe('the override sheet', () => {
     await pressLabels('Save');
     await flushUpdates();
 
-    expect(screen.getByText('0.0 of 32.0 h · School')).toBeTruthy();
+    expect(screen.getByText('0.0 of 32.0 h · School')).toBeOnTheScreen();
   });
 
   it('rejects more months than the period has', async () => {
@@ -173,7 +166,7 @@ describe('the override sheet', () => {
     await enterText('Months available', '7');
     await pressLabels('Save');
 
-    expect(screen.getByText('Enter 6 or less.')).toBeTruthy();
+    expect(screen.getByText('Enter 6 or less.')).toBeOnTheScreen();
   });
 
   it('keeps its values when the write fails', async () => {
@@ -183,8 +176,8 @@ describe('the override sheet', () => {
 
     await pressLabels('Save');
 
-    expect(screen.getByText(/could not be saved/)).toBeTruthy();
-    expect(screen.getByDisplayValue('40.5')).toBeTruthy();
+    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('40.5')).toBeOnTheScreen();
   });
 
   it('asks before discarding edits', async () => {
@@ -192,6 +185,6 @@ describe('the override sheet', () => {
 
     await pressLabels('Decrease Months available', 'Close');
 
-    expect(screen.getByText('Discard changes?')).toBeTruthy();
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 });

@@ -1,54 +1,56 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
+import {millisecondsInHour} from 'date-fns/constants';
 import {buildSampleLogbook} from '../../../dev/sample/buildSampleLogbook';
 import {
   buildAirframe,
   buildDeadline,
   buildFlight,
+  buildNvgFlight,
   buildOpeningTotal,
   buildProfile,
   buildRule,
 } from '../../../dev/testing/builders';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {pressText} from '../../../dev/testing/screenActions';
 
 const renderDashboard = seed =>
   renderApp({profile: buildProfile(), airframes: [buildAirframe()], ...seed});
-const buildNvgFlight = date => buildFlight({date, durationTenths: {nvg: 10}});
 
 it('shows the empty state without airframes', async () => {
   await renderDashboard({airframes: []});
 
   expect(
     screen.getByText('Add an airframe and log your first flight.'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 describe('the readiness card', () => {
   it('names what has lapsed and what is due next', async () => {
     await renderDashboard(buildSampleLogbook('2027-01-08'));
 
-    expect(screen.getByText('1 lapsed, 2 due soon')).toBeTruthy();
+    expect(screen.getByText('1 lapsed, 2 due soon')).toBeOnTheScreen();
     expect(
       screen.getByText('UH-72A NVG lapsed · UH-60M NVG due 28 Jan'),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
   });
 
   it('counts a lapsed deadline', async () => {
     await renderDashboard({
       rules: [buildRule()],
-      flights: [buildNvgFlight('2027-01-08')],
+      flights: [buildNvgFlight('2027-01-08', 10)],
       deadlines: [buildDeadline({dueDate: '2026-12-31'})],
     });
 
-    expect(screen.getByText('1 lapsed')).toBeTruthy();
+    expect(screen.getByText('1 lapsed')).toBeOnTheScreen();
     expect(
       screen.getByText('Flight physical lapsed · UH-60M NVG due 9 Mar'),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
   });
 
   it('does not report all current for a deadline without rules', async () => {
     await renderDashboard({deadlines: [buildDeadline()]});
 
-    expect(screen.getByText('No minimums yet')).toBeTruthy();
+    expect(screen.getByText('No minimums yet')).toBeOnTheScreen();
   });
 
   it('adds opening totals to career hours', async () => {
@@ -57,19 +59,19 @@ describe('the readiness card', () => {
       openingTotals: [buildOpeningTotal()],
     });
 
-    expect(screen.getByText('1,001.0')).toBeTruthy();
+    expect(screen.getByText('1,001.0')).toBeOnTheScreen();
   });
 
   it('changes from current to due soon at midnight', async () => {
     const {clock} = await renderDashboard({
       rules: [buildRule()],
-      flights: [buildNvgFlight('2026-12-10')],
+      flights: [buildNvgFlight('2026-12-10', 10)],
     });
-    expect(screen.getByText('All current')).toBeTruthy();
+    expect(screen.getByText('All current')).toBeOnTheScreen();
 
-    act(() => clock.advanceTime(15 * 3_600_000));
+    act(() => clock.advanceTime(15 * millisecondsInHour));
 
-    expect(screen.getByText('1 due soon')).toBeTruthy();
+    expect(screen.getByText('1 due soon')).toBeOnTheScreen();
   });
 });
 
@@ -85,17 +87,17 @@ describe('an airframe card', () => {
     ]);
   });
 
-  it('invites logging recent flights when there are none', async () => {
+  it('offers to log a recent flight when there are none', async () => {
     await renderDashboard({rules: [buildRule()]});
 
-    expect(screen.getByText('No flight logged yet')).toBeTruthy();
-    expect(screen.getByLabelText('Log a recent flight')).toBeTruthy();
+    expect(screen.getByText('No flight logged yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Log a recent flight')).toBeOnTheScreen();
   });
 
   it('reports no qualifying flight when only other flights exist', async () => {
     await renderDashboard({rules: [buildRule()], flights: [buildFlight()]});
 
-    expect(screen.getByText('No qualifying flight')).toBeTruthy();
+    expect(screen.getByText('No qualifying flight')).toBeOnTheScreen();
   });
 
   it('does not describe simulator time as flown', async () => {
@@ -103,7 +105,7 @@ describe('an airframe card', () => {
       flights: [buildFlight({durationTenths: {simulator: 20}})],
     });
 
-    expect(screen.getByText('Simulator yesterday')).toBeTruthy();
+    expect(screen.getByText('Simulator yesterday')).toBeOnTheScreen();
   });
 
   it.each([
@@ -111,26 +113,26 @@ describe('an airframe card', () => {
     ['missing', []],
   ])(
     'exists for a live rule whose airframe is %s',
-    async (_name, airframes) => {
+    async (_description, airframes) => {
       await renderDashboard({airframes, rules: [buildRule()]});
 
-      expect(screen.getByText('UH-60M')).toBeTruthy();
+      expect(screen.getByText('UH-60M')).toBeOnTheScreen();
     },
   );
 
-  it('invites adding minimums when it has no rules', async () => {
+  it('offers to add minimums when it has no rules', async () => {
     await renderDashboard({flights: [buildFlight({date: '2026-01-08'})]});
 
-    expect(screen.getByText('No minimums yet')).toBeTruthy();
-    expect(screen.getByText('Add minimums')).toBeTruthy();
+    expect(screen.getByText('No minimums yet')).toBeOnTheScreen();
+    expect(screen.getByText('Add minimums')).toBeOnTheScreen();
   });
 
   it('is collapsed with no rules and no flight for over a year', async () => {
     await renderDashboard({flights: [buildFlight({date: '2026-01-07'})]});
     expect(screen.queryByText('UH-60M')).toBeNull();
 
-    fireEvent.press(screen.getByText('1 earlier airframe'));
+    await pressText('1 earlier airframe');
 
-    expect(screen.getByText('Flown 7 Jan 2026')).toBeTruthy();
+    expect(screen.getByText('Flown 7 Jan 2026')).toBeOnTheScreen();
   });
 });

@@ -4,16 +4,16 @@ import {buildFlight, buildProfile} from '../../../dev/testing/builders';
 import {buildPickedFile} from '../../../dev/testing/createTestDevice';
 import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
 import {
+  openSetting,
   pressButtons,
   pressControl,
-} from '../../../dev/testing/settingsScreenActions';
+} from '../../../dev/testing/screenActions';
 
 const BACKUP_TEXT = JSON.stringify(version1);
 
 async function openExportAll(seed = {}, options = {}) {
   const device = await renderApp({profile: buildProfile(), ...seed}, options);
-  await pressControl('tab', 'Settings');
-  await pressButtons(/^Export all/);
+  await openSetting(/^Export all/);
   return device;
 }
 
@@ -29,8 +29,7 @@ it('shares the CSV and the backup while the app is locked', async () => {
     {deviceState: {isUnlocked: false}},
   );
 
-  await pressButtons('Export CSV');
-  await pressButtons('Save backup');
+  await pressButtons('Export CSV', 'Save backup');
 
   const content = expect.stringContaining('Dust landings');
   expect(files.sharedFiles).toMatchObject([
@@ -50,13 +49,13 @@ it('writes nothing until the preview is confirmed', async () => {
   expect(device.storage.values.has('records/flight/2027-01')).toBe(true);
   expect(
     screen.getByText('Backup restored. Added 2 flights and 5 other entries.'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 it('names a conflict and applies the backup version on request', async () => {
   const device = await openExportAll({profile: buildProfile({rank: 'CW2'})});
   await chooseBackup(device, BACKUP_TEXT);
-  expect(screen.getByText(/Your profile/)).toBeTruthy();
+  expect(screen.getByText(/Your profile/)).toBeOnTheScreen();
 
   await pressControl('switch', /Use the backup’s version/);
   await pressButtons('Restore');
@@ -73,7 +72,7 @@ it('keeps the preview open when the write fails', async () => {
 
   expect(
     screen.getByText(/could not be saved, so nothing changed/),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Restore'})).toBeEnabled();
 });
 
@@ -84,7 +83,7 @@ it.each([
 ])('names the cause %s for a rejected file', async (expected, text) => {
   await chooseBackup(await openExportAll(), text);
 
-  expect(screen.getByText(expected)).toBeTruthy();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 it('shows no message when the file picker is cancelled', async () => {

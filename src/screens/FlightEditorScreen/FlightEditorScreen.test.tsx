@@ -7,12 +7,12 @@ import {
 } from '../../../dev/testing/builders';
 import type {TestDeviceOptions} from '../../../dev/testing/createTestDevice';
 import type {LogbookSeed} from '../../../dev/testing/createTestLogbook';
+import {renderApp} from '../../../dev/testing/renderApp';
 import {
   enterText,
   pressLabels,
   readStoredFlights,
-} from '../../../dev/testing/flightScreenActions';
-import {renderApp} from '../../../dev/testing/renderApp';
+} from '../../../dev/testing/screenActions';
 
 const baseSeed = {profile: buildProfile(), airframes: [buildAirframe()]};
 
@@ -60,7 +60,7 @@ describe('a new flight', () => {
     await openNewFlight();
 
     await pressLabels('Save flight');
-    expect(screen.getByText(/^Enter Day, Night/)).toBeTruthy();
+    expect(screen.getByText(/^Enter Day, Night/)).toBeOnTheScreen();
 
     await pressLabels('Increase NVS');
     expect(screen.queryByText(/^Enter Day, Night/)).toBeNull();
@@ -72,7 +72,7 @@ describe('a new flight', () => {
     await enterText('Day', '25');
     await pressLabels('Save flight');
 
-    expect(screen.getByText('Enter 24.0 hours or less.')).toBeTruthy();
+    expect(screen.getByText('Enter 24.0 hours or less.')).toBeOnTheScreen();
     expect(await readStoredFlights(device)).toEqual([]);
   });
 
@@ -147,7 +147,7 @@ describe('a new flight', () => {
 
     await pressLabels('Repeat last', 'Close');
 
-    expect(screen.getByText('Discard changes?')).toBeTruthy();
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it.each([
@@ -167,7 +167,9 @@ describe('a new flight', () => {
     await enterText('NVG', '1.5');
     await pressLabels('Yesterday');
 
-    expect(screen.getByText('Makes NVG current through 8 Mar')).toBeTruthy();
+    expect(
+      screen.getByText('Makes NVG current through 8 Mar'),
+    ).toBeOnTheScreen();
   });
 
   it('selects an airframe that is added from the editor', async () => {
@@ -192,7 +194,7 @@ describe('a new flight', () => {
 
     await pressLabels('Increase Day', 'Save flight');
 
-    expect(screen.getByText('A flight needs an airframe.')).toBeTruthy();
+    expect(screen.getByText('A flight needs an airframe.')).toBeOnTheScreen();
   });
 });
 
@@ -226,7 +228,7 @@ describe('a stored flight', () => {
 
     await pressLabels('Service', 'Save flight');
 
-    expect(screen.getByText('UH-60M · Service')).toBeTruthy();
+    expect(screen.getByText('UH-60M · Service')).toBeOnTheScreen();
   });
 
   it('does not offer to add its hood time to Day again', async () => {
@@ -234,7 +236,7 @@ describe('a stored flight', () => {
       flights: [buildFlight({durationTenths: {day: 23, hood: 8}})],
     });
 
-    expect(screen.getByText(/^Hood and actual overlay/)).toBeTruthy();
+    expect(screen.getByText(/^Hood and actual overlay/)).toBeOnTheScreen();
     expect(screen.queryByText('Add 0.8 to Day')).toBeNull();
   });
 
@@ -243,6 +245,6 @@ describe('a stored flight', () => {
 
     await pressLabels('Increase Day', 'Delete', 'Delete flight');
 
-    expect(screen.getByText('No flights yet')).toBeTruthy();
+    expect(screen.getByText('No flights yet')).toBeOnTheScreen();
   });
 });

@@ -4,16 +4,13 @@ import {
   type MinimumRule,
 } from '@bladetime/core';
 import {
-  buildFlight,
+  buildNvgFlight,
   buildPeriodRule,
   buildRule,
 } from '../../../dev/testing/builders';
 import {toEffectMessages} from './effectMappers';
 
 const today = '2027-01-08';
-
-const buildNvgFlight = (date: string, nvg: number) =>
-  buildFlight({date, durationTenths: {nvg}});
 
 function listMessages(
   flight: Flight,

@@ -4,12 +4,14 @@ import {
   buildFlight,
   buildProfile,
 } from '../../../dev/testing/builders';
+import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
 import {
   enterText,
+  pressButtons,
+  pressControl,
   pressLabels,
   readStoredFlights,
-} from '../../../dev/testing/flightScreenActions';
-import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
+} from '../../../dev/testing/screenActions';
 
 async function openFlightList() {
   const device = await renderApp({
@@ -63,8 +65,7 @@ it('filters by airframe', async () => {
   await openFlightList();
 
   await pressLabels('Airframe: All airframes');
-  fireEvent.press(screen.getByRole('radio', {name: 'UH-72A'}));
-  await flushUpdates();
+  await pressControl('radio', 'UH-72A');
 
   expect(listSubtotals()).toEqual(['1 entry · 1.0 h']);
 });
@@ -100,8 +101,7 @@ it('keeps the flight when the deletion is cancelled', async () => {
 it('removes a criterion that Reports passed', async () => {
   await openFlightList();
   await pressLabels('Reports');
-  fireEvent.press(screen.getByRole('button', {name: /^Hoist/}));
-  await flushUpdates();
+  await pressButtons(/^Hoist/);
   expect(listSubtotals()).toEqual(['1 entry · 2.3 h']);
 
   await pressLabels('Remove filter: Hoist');

@@ -6,7 +6,11 @@ import {
 } from '../../../dev/testing/builders';
 import {buildPickedFile} from '../../../dev/testing/createTestDevice';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressControl} from '../../../dev/testing/settingsScreenActions';
+import {
+  openSetting,
+  pressButtons,
+  pressControl,
+} from '../../../dev/testing/screenActions';
 
 const HEADER = 'Date,Aircraft,Mission,Day';
 
@@ -16,22 +20,21 @@ async function openImport() {
     airframes: [buildAirframe()],
     flights: [buildFlight()],
   });
-  await pressControl('tab', 'Settings');
-  await pressControl('button', /^Import/);
+  await openSetting(/^Import/);
   return device;
 }
 
 async function openFile(...lines) {
   const device = await openImport();
   device.files.pickedFile = buildPickedFile('flights.csv', lines.join('\n'));
-  await pressControl('button', 'Choose a file');
+  await pressButtons('Choose a file');
   return device;
 }
 
 it('shares a blank template', async () => {
   const {files} = await openImport();
 
-  await pressControl('button', 'Share the Army flight records template');
+  await pressButtons('Share the Army flight records template');
 
   expect(files.sharedFiles).toMatchObject([
     {
@@ -41,7 +44,7 @@ it('shares a blank template', async () => {
   ]);
 });
 
-it('refuses an oversized file without reading it', async () => {
+it('rejects an oversized file without reading it', async () => {
   const {files} = await openImport();
   files.pickedFile = {
     name: 'large.csv',
@@ -49,21 +52,20 @@ it('refuses an oversized file without reading it', async () => {
     readBytes: jest.fn(),
   };
 
-  await pressControl('button', 'Choose a file');
+  await pressButtons('Choose a file');
 
-  expect(screen.getByText(/larger than 20 MB/)).toBeTruthy();
+  expect(screen.getByText(/larger than 20 MB/)).toBeOnTheScreen();
   expect(files.pickedFile.readBytes).not.toHaveBeenCalled();
 });
 
 it('previews once an unknown column is mapped', async () => {
   await openFile('Date,Aircraft,Tubes', '2026-04-07,UH-60M,1.5');
 
-  await pressControl('button', 'Match columns');
-  await pressControl('button', /^Tubes/);
+  await pressButtons('Match columns', /^Tubes/);
   await pressControl('radio', 'NVG');
-  await pressControl('button', 'Done');
+  await pressButtons('Done');
 
-  expect(screen.getByText('NVG 1.5')).toBeTruthy();
+  expect(screen.getByText('NVG 1.5')).toBeOnTheScreen();
 });
 
 it('asks about an unknown column that holds hours', async () => {
@@ -72,26 +74,30 @@ it('asks about an unknown column that holds hours', async () => {
     '2026-04-07,UH-60M,4,1.5,2.0',
   );
 
-  expect(screen.getByText('Does “Tubes” hold flight time?')).toBeTruthy();
+  expect(screen.getByText('Does “Tubes” hold flight time?')).toBeOnTheScreen();
 });
 
 it('asks about a column of hours with no header', async () => {
   await openFile('Date,Aircraft,Day,', '2026-04-07,UH-60M,1.0,1.5');
 
-  expect(screen.getByText('Does “Column 4” hold flight time?')).toBeTruthy();
+  expect(
+    screen.getByText('Does “Column 4” hold flight time?'),
+  ).toBeOnTheScreen();
 });
 
-it('imports a flight with long remarks and says that they are cut', async () => {
+it('imports a flight with long remarks and reports their truncation', async () => {
   await openFile(
     'Date,Aircraft,Day,Remarks',
     `2026-04-07,UH-60M,1.0,${'x'.repeat(501)}`,
   );
 
-  expect(screen.getByText(/remarks are cut to 500 characters/)).toBeTruthy();
+  expect(
+    screen.getByText(/remarks are cut to 500 characters/),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Import 1 flight'})).toBeEnabled();
 });
 
-it('says what it adds, rounds and leaves out', async () => {
+it('lists the added, rounded and ignored data', async () => {
   await openFile(
     'ACFT,DATE FLOWN,CONDITION,HRS,LOC_FROM',
     'UH-60L,07 Apr 26,H,1.25,AAA',
@@ -105,27 +111,27 @@ it('says what it adds, rounds and leaves out', async () => {
     'One subtotal or header row is left out.',
     'One column is not imported: LOC_FROM.',
   ]) {
-    expect(screen.getByText(notice)).toBeTruthy();
+    expect(screen.getByText(notice)).toBeOnTheScreen();
   }
 });
 
 it('switches the date order', async () => {
   await openFile(HEADER, '4/7/26,UH-60M,,1.5');
 
-  await pressControl('button', /^Dates are read month first/);
+  await pressButtons(/^Dates are read month first/);
   await pressControl('radio', /^Day first/);
 
-  expect(screen.getByText('4 Jul 2026 · UH-60M')).toBeTruthy();
+  expect(screen.getByText('4 Jul 2026 · UH-60M')).toBeOnTheScreen();
 });
 
-it('takes a typed airframe for rows with none', async () => {
+it('applies a typed airframe for rows with none', async () => {
   await openFile('Date,Day', '2026-04-07,1.5');
 
-  await pressControl('button', /^Which airframe for rows with none/);
+  await pressButtons(/^Which airframe for rows with none/);
   fireEvent.changeText(screen.getByLabelText('Another airframe'), 'ch47f');
-  await pressControl('button', 'Use this airframe');
+  await pressButtons('Use this airframe');
 
-  expect(screen.getByText('7 Apr 2026 · CH-47F')).toBeTruthy();
+  expect(screen.getByText('7 Apr 2026 · CH-47F')).toBeOnTheScreen();
 });
 
 it('asks which person is the user', async () => {
@@ -135,42 +141,44 @@ it('asks which person is the user', async () => {
     '12 May 26,UH-60M,PILOT B,NG,2.0',
   );
 
-  await pressControl('button', /^Which one is you/);
+  await pressButtons(/^Which one is you/);
   await pressControl('radio', 'PILOT B');
 
-  expect(screen.getByText('NVG 2.0')).toBeTruthy();
+  expect(screen.getByText('NVG 2.0')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Import 1 flight'})).toBeEnabled();
 });
 
-it('imports a duplicate once it is ticked', async () => {
+it('imports a duplicate once it is checked', async () => {
   await openFile(HEADER, '2027-01-07,UH-60M,Training,1.0');
   expect(
     screen.getByRole('button', {name: 'Nothing to import'}),
   ).toBeDisabled();
 
   await pressControl('checkbox', /Line 2/);
-  await pressControl('button', 'Import 1 flight');
+  await pressButtons('Import 1 flight');
 
-  expect(screen.getByText('1 imported, 0 duplicates, 0 errors')).toBeTruthy();
+  expect(
+    screen.getByText('1 imported, 0 duplicates, 0 errors'),
+  ).toBeOnTheScreen();
 });
 
 it('replaces a day with the rows of the file on request', async () => {
   await openFile(HEADER, '2027-01-07,UH-60M,Training,2.0');
 
   await pressControl('radio', 'Use the file’s');
-  await pressControl('button', 'Import 1 flight');
+  await pressButtons('Import 1 flight');
 
   expect(
     screen.getByText('One of your flights is replaced. Undo brings it back.'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 it('keeps the preview when the write fails', async () => {
   const {deviceStore} = await openFile(HEADER, '2026-04-07,UH-60M,,1.5');
   deviceStore.setState({isStorageFull: true});
 
-  await pressControl('button', 'Import 1 flight');
+  await pressButtons('Import 1 flight');
 
-  expect(screen.getByText(/could not be saved/)).toBeTruthy();
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Import 1 flight'})).toBeEnabled();
 });

@@ -1,24 +1,24 @@
 import {screen} from '@testing-library/react-native';
 import {
   buildAirframe,
-  buildFlight,
+  buildNvgFlight,
   buildProfile,
   buildRule,
 } from '../../../dev/testing/builders';
-import {enterText} from '../../../dev/testing/flightScreenActions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {
+  enterText,
   openSetting,
   pressButtons,
   pressControl,
   readStoredState,
-} from '../../../dev/testing/settingsScreenActions';
+} from '../../../dev/testing/screenActions';
 
 async function openMinimums(rules = [buildRule()]) {
   const device = await renderApp({
     profile: buildProfile(),
     airframes: [buildAirframe(), buildAirframe({name: 'UH-60L'})],
-    flights: [buildFlight({date: '2026-10-30', durationTenths: {nvg: 10}})],
+    flights: [buildNvgFlight('2026-10-30', 10)],
     rules,
   });
   await openSetting('Minimums');
@@ -65,7 +65,7 @@ it('previews the status of the edited rule', async () => {
 
   expect(
     screen.getByText('1.0 h NVG in 120 days. You are current through 27 Feb.'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 it('rejects a window of 0 days', async () => {
@@ -75,7 +75,7 @@ it('rejects a window of 0 days', async () => {
 
   await pressButtons('Save minimum');
 
-  expect(screen.getByText('Enter a value from 1 to 3650.')).toBeTruthy();
+  expect(screen.getByText('Enter a value from 1 to 3650.')).toBeOnTheScreen();
   expect((await readStoredState(device)).rules).toMatchObject([
     {windowDays: 60},
   ]);
@@ -86,7 +86,7 @@ it('asks before discarding edits', async () => {
 
   await pressButtons(/^NVG, /, 'Increase Hours required', 'Close');
 
-  expect(screen.getByText('Discard changes?')).toBeTruthy();
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
 it('keeps the edits when the write fails', async () => {
@@ -95,7 +95,7 @@ it('keeps the edits when the write fails', async () => {
 
   await pressButtons(/^NVG, /, 'Increase Hours required', 'Save minimum');
 
-  expect(screen.getByText(/could not be saved/)).toBeTruthy();
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Hours required')).toHaveDisplayValue('1.1');
 });
 

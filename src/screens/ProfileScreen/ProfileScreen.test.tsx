@@ -4,12 +4,15 @@ import {
   buildPeriodRule,
   buildProfile,
 } from '../../../dev/testing/builders';
-import {pressLabels} from '../../../dev/testing/flightScreenActions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {
+  enterText,
   openSetting,
+  pressButtons,
+  pressControl,
+  pressLabels,
   readStoredState,
-} from '../../../dev/testing/settingsScreenActions';
+} from '../../../dev/testing/screenActions';
 
 async function saveStartMonth(monthName) {
   const periodOverrides = [
@@ -25,12 +28,37 @@ async function saveStartMonth(monthName) {
   return device;
 }
 
+it('stores an edited profile', async () => {
+  const device = await renderApp({profile: buildProfile()});
+  await openSetting('Profile');
+  await enterText('Rank (optional)', 'cw4');
+  await pressControl('radio', 'March');
+
+  await pressButtons('Save profile');
+
+  expect((await readStoredState(device)).profile).toMatchObject({
+    initials: 'JRT',
+    rank: 'CW4',
+    periodStartMonth: 3,
+  });
+});
+
+it('asks before discarding profile edits', async () => {
+  await renderApp({profile: buildProfile()});
+  await openSetting('Profile');
+  await enterText('Initials', 'AB');
+
+  await pressButtons('Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
 it('asks before a start month that orphans an override', async () => {
   const device = await saveStartMonth('October');
 
   expect(
     screen.getByText(/^You adjusted a period of UH-60M Semiannual hours/),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
   expect((await readStoredState(device)).profile).toMatchObject({
     periodStartMonth: 8,
   });

@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createTestDevice} from '../../../dev/testing/createTestDevice';
-import {flushUpdates, launchApp} from '../../../dev/testing/renderApp';
+import {launchApp} from '../../../dev/testing/renderApp';
+import {pressButtons} from '../../../dev/testing/screenActions';
 
 const corruptValues = {
   formatVersion: '1',
@@ -32,10 +33,7 @@ describe('RecoveryScreen', () => {
   it('shares the stored values unchanged', async () => {
     const {files} = await launchWithValues(corruptValues);
 
-    fireEvent.press(
-      screen.getByRole('button', {name: 'Save a copy of the stored data'}),
-    );
-    await flushUpdates();
+    await pressButtons('Save a copy of the stored data');
 
     expect(JSON.parse(files.sharedFiles[0].content)).toEqual(corruptValues);
   });

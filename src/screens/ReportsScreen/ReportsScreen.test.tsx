@@ -2,15 +2,17 @@ import {screen} from '@testing-library/react-native';
 import {
   buildAirframe,
   buildFlight,
+  buildNvgFlight,
   buildOpeningTotal,
   buildPeriodRule,
   buildProfile,
 } from '../../../dev/testing/builders';
 import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
 import {
+  openTab,
   pressButtons,
   pressControl,
-} from '../../../dev/testing/settingsScreenActions';
+} from '../../../dev/testing/screenActions';
 
 const SEED = {
   profile: buildProfile(),
@@ -26,31 +28,31 @@ const SEED = {
   ],
   flights: [
     buildFlight({durationTenths: {day: 20}, remarks: 'Dust landings'}),
-    buildFlight({date: '2026-12-01', durationTenths: {nvg: 15}}),
+    buildNvgFlight('2026-12-01', 15),
     buildFlight({date: '2026-07-01', durationTenths: {day: 40}}),
   ],
 };
 
 async function openReports(seed = SEED, options = {}) {
   const device = await renderApp(seed, options);
-  await pressControl('tab', 'Reports');
+  await openTab('Reports');
   return device;
 }
 
 it('shows the empty state, with no export, for an empty logbook', async () => {
   await openReports({profile: buildProfile()});
 
-  expect(screen.getByText('Nothing to report yet')).toBeTruthy();
+  expect(screen.getByText('Nothing to report yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Export'})).toBeNull();
 });
 
 it('starts with the current period and labels each chart', async () => {
   await openReports();
 
-  expect(screen.getByLabelText('Total: 3.5 hours')).toBeTruthy();
+  expect(screen.getByLabelText('Total: 3.5 hours')).toBeOnTheScreen();
   expect(
     screen.getByLabelText('Dec 2026: 1.5 hours, NVG: 1.5 hours'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 it('offers all dates when the selection has no flights', async () => {
@@ -58,18 +60,16 @@ it('offers all dates when the selection has no flights', async () => {
 
   await pressButtons('Show all flights');
 
-  expect(screen.getByLabelText('Total: 4.0 hours')).toBeTruthy();
+  expect(screen.getByLabelText('Total: 4.0 hours')).toBeOnTheScreen();
 });
 
 it('shows one career total on the screen, in the PDF and in the CSV', async () => {
   const {files} = await openReports();
   await pressButtons(/^Dates/);
   await pressControl('radio', 'All dates');
-  expect(screen.getByText('1,007.5')).toBeTruthy();
+  expect(screen.getByText('1,007.5')).toBeOnTheScreen();
 
-  await pressButtons('Export');
-  await pressButtons('Export PDF');
-  await pressButtons('Export CSV');
+  await pressButtons('Export', 'Export PDF', 'Export CSV');
 
   const [pdf, csv] = files.sharedFiles;
   expect(pdf.content).toContain('Career total</td><td class="numeric">1,007.5');
@@ -82,10 +82,10 @@ it('shows the shortfall and the override of a past period', async () => {
   await pressButtons(/^Period/);
   await pressControl('radio', /Last period/);
 
-  expect(screen.getByText('Missed')).toBeTruthy();
+  expect(screen.getByText('Missed')).toBeOnTheScreen();
   expect(
     screen.getByText('6.0 h short · Changed from 48.0 h: Grounded'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 it.each(['Export PDF', 'Export CSV'])(

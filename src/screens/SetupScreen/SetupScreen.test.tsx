@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {enterText} from '../../../dev/testing/flightScreenActions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {
+  enterText,
   pressButtons,
   pressControl,
   readStoredState,
-} from '../../../dev/testing/settingsScreenActions';
+} from '../../../dev/testing/screenActions';
 
 async function openAirframesStep(role = 'Aviator') {
   const device = await renderApp();
@@ -31,7 +31,9 @@ it('requires a period start month', async () => {
 
   await pressButtons('Continue');
 
-  expect(screen.getByText('Choose the month your period starts.')).toBeTruthy();
+  expect(
+    screen.getByText('Choose the month your period starts.'),
+  ).toBeOnTheScreen();
 });
 
 it('shows both periods of the chosen month', async () => {
@@ -40,8 +42,8 @@ it('shows both periods of the chosen month', async () => {
 
   await pressControl('radio', 'August');
 
-  expect(screen.getByText('1 Aug to 31 Jan')).toBeTruthy();
-  expect(screen.getByText('1 Feb to 31 Jul')).toBeTruthy();
+  expect(screen.getByText('1 Aug to 31 Jan')).toBeOnTheScreen();
+  expect(screen.getByText('1 Feb to 31 Jul')).toBeOnTheScreen();
 });
 
 it('requires an airframe of an aviator', async () => {
@@ -51,7 +53,7 @@ it('requires an airframe of an aviator', async () => {
 
   expect(
     screen.getByText('Choose or type at least one airframe.'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 it('lets a commander skip airframes', async () => {
@@ -111,7 +113,7 @@ it('keeps the input of every step after going back', async () => {
 
   await pressButtons('Back', 'Back', 'Continue', 'Continue');
 
-  expect(screen.getByText('Confirm 1 minimum')).toBeTruthy();
+  expect(screen.getByText('Confirm 1 minimum')).toBeOnTheScreen();
 });
 
 it('stays on the last step when the write fails', async () => {
@@ -120,6 +122,6 @@ it('stays on the last step when the write fails', async () => {
 
   await pressButtons('Confirm 5 minimums');
 
-  expect(screen.getByText(/could not be saved/)).toBeTruthy();
-  expect(screen.getByText('Confirm 5 minimums')).toBeTruthy();
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByText('Confirm 5 minimums')).toBeOnTheScreen();
 });

@@ -1,6 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {enterText, pressLabels} from '../../../dev/testing/flightScreenActions';
+import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {
+  enterText,
+  pressLabels,
+  pressText,
+} from '../../../dev/testing/screenActions';
 
 async function openSignIn(options) {
   await renderApp({}, options);
@@ -12,21 +16,21 @@ it('shows an error beside each invalid field, a missing server included', async 
 
   await pressLabels('Sign in');
 
-  expect(screen.getByText(/^Enter an e-mail address/)).toBeTruthy();
-  expect(screen.getByText('Enter your password.')).toBeTruthy();
+  expect(screen.getByText(/^Enter an e-mail address/)).toBeOnTheScreen();
+  expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
   expect(
     screen.getByText('Enter an address that starts with https://.'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 it('requires 10 characters for a new password', async () => {
   await openSignIn();
-  fireEvent.press(screen.getByText('Create account'));
+  await pressText('Create account');
 
   await enterText('Password', '123456789');
   await pressLabels('Create account');
 
-  expect(screen.getByText('Use at least 10 characters.')).toBeTruthy();
+  expect(screen.getByText('Use at least 10 characters.')).toBeOnTheScreen();
 });
 
 it('reports being offline inline and keeps the values', async () => {
@@ -39,6 +43,6 @@ it('reports being offline inline and keeps the values', async () => {
   await enterText('Password', 'correct-password');
   await pressLabels('Sign in');
 
-  expect(screen.getByText(/^You are offline/)).toBeTruthy();
-  expect(screen.getByDisplayValue('jrt@example.com')).toBeTruthy();
+  expect(screen.getByText(/^You are offline/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('jrt@example.com')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   buildBoard,
   buildBoardSnapshot,
@@ -10,9 +10,8 @@ import {
   buildPeriodRule,
   buildRule,
 } from '../../../dev/testing/builders';
-import {pressLabels} from '../../../dev/testing/flightScreenActions';
-import {flushUpdates} from '../../../dev/testing/renderApp';
 import {renderUnitApp} from '../../../dev/testing/renderUnitApp';
+import {pressControl, pressLabels} from '../../../dev/testing/screenActions';
 
 const staleSnapshot = buildBoardSnapshot(
   'AK',
@@ -35,8 +34,8 @@ it('shows a snapshot uploaded green 70 days ago as lapsed and stale', async () =
 
   expect(
     screen.getByLabelText('CW3 AK, Lapsed, No update in 70 days'),
-  ).toBeTruthy();
-  expect(screen.getByLabelText('0 Current')).toBeTruthy();
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('0 Current')).toBeOnTheScreen();
 });
 
 it('shows the age of the board while offline', async () => {
@@ -44,7 +43,7 @@ it('shows the age of the board while offline', async () => {
 
   expect(
     screen.getByText('You are offline. Board loaded: Yesterday 18:30.'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 it('counts and filters by the status on the selected date', async () => {
@@ -54,7 +53,7 @@ it('counts and filters by the status on the selected date', async () => {
 
   expect(
     screen.getByLabelText('CW3 LP, Due soon, 20 days, Updated 07:00'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
   expect(screen.queryByText('CW3 AK')).toBeNull();
 });
 
@@ -66,12 +65,11 @@ it('reports a lapse that the item filter hides, on screen and in both exports', 
     }),
   );
   await pressLabels('Item: All items');
-  fireEvent.press(screen.getByRole('radio', {name: 'NVG'}));
-  await flushUpdates();
+  await pressControl('radio', 'NVG');
 
   await pressLabels('Export and manage', 'Export CSV', 'Export PDF', 'Close');
 
-  expect(screen.getByText('1 other item lapsed')).toBeTruthy();
+  expect(screen.getByText('1 other item lapsed')).toBeOnTheScreen();
   expect(files.sharedFiles[0].content).toContain(
     'CW3 LP,Current,2027-01-08,1 other item lapsed',
   );
@@ -91,7 +89,7 @@ it('shows the next due date of a met period that has ended', async () => {
     screen.getByLabelText(
       'Semiannual hours, Due soon, 23 days, Due 31 Jan 2027',
     ),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 it('renders only the visible rows of 500 members', async () => {
@@ -102,7 +100,7 @@ it('renders only the visible rows of 500 members', async () => {
     })),
   );
 
-  expect(screen.getByLabelText('500 Current')).toBeTruthy();
+  expect(screen.getByLabelText('500 Current')).toBeOnTheScreen();
   expect(screen.getAllByText('CW3 LP').length).toBeLessThan(50);
 });
 

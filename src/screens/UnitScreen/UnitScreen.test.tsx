@@ -2,21 +2,16 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import axios from 'axios';
 import {buildNvgLogbook} from '../../../dev/testing/buildBoard';
 import {buildDeadline, buildProfile} from '../../../dev/testing/builders';
-import {pressLabels} from '../../../dev/testing/flightScreenActions';
 import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
 import {renderUnitApp} from '../../../dev/testing/renderUnitApp';
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await flushUpdates();
-}
+import {pressLabels, pressText} from '../../../dev/testing/screenActions';
 
 it('offers sign-in while signed out', async () => {
   await renderApp({profile: buildProfile()});
 
   await pressLabels('Unit', 'Sign in');
 
-  expect(screen.getByLabelText('E-mail')).toBeTruthy();
+  expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
 });
 
 it('previews the shared items and omits a private deadline', async () => {
@@ -33,12 +28,12 @@ it('previews the shared items and omits a private deadline', async () => {
 
   expect(
     screen.getByText('Due 28 Jan 2027 Rule: 1.0 h in 60 days 1.0 h flown'),
-  ).toBeTruthy();
-  expect(screen.getByText('Flight physical')).toBeTruthy();
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Flight physical')).toBeOnTheScreen();
   expect(screen.queryByText('Waiver')).toBeNull();
 });
 
-it('turns sharing off offline, and refuses to turn it on', async () => {
+it('allows disabling but not enabling sharing while offline', async () => {
   await renderUnitApp({role: 'member', shareStatus: true});
   await pressLabels('Unit');
 
@@ -48,17 +43,19 @@ it('turns sharing off offline, and refuses to turn it on', async () => {
   expect(screen.getByRole('switch')).not.toBeChecked();
   expect(
     screen.getByText('Your status leaves the board at the next sync.'),
-  ).toBeTruthy();
-  expect(screen.getByText(/^You are offline/)).toBeTruthy();
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/^You are offline/)).toBeOnTheScreen();
 });
 
-it('directs an owner who leaves to hand over or disband', async () => {
+it('requires the owner to transfer or disband before leaving', async () => {
   await renderUnitApp({role: 'commander'});
   await pressLabels('Unit');
 
   await pressText('Leave unit');
 
-  expect(screen.getByText(/^To leave, first hand the unit over/)).toBeTruthy();
+  expect(
+    screen.getByText(/^To leave, first hand the unit over/),
+  ).toBeOnTheScreen();
 });
 
 it('keeps the dialog mounted until it has closed after leaving', async () => {
@@ -71,7 +68,7 @@ it('keeps the dialog mounted until it has closed after leaving', async () => {
   fireEvent.press(screen.getByLabelText('Leave'));
   await screen.findByText('Join unit');
 
-  expect(screen.getByText('Leave B Company?')).toBeTruthy();
+  expect(screen.getByText('Leave B Company?')).toBeOnTheScreen();
   await flushUpdates();
   expect(screen.queryByText('Leave B Company?')).toBeNull();
 });

@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildProfile} from '../../../dev/testing/builders';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {
-  openSetting,
-  pressButtons,
-} from '../../../dev/testing/settingsScreenActions';
+import {openSetting, pressButtons} from '../../../dev/testing/screenActions';
 
 async function openUnlock(storeResponse) {
   await renderApp(
@@ -22,7 +19,7 @@ it.each([
 
   await pressButtons(buttonName);
 
-  expect(screen.getByText(expectedText)).toBeTruthy();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByText('Unlock Bladetime')).toBeNull();
 });
 
@@ -38,7 +35,7 @@ it.each([
 
     await pressButtons(buttonName);
 
-    expect(screen.getByText(expectedText)).toBeTruthy();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: buttonName})).toBeEnabled();
   },
 );
@@ -51,5 +48,5 @@ it('opens before setup when isUnlocked rejects', async () => {
 
   await pressButtons('Sign in / create account');
 
-  expect(screen.getByText('Unlock Bladetime')).toBeTruthy();
+  expect(screen.getByText('Unlock Bladetime')).toBeOnTheScreen();
 });

@@ -1,18 +1,18 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildFlight, buildProfile} from '../../../dev/testing/builders';
-import {pressLabels} from '../../../dev/testing/flightScreenActions';
-import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
+import {renderApp} from '../../../dev/testing/renderApp';
 import {renderSignedInApp} from '../../../dev/testing/renderSignedInApp';
+import {pressLabels, pressText} from '../../../dev/testing/screenActions';
 
 it('shows the pending count, and the last sync in its sheet', async () => {
   await renderSignedInApp([
     {type: 'flight', stored: {record: buildFlight(), syncState: 'pending'}},
   ]);
-  expect(screen.getByText('1 pending')).toBeTruthy();
+  expect(screen.getByText('1 pending')).toBeOnTheScreen();
 
   await pressLabels('Sync status: 1 change pending');
 
-  expect(screen.getByText('Last sync: Yesterday 18:30')).toBeTruthy();
+  expect(screen.getByText('Last sync: Yesterday 18:30')).toBeOnTheScreen();
 });
 
 it('opens a rejected flight in the editor', async () => {
@@ -25,10 +25,9 @@ it('opens a rejected flight in the editor', async () => {
   ]);
   await pressLabels('Sync status: Needs attention');
 
-  fireEvent.press(screen.getByText('UH-60M on 7 Jan 2027'));
-  await flushUpdates();
+  await pressText('UH-60M on 7 Jan 2027');
 
-  expect(screen.getByDisplayValue('Needs correcting')).toBeTruthy();
+  expect(screen.getByDisplayValue('Needs correcting')).toBeOnTheScreen();
 });
 
 it('opens the Unlock screen in place of sign-in while locked', async () => {
@@ -42,5 +41,5 @@ it('opens the Unlock screen in place of sign-in while locked', async () => {
     'Sign in / create account',
   );
 
-  expect(screen.getByLabelText(/^Restore purchase/)).toBeTruthy();
+  expect(screen.getByLabelText(/^Restore purchase/)).toBeOnTheScreen();
 });

@@ -3,7 +3,10 @@ import {
   syncDevices,
   waitForSync,
 } from '../../../dev/testing/createSyncDevice';
-import {createTestNetwork} from '../../../dev/testing/createTestNetwork';
+import {
+  createTestNetwork,
+  PULL_ROUTE,
+} from '../../../dev/testing/createTestNetwork';
 import {
   createUnitDevices,
   fetchSnapshots,
@@ -48,7 +51,7 @@ it.each([
   [
     'a 401',
     () =>
-      network.interceptOnce('GET /sync/pull', async () => ({
+      network.interceptOnce(PULL_ROUTE, async () => ({
         statusCode: 401,
         body: '',
       })),

@@ -1,3 +1,6 @@
+import {saveDeadline} from '@store/deadlineActions';
+import {saveFlight} from '@store/flightActions';
+import {millisecondsInDay} from 'date-fns/constants';
 import {buildDeadline, buildFlight} from '../../../dev/testing/builders';
 import {
   createSyncDevice,
@@ -6,7 +9,11 @@ import {
   syncDevices,
   waitForSync,
 } from '../../../dev/testing/createSyncDevice';
-import {createTestNetwork} from '../../../dev/testing/createTestNetwork';
+import {
+  createTestNetwork,
+  PULL_ROUTE,
+  PUSH_ROUTE,
+} from '../../../dev/testing/createTestNetwork';
 import {
   createUnitDevices,
   fetchSnapshots,
@@ -14,29 +21,19 @@ import {
 } from '../../../dev/testing/createUnitDevices';
 import {selectPendingCount} from '../syncEntries';
 
-const PULL = 'GET /sync/pull';
-const PUSH = 'POST /sync/push';
-const UPLOAD = 'PUT /units/snapshot';
-const STOP = 'DELETE /units/snapshot';
+const UPLOAD_ROUTE = 'PUT /units/snapshot';
+const STOP_SHARING_ROUTE = 'DELETE /units/snapshot';
 
 let network, owner, member, unit, memberId;
 
 beforeEach(async () => {
   network = createTestNetwork();
   ({owner, member, unit, memberId} = await createUnitDevices());
-  network.requests.length = 0;
+  network.requests = [];
 });
 
-function saveFlight(device, overrides) {
-  return device.logbook.saveEdit(() => ({
-    drafts: [{type: 'flight', record: buildFlight(overrides)}],
-  }));
-}
-
-function saveDeadline(device, record) {
-  return device.logbook.saveEdit(() => ({
-    drafts: [{type: 'deadline', record}],
-  }));
+function logFlight({logbook}, overrides) {
+  return saveFlight(logbook, buildFlight(overrides));
 }
 
 async function setAirplaneMode(device, isAirplaneMode) {
@@ -48,33 +45,41 @@ describe('uploadSnapshot', () => {
   it('adds no request to an idle sync, even after a restart', async () => {
     await restartDevice(member);
 
-    expect(network.listRoutes()).toEqual([PULL]);
+    expect(network.listRoutes()).toEqual([PULL_ROUTE]);
   });
 
   it('uploads after the pull when the content changed', async () => {
-    await saveFlight(member, {durationTenths: {nvg: 5}});
+    await logFlight(member, {durationTenths: {nvg: 5}});
     await syncDevices(member);
 
-    expect(network.listRoutes()).toEqual([PUSH, PULL, UPLOAD]);
+    expect(network.listRoutes()).toEqual([
+      PUSH_ROUTE,
+      PULL_ROUTE,
+      UPLOAD_ROUTE,
+    ]);
     expect(await fetchSnapshots(owner)).toMatchObject([
       {items: [{completedAmount: 15}]},
     ]);
   });
 
   it('uploads nothing for a flight that changes no item', async () => {
-    await saveFlight(member, {durationTenths: {day: 5}});
+    await logFlight(member, {durationTenths: {day: 5}});
     await syncDevices(member);
 
-    expect(network.listRoutes()).toEqual([PUSH, PULL]);
+    expect(network.listRoutes()).toEqual([PUSH_ROUTE, PULL_ROUTE]);
   });
 
   it('uploads unchanged content once a day', async () => {
     await setAirplaneMode(member, true);
-    member.clock.advanceTime(24 * 3_600_000);
+    member.clock.advanceTime(millisecondsInDay);
     await setAirplaneMode(member, false);
     await syncDevices(member);
 
-    expect(network.listRoutes()).toEqual([PULL, UPLOAD, PULL]);
+    expect(network.listRoutes()).toEqual([
+      PULL_ROUTE,
+      UPLOAD_ROUTE,
+      PULL_ROUTE,
+    ]);
   });
 
   it('uploads unchanged content when sharing is turned off and on at once', async () => {
@@ -87,14 +92,14 @@ describe('uploadSnapshot', () => {
 
   it('uploads reverted content after a lost response', async () => {
     const flight = buildFlight({durationTenths: {nvg: 5}});
-    network.interceptOnce(UPLOAD, async request => {
+    network.interceptOnce(UPLOAD_ROUTE, async request => {
       await network.deliverRequest(request);
       throw new Error('Connection reset');
     });
-    await saveFlight(member, flight);
+    await logFlight(member, flight);
     await syncDevices(member);
 
-    await saveFlight(member, {...flight, editIds: undefined, deleted: true});
+    await logFlight(member, {...flight, editIds: undefined, deleted: true});
     await syncDevices(member);
 
     expect(await fetchSnapshots(owner)).toMatchObject([
@@ -103,20 +108,20 @@ describe('uploadSnapshot', () => {
   });
 
   it.each([
-    ['staleCursor', otherDevice => saveFlight(otherDevice)],
+    ['staleCursor', otherDevice => logFlight(otherDevice)],
     ['sharingDisabled', otherDevice => otherDevice.unitActions.stopSharing()],
     ['notInUnit', () => owner.unitActions.removeMember(unit.id, memberId)],
   ])('sets no syncError for %s', async (expectedCode, applyChange) => {
     const otherDevice = await signInDevice(await createSyncDevice());
     let response;
-    network.interceptOnce(UPLOAD, async request => {
+    network.interceptOnce(UPLOAD_ROUTE, async request => {
       await applyChange(otherDevice);
       await syncDevices(otherDevice);
       response = await network.deliverRequest(request);
       return response;
     });
 
-    await saveFlight(member, {durationTenths: {nvg: 5}});
+    await logFlight(member, {durationTenths: {nvg: 5}});
     await syncDevices(member);
 
     expect(JSON.parse(response.body).code).toBe(expectedCode);
@@ -124,13 +129,13 @@ describe('uploadSnapshot', () => {
   });
 
   it('omits a deadline that is private in the other version of a conflict', async () => {
-    await saveDeadline(member, buildDeadline());
+    await saveDeadline(member.logbook, buildDeadline());
     await syncDevices(member);
     const otherDevice = await signInDevice(await createSyncDevice());
     const [deadline] = member.logbook.getState().deadlines;
 
-    await saveDeadline(otherDevice, {...deadline, isPrivate: true});
-    await saveDeadline(member, {...deadline, dueDate: '2027-09-30'});
+    await saveDeadline(otherDevice.logbook, {...deadline, isPrivate: true});
+    await saveDeadline(member.logbook, {...deadline, dueDate: '2027-09-30'});
     await syncDevices(otherDevice, member);
 
     expect(await fetchSnapshots(owner)).toMatchObject([
@@ -161,17 +166,24 @@ describe('turning sharing off while offline', () => {
   });
 
   it('is sent before pending records', async () => {
-    await saveFlight(member, {durationTenths: {nvg: 5}});
+    await logFlight(member, {durationTenths: {nvg: 5}});
 
     await setAirplaneMode(member, false);
 
-    expect(network.listRoutes()).toEqual([STOP, PUSH, PULL]);
+    expect(network.listRoutes()).toEqual([
+      STOP_SHARING_ROUTE,
+      PUSH_ROUTE,
+      PULL_ROUTE,
+    ]);
     expect(selectPendingCount(member.logbook.getState())).toBe(0);
     expect(await fetchSnapshots(owner)).toEqual([]);
   });
 
   it('is sent at the sign-in that follows a 401', async () => {
-    network.interceptOnce(STOP, async () => ({statusCode: 401, body: ''}));
+    network.interceptOnce(STOP_SHARING_ROUTE, async () => ({
+      statusCode: 401,
+      body: '',
+    }));
     await setAirplaneMode(member, false);
     expect(member.syncStore.getState().sessionStatus).toBe('expired');
 

@@ -33,7 +33,7 @@ it.each([
       '\n',
     ),
   ],
-])('reads a file with %s', (_name, text) => {
+])('reads a file with %s', (_description, text) => {
   const flight = {
     date: '2026-04-07',
     airframeId: 'UH60M',
@@ -46,7 +46,7 @@ it.each([
   });
 });
 
-it('takes the line above the first flight as an unknown header', () => {
+it('reads the line above the first flight as an unknown header', () => {
   expect(
     readTable('Flugbuch\nWann;Muster;Std\n07.04.2026;UH-60M;1,5').headers,
   ).toEqual(['Wann', 'Muster', 'Std']);
@@ -74,13 +74,13 @@ it.each([
   ['a header alone', 'noRows', () => HEADER],
   ['50,001 rows', 'tooManyRows', () => HEADER + `\n${ROW}`.repeat(50_001)],
   ['more than 20 MB', 'tooLarge', () => Buffer.alloc(20 * 1024 * 1024 + 1)],
-])('refuses %s with %s', (_name, code, buildContent) => {
+])('rejects %s with %s', (_description, code, buildContent) => {
   expect(() => readTable(buildContent())).toThrow(
     expect.objectContaining({code}),
   );
 });
 
-it('refuses arbitrary text, or accounts for every row and yields only valid flights', () => {
+it('rejects arbitrary text, or accounts for every row and yields only valid flights', () => {
   const cell = fc.oneof(
     fc.constantFrom(
       '',

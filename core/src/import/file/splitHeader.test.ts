@@ -34,14 +34,14 @@ it.each([
     ['DATE,MODEL,DS,FS,HR,S,,,', '12 May 26,UH-60M,PC,D,0.5,,PC,NG,2.0'],
     {day: 5, nvg: 20},
   ],
-])('%s', (_name, lines, duration) => {
+])('%s', (_description, lines, duration) => {
   expect(previewLines(lines)).toMatchObject({
     flights: [{durationTenths: createDuration(duration)}],
     errors: [],
   });
 });
 
-it('does not take a line of units for a second header', () => {
+it('does not read a line of units as a second header', () => {
   const {flights} = previewLines([
     'Date,Aircraft,Day,NVG',
     ',,h,h',

@@ -60,7 +60,7 @@ describe('spreadsheets', () => {
       '1:30,0:45,0:45',
       {day: 15, hood: 7, actualInstrument: 8},
     ],
-  ])('%s', (_name, header, row, duration) => {
+  ])('%s', (_description, header, row, duration) => {
     expect(previewHours(header, row).flights[0].durationTenths).toEqual(
       createDuration(duration),
     );
@@ -151,7 +151,7 @@ describe('logbook apps', () => {
         '2026-04-07\t20001\tH60\tAAA\t3:00\t2:00\t1:30\t0:18\t0:24\t\t4\tHoist',
       ],
     ],
-  ])('reads %s, taking NVG out of Night', (_name, lines) => {
+  ])('reads %s, taking NVG out of Night', (_description, lines) => {
     expect(previewLines(lines).flights).toEqual([
       {
         date: '2026-04-07',

@@ -32,9 +32,9 @@ describePostgresApi('row-level security', api => {
     users.member = await unit.addMember();
     users.commander = await unit.addCommander();
     users.otherUnitCommander = (await createTestUnit(api)).owner;
-    users.stranger = await api.registerUser();
+    users.nonMember = await api.registerUser();
     await pushFlights(users.aviator, [buildFlight()]);
-    await users.stranger.sendRequest('POST', '/units/join', {code: '000000'});
+    await users.nonMember.sendRequest('POST', '/units/join', {code: '000000'});
   });
 
   afterAll(() => database.destroy());
@@ -74,7 +74,7 @@ describePostgresApi('row-level security', api => {
       'otherUnitCommander',
       {records: 0, snapshots: 0, memberships: 1, units: 1},
     ],
-    ['stranger', {records: 0, snapshots: 0, memberships: 0, units: 0}],
+    ['nonMember', {records: 0, snapshots: 0, memberships: 0, units: 0}],
   ])('shows the %s the row counts %j', async (userName, rowCounts) => {
     const expectedCounts = {...rowCounts, accounts: 1, tokens: 1};
     const columns = Object.keys(expectedCounts).map(
@@ -117,13 +117,13 @@ describePostgresApi('row-level security', api => {
     );
   });
 
-  it('refuses a self-promotion', async () => {
+  it('rejects a self-promotion', async () => {
     await expect(
       queryAs(users.member, "update memberships set role = 'commander'"),
     ).rejects.toThrow('row-level security');
   });
 
-  it("refuses an owner's update of a member's share_status", async () => {
+  it("rejects an owner's update of a member's share_status", async () => {
     const statement = `update memberships set share_status = true where user_id = '${users.member.userId}'`;
 
     await expect(queryAs(users.owner, statement)).rejects.toThrow(
@@ -131,16 +131,16 @@ describePostgresApi('row-level security', api => {
     );
   });
 
-  it('refuses a membership without the join code', async () => {
+  it('rejects a membership without the join code', async () => {
     const statement = `insert into memberships (user_id, unit_id, role, initials, joined_at)
       values (get_caller_id(), '${unit.id}', 'member', '', now())`;
 
-    await expect(queryAs(users.stranger, statement)).rejects.toThrow(
+    await expect(queryAs(users.nonMember, statement)).rejects.toThrow(
       'row-level security',
     );
   });
 
-  it("refuses a record in another user's logbook", async () => {
+  it("rejects a record in another user's logbook", async () => {
     const statement = `insert into records values ('${users.aviator.userId}', 'id', 'flight', 1, '{}')`;
 
     await expect(queryAs(users.owner, statement)).rejects.toThrow(

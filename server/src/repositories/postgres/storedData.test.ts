@@ -39,7 +39,7 @@ describePostgresApi('account deletion', api => {
 });
 
 describePostgresApi('stored secrets', api => {
-  it('holds no password, token or recovery code in clear text', async () => {
+  it('holds no password, token or recovery code in plaintext', async () => {
     const {password, token, recoveryCode} = await createActiveUser(api);
 
     const content = JSON.stringify(await readRowsByTable(api.database));

@@ -1,6 +1,6 @@
 import {computeCurrencyStatus} from '@bladetime/core';
 import {
-  buildFlight,
+  buildNvgFlight,
   buildPeriodRule,
   buildRule,
 } from '../../../../dev/testing/builders';
@@ -58,7 +58,7 @@ it.each([
     today,
   ],
 ])('describeOutcome returns "%s"', (expectedText, rule, date) => {
-  const flights = [buildFlight({date, durationTenths: {nvg: 10}})];
+  const flights = [buildNvgFlight(date, 10)];
   const result = computeCurrencyStatus(rule, flights, {
     today,
     periodStartMonth: 8,
