@@ -1,48 +1,59 @@
 import {
   buildAirframe,
   buildFlight,
+  buildNvgFlight,
   buildPeriodRule,
   buildProfile,
   buildRule,
 } from '../dev/testing/builders';
 import {
+  clickButtons,
+  fillFields,
   getButton,
   getDeviceState,
   getVisibleText,
+  openSetting,
   openTab,
   restartApp,
   setDeviceState,
 } from './support/deviceActions';
 import {expect, test} from './support/fixtures';
-import {expectNotificationBodies, fillFields} from './support/planningActions';
-import {openSetting} from './support/setupActions';
 
 /** NVG is due on 28 Jan 2027. */
 const SEED = {
   profile: buildProfile(),
   airframes: [buildAirframe()],
   rules: [buildRule()],
-  flights: [buildFlight({date: '2026-11-29', durationTenths: {nvg: 10}})],
+  flights: [buildNvgFlight('2026-11-29', 10)],
 };
 const OFFLINE_DEVICE = {seed: SEED, deviceState: {isAirplaneMode: true}};
 
-test('a suggested deadline is confirmed, counts in readiness and is marked done', async ({
+async function expectNotificationBodies(page, expectedBodies) {
+  await expect
+    .poll(async () =>
+      (await getDeviceState(page)).scheduledNotifications.map(({body}) => body),
+    )
+    .toEqual(expectedBodies);
+}
+
+test('counts a suggested deadline in readiness until it is marked done', async ({
   openDevice,
 }) => {
   const page = await openDevice({
     ...OFFLINE_DEVICE,
     seed: {...SEED, profile: buildProfile({periodStartMonth: 3})},
   });
-  await getButton(page, /^Add deadlines/).click();
-  await getButton(page, 'Add Flight physical').click();
+  await clickButtons(page, /^Add deadlines/, 'Add Flight physical');
   await expect(getButton(page, 'Due date: 28 Feb 2027')).toBeVisible();
-  await getButton(page, 'Save deadline').click();
-  await getButton(page, 'Back').click();
+  await clickButtons(page, 'Save deadline', 'Back');
   await expect(getVisibleText(page, /^2\sdue\ssoon$/)).toBeVisible();
 
-  await getButton(page, /^Flight physical, Due soon, 51 days/).click();
-  await getButton(page, 'Mark done').click();
-  await getButton(page, 'Move to 29 Feb 2028').click();
+  await clickButtons(
+    page,
+    /^Flight physical, Due soon, 51 days/,
+    'Mark done',
+    'Move to 29 Feb 2028',
+  );
   await expect(page.getByText('Done. Next due 29 Feb 2028')).toBeVisible();
 
   await restartApp(page);
@@ -51,7 +62,7 @@ test('a suggested deadline is confirmed, counts in readiness and is marked done'
   ).toBeVisible();
 });
 
-test('a reminder opens its item, and the flight logged there cancels it', async ({
+test('reschedules a reminder after a flight is logged from its notification', async ({
   openDevice,
 }) => {
   const page = await openDevice(OFFLINE_DEVICE);
@@ -74,7 +85,7 @@ test('a reminder opens its item, and the flight logged there cancels it', async 
   );
 });
 
-test('the forecast shows what lapses during leave and what is left to fly', async ({
+test('forecasts the lapses and remaining hours for a period without flying', async ({
   openDevice,
 }) => {
   const page = await openDevice({
@@ -84,9 +95,12 @@ test('the forecast shows what lapses during leave and what is left to fly', asyn
   await getButton(page, 'Forecast').click();
   await expect(getVisibleText(page, '2 items will lapse')).toBeVisible();
 
-  await getButton(page, /^If I don’t fly until/).click();
-  await getButton(page, 'Previous month').click();
-  await getButton(page, '29 Jan 2027').click();
+  await clickButtons(
+    page,
+    /^If I don’t fly until/,
+    'Previous month',
+    '29 Jan 2027',
+  );
   await expect(getVisibleText(page, '1 item will lapse')).toBeVisible();
   await expect(getButton(page, /^NVG, UH-60M.*Will lapse$/)).toBeVisible();
 
@@ -95,7 +109,7 @@ test('the forecast shows what lapses during leave and what is left to fly', asyn
   await expect(getButton(page, /^47\.0\sh.*By 31\sJan$/)).toBeVisible();
 });
 
-test('an opening total copied from a DA Form 759 counts for the career only', async ({
+test('adds an opening total from a DA Form 759 to career hours only', async ({
   openDevice,
 }) => {
   const coveredFlight = buildFlight({date: '2026-07-31'});
@@ -112,8 +126,7 @@ test('an opening total copied from a DA Form 759 counts for the career only', as
     'Weather (actual)': '30',
   });
   await expect(getVisibleText(page, '1,200.4')).toBeVisible();
-  await getButton(page, 'Save opening total').click();
-  await getButton(page, 'Back').click();
+  await clickButtons(page, 'Save opening total', 'Back');
 
   await openTab(page, 'Dashboard');
   await expect(getVisibleText(page, '1,201.4')).toBeVisible();

@@ -6,28 +6,24 @@ import {
 } from '../dev/testing/builders';
 import {
   expectSyncStatus,
-  getField,
   registerDevice,
   signInDevice,
 } from './support/accountActions';
 import {
   chooseFile,
+  clickButtons,
+  fillFields,
   getButton,
+  getField,
   getVisibleText,
+  openSetting,
   openTab,
+  resumeApp,
   saveSharedFile,
   setDeviceState,
 } from './support/deviceActions';
 import {expect, test} from './support/fixtures';
-import {fillFields} from './support/planningActions';
-import {openSetting} from './support/setupActions';
-import {
-  clickButtons,
-  createUnit,
-  resumeApp,
-  submitJoinCode,
-  toggleSharing,
-} from './support/unitActions';
+import {createUnit, submitJoinCode, toggleSharing} from './support/unitActions';
 
 const seed = {profile: buildProfile(), airframes: [buildAirframe()]};
 
@@ -35,14 +31,12 @@ async function enterRecords(page: Page, amberDays: string, dayHours: string) {
   await openSetting(page, 'Deadlines');
   await getButton(page, 'Add Flight physical').click();
   await fillFields(page, {'Amber days': amberDays});
-  await getButton(page, 'Save deadline').click();
-  await getButton(page, 'Back').click();
+  await clickButtons(page, 'Save deadline', 'Back');
 
   await openSetting(page, 'Opening totals');
   await getButton(page, /^UH-60M/).click();
   await fillFields(page, {Day: dayHours, Hood: '70'});
-  await getButton(page, 'Save opening total').click();
-  await getButton(page, 'Back').click();
+  await clickButtons(page, 'Save opening total', 'Back');
   await openTab(page, 'Dashboard');
 }
 
@@ -53,7 +47,7 @@ async function expectRecords(page: Page, expectedDayHours: string) {
   await expect(getField(page, 'Day')).toHaveValue(expectedDayHours);
 }
 
-test('a deadline and an opening total sync, and show both versions in a conflict', async ({
+test('resolves sync conflicts of a deadline and an opening total', async ({
   openDevice,
 }) => {
   const firstPage = await openDevice({seed});
@@ -77,7 +71,7 @@ test('a deadline and an opening total sync, and show both versions in a conflict
   await expectRecords(secondPage, '800.0');
 });
 
-test('a backup restores a deadline and an opening total', async ({
+test('restores a deadline and an opening total from a backup', async ({
   openDevice,
 }) => {
   const sourcePage = await openDevice({seed});
@@ -92,7 +86,7 @@ test('a backup restores a deadline and an opening total', async ({
   await expectRecords(page, '800.0');
 });
 
-test('a deadline is on the unit board until it is made private', async ({
+test('shows a deadline on the unit board until it is made private', async ({
   openDevice,
 }) => {
   const commander = await openDevice({seed});

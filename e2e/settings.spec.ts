@@ -1,6 +1,6 @@
 import {
   buildAirframe,
-  buildFlight,
+  buildNvgFlight,
   buildProfile,
   buildRule,
 } from '../dev/testing/builders';
@@ -20,7 +20,7 @@ const seed = {
   profile: buildProfile(),
   airframes: [buildAirframe()],
   rules: [buildRule({id: 'UH60M:nvg'})],
-  flights: [buildFlight({date: '2026-12-29', durationTenths: {nvg: 10}})],
+  flights: [buildNvgFlight('2026-12-29', 10)],
 };
 
 test('shows an edited minimum on the Dashboard', async ({openDevice}) => {

@@ -7,9 +7,13 @@ import {
   buildProfile,
   buildRule,
 } from '../../dev/testing/builders';
-import {getButton, openSetting, setDeviceState} from '../support/deviceActions';
+import {
+  fillFields,
+  getButton,
+  openSetting,
+  setDeviceState,
+} from '../support/deviceActions';
 import {test, TODAY} from '../support/fixtures';
-import {fillFields} from '../support/planningActions';
 import {captureScreen} from './captureScreen';
 
 const LONG_NAME = 'Underwater egress and sea survival class';

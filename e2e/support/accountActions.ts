@@ -84,5 +84,3 @@ export async function syncDevice(page: Page): Promise<void> {
   await getButton(sheet, 'Close').click();
   await expectSyncStatus(page, 'Synced');
 }
-
-export {getField} from './deviceActions';

@@ -33,6 +33,15 @@ export async function clickButtons(
   }
 }
 
+export async function fillFields(
+  page: Page,
+  textsByLabel: Record<string, string>,
+): Promise<void> {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await getField(page, label).fill(text);
+  }
+}
+
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', {name}).click();
 }

@@ -8,5 +8,3 @@ export async function submitProfileStep(page: Page): Promise<void> {
   await getRadio(page, 'August').click();
   await getButton(page, 'Continue').click();
 }
-
-export {openSetting} from './deviceActions';

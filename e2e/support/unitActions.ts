@@ -28,5 +28,3 @@ export async function toggleSharing(page: Page): Promise<void> {
   await getSharingSwitch(page).click();
   expect((await response).status()).toBe(204);
 }
-
-export {clickButtons, resumeApp} from './deviceActions';

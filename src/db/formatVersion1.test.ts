@@ -1,30 +1,24 @@
 import {parseBackup} from '@bladetime/core';
 import {createBackup, restoreBackup} from '@store/backupActions';
-import {Logbook} from '@store/Logbook';
 import {readFileSync} from 'node:fs';
-import {createManualClock} from '../../dev/services/manualClock';
 import {createMemoryStorage} from '../../dev/services/memoryStorage';
-import {createTestLogbook} from '../../dev/testing/createTestLogbook';
+import {
+  createTestLogbook,
+  loadLogbook,
+} from '../../dev/testing/createTestLogbook';
 import storageValues from './fixtures/version1Storage.json';
 
 // Both fixtures hold the same logbook, with no deadline, opening total or reminder preference.
 const backupBytes = readFileSync(`${__dirname}/fixtures/version1Backup.json`);
 const {records, importJobs} = JSON.parse(backupBytes.toString());
 
-async function loadFixtureStorage() {
-  const storage = createMemoryStorage(storageValues);
-  const logbook = new Logbook({storage, clock: createManualClock()});
-  await logbook.load();
-  return logbook;
-}
-
 it('loads every record and import job of a version 1 store', async () => {
-  const logbook = await loadFixtureStorage();
+  const logbook = await loadLogbook(createMemoryStorage(storageValues));
   expect(createBackup(logbook)).toMatchObject({records, importJobs});
 });
 
 it('loads the absent record types as empty', async () => {
-  const logbook = await loadFixtureStorage();
+  const logbook = await loadLogbook(createMemoryStorage(storageValues));
   expect(logbook.getState()).toMatchObject({
     status: 'ready',
     deadlines: [],
@@ -33,7 +27,7 @@ it('loads the absent record types as empty', async () => {
 });
 
 it('keeps the stored preferences and defaults the absent ones', async () => {
-  const logbook = await loadFixtureStorage();
+  const logbook = await loadLogbook(createMemoryStorage(storageValues));
   expect(logbook.getState().preferences).toEqual({
     appearance: 'dark',
     areRemindersEnabled: false,

@@ -1,7 +1,7 @@
 import {INITIAL_STATE} from '@store/logbookState';
 import {
   buildDeadline,
-  buildFlight,
+  buildNvgFlight,
   buildProfile,
   buildRule,
 } from '../../dev/testing/builders';
@@ -9,7 +9,7 @@ import {buildNotifications} from './reminderNotifications';
 
 const RULE_RECORDS = {
   rules: [buildRule({id: 'nvg', name: 'UH-60M goggles'})],
-  flights: [buildFlight({date: '2026-11-29', durationTenths: {nvg: 10}})],
+  flights: [buildNvgFlight('2026-11-29', 10)],
 };
 const deadlines = [
   buildDeadline({id: 'gunnery', name: 'B Co gunnery', dueDate: '2027-01-21'}),

@@ -7,6 +7,7 @@ import {
   buildAirframe,
   buildDeadline,
   buildFlight,
+  buildNvgFlight,
   buildProfile,
   buildRule,
 } from '../../dev/testing/builders';
@@ -27,7 +28,7 @@ import {RESCHEDULE_DELAY_MS} from './reminderScheduler';
 const NVG_DATES = ['2027-01-21', '2027-01-28'];
 const DEADLINE_DATES = ['2027-03-24', '2027-03-31'];
 const deadline = buildDeadline({dueDate: '2027-03-31', amberDays: 0});
-const nvgFlight = buildFlight({date: '2027-01-08', durationTenths: {nvg: 10}});
+const nvgFlight = buildNvgFlight('2027-01-08', 10);
 
 async function readScheduledDates({clock, deviceStore}) {
   clock.advanceTime(RESCHEDULE_DELAY_MS);
@@ -43,7 +44,7 @@ async function launchDevice() {
     profile: buildProfile(),
     airframes: [buildAirframe()],
     rules: [buildRule()],
-    flights: [buildFlight({date: '2026-11-29', durationTenths: {nvg: 10}})],
+    flights: [buildNvgFlight('2026-11-29', 10)],
     documents: {preferences: {appearance: 'system', areRemindersEnabled: true}},
   });
   const runningDevice = await launchRuntime(device);
@@ -134,14 +135,17 @@ it.each([
       await restoreBackup(logbook, createBackup(source.logbook));
     },
   ],
-])('schedules a deadline that arrives in %s', async (_name, addDeadline) => {
-  const device = await launchDevice();
-  await addDeadline(device);
-  expect(await readScheduledDates(device)).toEqual([
-    ...NVG_DATES,
-    ...DEADLINE_DATES,
-  ]);
-});
+])(
+  'schedules a deadline that arrives in %s',
+  async (_description, addDeadline) => {
+    const device = await launchDevice();
+    await addDeadline(device);
+    expect(await readScheduledDates(device)).toEqual([
+      ...NVG_DATES,
+      ...DEADLINE_DATES,
+    ]);
+  },
+);
 
 it.each([
   ['the logbook is erased', ({logbook}) => logbook.eraseAll()],
@@ -153,7 +157,7 @@ it.each([
     'permission is revoked',
     device => resumeApp(device, {hasNotificationPermission: false}),
   ],
-])('cancels every reminder when %s', async (_name, applyChange) => {
+])('cancels every reminder when %s', async (_description, applyChange) => {
   const device = await launchDevice();
   await applyChange(device);
   expect(await readScheduledDates(device)).toEqual([]);

@@ -1,11 +1,10 @@
-import {execFileSync} from 'node:child_process';
 import {
   buildNvgFlight,
   buildPeriodRule,
   buildRule,
 } from '../../../dev/testing/builders';
+import {runInTimeZone} from '../../../dev/testing/runInTimeZone';
 
-// Jest cannot change the time zone of its own process, so each zone runs in a child process.
 const CHILD_SCRIPT = `
   const {countDaysBetween, toCalendarDate} = require('../calendar');
   const {computeCurrencyStatus} = require('./computeCurrencyStatus');
@@ -76,17 +75,11 @@ describe.each([
   let output;
 
   beforeAll(() => {
-    output = JSON.parse(
-      execFileSync(
-        process.execPath,
-        ['--require', 'tsx/cjs', '--eval', CHILD_SCRIPT, JSON.stringify(CASES)],
-        {
-          cwd: __dirname,
-          env: {...process.env, TZ: timeZone},
-          encoding: 'utf8',
-        },
-      ),
-    );
+    output = runInTimeZone(timeZone, {
+      source: CHILD_SCRIPT,
+      directory: __dirname,
+      input: CASES,
+    });
   });
 
   it('has the January and July UTC offsets of that zone', () => {

@@ -46,7 +46,7 @@ describe('getNextDueDate', () => {
     ['keeps a month-end in a leap year', '2027-02-28', 12, '2028-02-29'],
     ['clamps to a shorter month', '2027-08-30', 6, '2028-02-29'],
     ['returns null without repeatMonths', '2027-03-15', null, null],
-  ])('%s', (_name, dueDate, repeatMonths, expected) => {
+  ])('%s', (_description, dueDate, repeatMonths, expected) => {
     expect(getNextDueDate({dueDate, repeatMonths})).toBe(expected);
   });
 });

@@ -1,6 +1,6 @@
 import {
   buildDeadline,
-  buildFlight,
+  buildNvgFlight,
   buildPeriodRule,
   buildRule,
 } from '../../../dev/testing/builders';
@@ -8,7 +8,7 @@ import {buildReadinessItems} from '../../../dev/testing/buildReadinessItems';
 import {computeForecast, listRemainingRequirements} from './forecast';
 
 const TODAY = '2027-01-08';
-const flights = [buildFlight({date: '2026-11-29', durationTenths: {nvg: 10}})];
+const flights = [buildNvgFlight('2026-11-29', 10)];
 
 function listEntries(seed, resumeDate = TODAY) {
   const forecast = computeForecast(

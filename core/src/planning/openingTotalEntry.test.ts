@@ -55,7 +55,7 @@ it.each([
     'hood',
   ],
   ['day over the limit once hood is added', {day: 500_000, hood: 1}, {}, 'day'],
-])('rejects %s', (_name, duration, overrides, expectedField) => {
+])('rejects %s', (_description, duration, overrides, expectedField) => {
   const {error} = parseEntry(duration, overrides);
   expect(error.issues.map(({path}) => path.at(-1))).toEqual([expectedField]);
 });

@@ -1,4 +1,3 @@
-import {execFileSync} from 'node:child_process';
 import {
   buildDeadline,
   buildFlight,
@@ -6,6 +5,7 @@ import {
   buildRule,
 } from '../../../dev/testing/builders';
 import {buildReadinessItems} from '../../../dev/testing/buildReadinessItems';
+import {runInTimeZone} from '../../../dev/testing/runInTimeZone';
 import {addCalendarDays} from '../calendar';
 import {computeReminderSchedule} from './reminderSchedule';
 
@@ -84,7 +84,6 @@ it('keeps the earliest 50 reminders', () => {
 });
 
 describe('across a DST change', () => {
-  // Jest cannot change the time zone of its own process.
   const CHILD_SCRIPT = `
     const {computeReminderSchedule} = require('./reminderSchedule');
     const schedule = computeReminderSchedule(JSON.parse(process.argv[1]), new Date('2027-01-08T09:41:00'));
@@ -111,12 +110,11 @@ describe('across a DST change', () => {
     const deadlines = transitionDates.map(dueDate =>
       buildDeadline({dueDate, amberDays: 0}),
     );
-    const itemsJson = JSON.stringify(buildReadinessItems({deadlines}));
-    const output = execFileSync(
-      process.execPath,
-      ['--require', 'tsx/cjs', '--eval', CHILD_SCRIPT, itemsJson],
-      {cwd: __dirname, env: {...process.env, TZ: timeZone}, encoding: 'utf8'},
-    );
-    expect(JSON.parse(output)).toEqual(expected);
+    const triggerTimes = runInTimeZone(timeZone, {
+      source: CHILD_SCRIPT,
+      directory: __dirname,
+      input: buildReadinessItems({deadlines}),
+    });
+    expect(triggerTimes).toEqual(expected);
   });
 });

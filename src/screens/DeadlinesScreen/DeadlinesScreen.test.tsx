@@ -1,13 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildDeadline, buildProfile} from '../../../dev/testing/builders';
-import {enterText} from '../../../dev/testing/flightScreenActions';
 import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
 import {
+  enterText,
   openSetting,
   pressButtons,
   pressControl,
   readStoredState,
-} from '../../../dev/testing/settingsScreenActions';
+} from '../../../dev/testing/screenActions';
 
 async function openDeadlines(deadlines = [], options = {}) {
   const device = await renderApp({profile: buildProfile(), deadlines}, options);

@@ -2,23 +2,20 @@ import {screen} from '@testing-library/react-native';
 import {
   buildAirframe,
   buildDeadline,
-  buildFlight,
+  buildNvgFlight,
   buildPeriodRule,
   buildProfile,
   buildRule,
 } from '../../../dev/testing/builders';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {
-  pressButtons,
-  pressControl,
-} from '../../../dev/testing/settingsScreenActions';
+import {pressButtons, pressControl} from '../../../dev/testing/screenActions';
 
 async function openForecast(seed = {}) {
   await renderApp({
     profile: buildProfile(),
     airframes: [buildAirframe()],
     rules: [buildRule()],
-    flights: [buildFlight({date: '2026-11-29', durationTenths: {nvg: 10}})],
+    flights: [buildNvgFlight('2026-11-29', 10)],
     ...seed,
   });
   await pressButtons('Forecast');
@@ -27,11 +24,14 @@ async function openForecast(seed = {}) {
 it.each([
   ['14 days', 'Nothing lapses'],
   ['30 days', '1 item will lapse'],
-])('answers for %s without flying', async (absence, expectedHeadline) => {
-  await openForecast();
-  await pressControl('radio', absence);
-  expect(screen.getByText(expectedHeadline)).toBeOnTheScreen();
-});
+])(
+  'counts the lapses in %s without flying',
+  async (absence, expectedHeadline) => {
+    await openForecast();
+    await pressControl('radio', absence);
+    expect(screen.getByText(expectedHeadline)).toBeOnTheScreen();
+  },
+);
 
 it('reports an existing lapse when nothing more lapses', async () => {
   await openForecast({deadlines: [buildDeadline({dueDate: '2026-12-31'})]});

@@ -7,14 +7,14 @@ import {
   buildProfile,
   buildRule,
 } from '../../../dev/testing/builders';
-import {enterText} from '../../../dev/testing/flightScreenActions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {
+  enterText,
   openSetting,
   pressButtons,
   pressControl,
   readStoredState,
-} from '../../../dev/testing/settingsScreenActions';
+} from '../../../dev/testing/screenActions';
 
 const COMBAT_ERROR = 'Combat cannot be more than the total.';
 const SEED = {profile: buildProfile(), airframes: [buildAirframe()]};

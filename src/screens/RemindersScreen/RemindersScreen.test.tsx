@@ -9,9 +9,10 @@ import {
 } from '../../../dev/testing/renderApp';
 import {
   openSetting,
+  openTab,
   pressButtons,
   pressControl,
-} from '../../../dev/testing/settingsScreenActions';
+} from '../../../dev/testing/screenActions';
 import storageValues from '../../db/fixtures/version1Storage.json';
 import {RESCHEDULE_DELAY_MS} from '../../reminders/reminderScheduler';
 
@@ -48,7 +49,7 @@ it('is off for a store with no reminder preference', async () => {
 });
 
 describe('permission', () => {
-  it('stays off and explains a refusal', async () => {
+  it('stays off with a warning after it is denied', async () => {
     await enableReminders({grantsNotificationPermission: false});
     expect(screen.getByRole('switch')).not.toBeChecked();
     expect(screen.getByText(BLOCKED_MESSAGE)).toBeOnTheScreen();
@@ -64,7 +65,7 @@ describe('permission', () => {
   it('warns on the Dashboard after a revocation', async () => {
     const device = await enableReminders();
     await pressButtons('Back');
-    await pressControl('tab', 'Dashboard');
+    await openTab('Dashboard');
     await setDeviceState(device, {isForeground: false});
     await setDeviceState(device, {
       isForeground: true,
@@ -94,7 +95,7 @@ describe('a scheduling failure', () => {
   it('shows a warning on the Dashboard', async () => {
     await enableWithFailure();
     await pressButtons('Back');
-    await pressControl('tab', 'Dashboard');
+    await openTab('Dashboard');
     expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
   });
 

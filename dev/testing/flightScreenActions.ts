@@ -1,1 +1,0 @@
-export {enterText, pressLabels, readStoredFlights} from './screenActions';

@@ -1,6 +1,0 @@
-export {
-  openSetting,
-  pressButtons,
-  pressControl,
-  readStoredState,
-} from './screenActions';
