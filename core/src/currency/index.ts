@@ -11,4 +11,5 @@ export * from './periodPace';
 export {computePeriodResult, type PeriodResult} from './periodStatus';
 export * from './readinessItems';
 export * from './status';
+export * from './statusFlights';
 export * from './types';

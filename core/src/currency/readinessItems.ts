@@ -10,6 +10,7 @@ import {
 import {computeCurrencyStatus} from './computeCurrencyStatus';
 import {computeMissedAmount} from './periodStatus';
 import {deriveStatusDates, getStatusOnDate, STATUS_COLORS} from './status';
+import {selectStatusFlights} from './statusFlights';
 import type {CurrencyContext, CurrencyFlight} from './types';
 
 /** The status of a rule or a deadline. The fields declared here never reach a unit. */
@@ -90,13 +91,15 @@ export function compareItemsByUrgency(
 
 /** Returns one item for each of the live `rules` and `deadlines`, most urgent first. */
 export function computeReadinessItems(
-  input: ReadinessInput,
+  {rules, deadlines, flights, airframeNames}: ReadinessInput,
   context: CurrencyContext,
 ): ReadinessItem[] {
+  const input = {
+    flights: selectStatusFlights(flights, rules, context),
+    airframeNames,
+  };
   return [
-    ...input.rules.map(rule => computeRuleItem(rule, input, context)),
-    ...input.deadlines.map(deadline =>
-      computeDeadlineItem(deadline, context.today),
-    ),
+    ...rules.map(rule => computeRuleItem(rule, input, context)),
+    ...deadlines.map(deadline => computeDeadlineItem(deadline, context.today)),
   ].sort(compareItemsByUrgency);
 }

@@ -1,4 +1,3 @@
-export * from './effectFlights';
 export * from './monthGroups';
 export * from './search';
 export * from './suggestions';

@@ -1,7 +1,7 @@
 import {
   computeFlightEffects,
   getFlightDateLimits,
-  selectEffectFlights,
+  selectStatusFlights,
   validateFlight,
   type Draft,
   type Flight,
@@ -28,7 +28,7 @@ export function useFlightEffects(
   const rules = useLogbook(state => state.rules);
   const context = useCurrencyContext();
   const flights = useMemo(
-    () => selectEffectFlights(allFlights, rules, context),
+    () => selectStatusFlights(allFlights, rules, context),
     [allFlights, rules, context],
   );
   const flight = useWatch({
