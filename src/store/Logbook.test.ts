@@ -118,6 +118,20 @@ describe('saveEdit', () => {
   });
 });
 
+describe('commitTransaction', () => {
+  it('keeps the identity of flights when only a sync state changes', async () => {
+    const record = buildFlight();
+    const {logbook} = await createTestLogbook({flights: [record]});
+    const {flights} = logbook.getState();
+
+    await logbook.commitTransaction(() => ({
+      entries: [{type: 'flight', stored: {record, syncState: 'synced'}}],
+    }));
+
+    expect(logbook.getState().flights).toBe(flights);
+  });
+});
+
 describe('load', () => {
   const corruptValues = {
     formatVersion: '1',

@@ -166,7 +166,7 @@ export class Logbook {
       Object.assign(
         update,
         {storedRecords},
-        deriveLiveRecords(type, storedRecords),
+        deriveLiveRecords(type, storedRecords, this.getState()),
       );
     }
     this.store.setState(update);

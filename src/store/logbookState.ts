@@ -62,10 +62,23 @@ function listLiveRecords<Record extends LogbookRecord>(
     .filter(record => !record.deleted);
 }
 
+/** A push changes only sync states. Keeping `flights` then spares every screen a recomputation. */
+function deriveFlights(
+  storedRecords: StoredRecords,
+  {flights: previousFlights}: LiveRecords,
+): Pick<LiveRecords, 'flights'> {
+  const flights = listLiveRecords(storedRecords.flight);
+  const isUnchanged =
+    flights.length === previousFlights.length &&
+    flights.every((flight, index) => flight === previousFlights[index]);
+  return {flights: isUnchanged ? previousFlights : flights};
+}
+
 /** Returns the values of `LiveRecords` that derive from records of `type`. */
 export function deriveLiveRecords(
   type: RecordType,
   storedRecords: StoredRecords,
+  previousRecords: LiveRecords,
 ): Partial<LiveRecords> {
   switch (type) {
     case 'profile':
@@ -78,7 +91,7 @@ export function deriveLiveRecords(
         ),
       };
     case 'flight':
-      return {flights: listLiveRecords(storedRecords.flight)};
+      return deriveFlights(storedRecords, previousRecords);
     case 'minimumRule':
       return {rules: listLiveRecords(storedRecords.minimumRule)};
     case 'deadline':
