@@ -41,12 +41,15 @@ export function useFieldScroll() {
   const contentRef = useRef<View>(null);
   const anchorsRef = useRef<Partial<Record<AnchorName, View | null>>>({});
 
-  const registerAnchor: RegisterAnchor = name => ({
-    ref: view => {
-      anchorsRef.current[name] = view;
-    },
-    collapsable: false,
-  });
+  const registerAnchor = useCallback<RegisterAnchor>(
+    name => ({
+      ref: view => {
+        anchorsRef.current[name] = view;
+      },
+      collapsable: false,
+    }),
+    [],
+  );
 
   const revealField = useCallback((name: AnchorName) => {
     const anchor = anchorsRef.current[name];

@@ -18,7 +18,8 @@ export function useFlightList(routeFilter = NO_FILTER) {
   const [appliedQuery, setAppliedQuery] = useState('');
 
   function resetCriteria(nextFilter: FlightFilter) {
-    setFilter(nextFilter);
+    // Each save passes a new empty filter, which must not group the list a second time.
+    setFilter(Object.keys(nextFilter).length > 0 ? nextFilter : NO_FILTER);
     setQuery('');
     setAppliedQuery('');
   }

@@ -10,6 +10,7 @@ import type {FlightFormControl} from '@hooks/flights/flightForm';
 import type {RegisterAnchor} from '@hooks/flights/useFieldScroll';
 import {useFlightSuggestions} from '@hooks/flights/useFlightSuggestions';
 import {ControlledTextField} from '@screens/shared/ControlledTextField';
+import {memo} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -23,7 +24,10 @@ interface DetailFieldsProps {
   registerAnchor: RegisterAnchor;
 }
 
-export function DetailFields({control, registerAnchor}: DetailFieldsProps) {
+export const DetailFields = memo(function DetailFieldsView({
+  control,
+  registerAnchor,
+}: DetailFieldsProps) {
   const {t} = useTranslation();
   const suggestions = useFlightSuggestions(
     useWatch({control, name: 'airframeId'}),
@@ -72,7 +76,7 @@ export function DetailFields({control, registerAnchor}: DetailFieldsProps) {
       </View>
     </Column>
   );
-}
+});
 
 function TailField({
   control,

@@ -10,7 +10,7 @@ import {ListCard} from '@components/molecules/ListCard';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
 import type {RegisterAnchor} from '@hooks/flights/useFieldScroll';
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -24,7 +24,7 @@ interface DurationFieldsProps {
   revealRow(category: TimeCategory): void;
 }
 
-export function DurationFields({
+export const DurationFields = memo(function DurationFieldsView({
   control,
   initialCategory,
   registerAnchor,
@@ -111,4 +111,4 @@ export function DurationFields({
       )}
     </Column>
   );
-}
+});

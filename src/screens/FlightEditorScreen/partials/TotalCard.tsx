@@ -7,6 +7,7 @@ import {Text} from '@components/atoms/Text';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
 import {spacing} from '@theme/tokens';
+import {memo} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
@@ -20,7 +21,10 @@ interface TotalCardProps {
   hasDateShortcut: boolean;
 }
 
-export function TotalCard({control, hasDateShortcut}: TotalCardProps) {
+export const TotalCard = memo(function TotalCardView({
+  control,
+  hasDateShortcut,
+}: TotalCardProps) {
   const {errors} = useFormState({control});
   return (
     <SummaryCard hasWatermark={false}>
@@ -34,7 +38,7 @@ export function TotalCard({control, hasDateShortcut}: TotalCardProps) {
       <AirframeField control={control} />
     </SummaryCard>
   );
-}
+});
 
 function LiveTotal({control}: {control: FlightFormControl}) {
   const {t} = useTranslation();
