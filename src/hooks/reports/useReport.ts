@@ -12,7 +12,7 @@ import {useProfile} from '@hooks/useProfile';
 import {useRuntime} from '@hooks/useRuntime';
 import {useToday} from '@hooks/useToday';
 import {useIsFocused} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 
 export interface ReportSelection {
   kind: Report['kind'];
@@ -89,11 +89,16 @@ export function useReport() {
     ],
   );
 
+  const updateSelection = useCallback(
+    (changes: Partial<ReportSelection>) =>
+      setChoices(previous => ({...previous, ...changes})),
+    [],
+  );
+
   return {
     report,
     selection,
-    updateSelection: (changes: Partial<ReportSelection>) =>
-      setChoices(previous => ({...previous, ...changes})),
+    updateSelection,
     isLogbookEmpty: flights.length === 0 && openingTotals.length === 0,
   };
 }

@@ -6,6 +6,7 @@ import {faChartPie} from '@fortawesome/free-solid-svg-icons/faChartPie';
 import {useReport} from '@hooks/reports/useReport';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {useStackNavigation} from '@navigation/navigationHooks';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ExportChip} from './partials/ExportChip';
 import {ReportControls} from './partials/ReportControls';
@@ -17,6 +18,10 @@ export function ReportsScreen() {
   const navigation = useStackNavigation();
   const refreshControl = useRefreshControl();
   const {report, selection, updateSelection, isLogbookEmpty} = useReport();
+  const clearFilter = useCallback(
+    () => updateSelection({dateRange: null, airframeId: null}),
+    [updateSelection],
+  );
   return (
     <ScrollScreen
       refreshControl={refreshControl}
@@ -45,12 +50,7 @@ export function ReportsScreen() {
         <>
           <ReportControls selection={selection} onChange={updateSelection} />
           {report.kind === 'summary' ? (
-            <SummaryCards
-              report={report}
-              onClearFilter={() =>
-                updateSelection({dateRange: null, airframeId: null})
-              }
-            />
+            <SummaryCards report={report} onClearFilter={clearFilter} />
           ) : (
             <SemiannualCards report={report} />
           )}

@@ -14,13 +14,18 @@ import {useToday} from '@hooks/useToday';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
 import {formatItemName} from '@screens/shared/statusMappers';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BreakdownCard} from './BreakdownCard';
 import {DutyConditionCard} from './DutyConditionCard';
 import {MinimumsCard} from './MinimumsCard';
 import {ReportCard} from './ReportCard';
 
-export function SemiannualCards({report}: {report: SemiannualReport}) {
+export const SemiannualCards = memo(function SemiannualCardsView({
+  report,
+}: {
+  report: SemiannualReport;
+}) {
   const openFlights = useOpenFlights(report.filter);
   return (
     <>
@@ -41,7 +46,7 @@ export function SemiannualCards({report}: {report: SemiannualReport}) {
       {report.currencyItems.length > 0 && <CurrencyCard report={report} />}
     </>
   );
-}
+});
 
 function PeriodCard({report}: {report: SemiannualReport}) {
   const {t} = useTranslation();

@@ -3,6 +3,7 @@ import {EmptyState} from '@components/molecules/EmptyState';
 import {StackedBarChart} from '@components/organisms/StackedBarChart';
 import {faFilter} from '@fortawesome/free-solid-svg-icons/faFilter';
 import {useOpenFlights} from '@hooks/reports/useOpenFlights';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {mapIntervalBar} from '../mappers';
 import {BreakdownCard} from './BreakdownCard';
@@ -15,7 +16,10 @@ interface SummaryCardsProps {
   onClearFilter(): void;
 }
 
-export function SummaryCards({report, onClearFilter}: SummaryCardsProps) {
+export const SummaryCards = memo(function SummaryCardsView({
+  report,
+  onClearFilter,
+}: SummaryCardsProps) {
   const {t} = useTranslation();
   const {filter, career, totals, timeline} = report;
   const openFlights = useOpenFlights(filter);
@@ -74,4 +78,4 @@ export function SummaryCards({report, onClearFilter}: SummaryCardsProps) {
       />
     </>
   );
-}
+});
