@@ -34,11 +34,11 @@ export type Backup = z.infer<typeof backupSchema>;
 type BackupErrorCode = 'unreadable' | 'notBackup' | 'damaged' | 'newerFormat';
 
 export class BackupError extends Error {
+  override readonly name = 'BackupError';
   readonly code: BackupErrorCode;
 
   constructor(code: BackupErrorCode, message: string) {
     super(message);
-    this.name = 'BackupError';
     this.code = code;
   }
 }

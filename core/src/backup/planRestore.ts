@@ -1,6 +1,6 @@
 import {groupByKey} from '../collections';
-import {decideMerge} from '../protocol';
 import {
+  decideMerge,
   hasEqualContent,
   type LogbookRecord,
   type RecordChange,

@@ -19,6 +19,11 @@ export function toCalendarDate(instant: Date): CalendarDate {
   return formatISO(instant, {representation: 'date'});
 }
 
+/** Returns the date of an ISO 8601 `timestamp` in the device's time zone. */
+export function getTimestampDate(timestamp: string): CalendarDate {
+  return toCalendarDate(new Date(timestamp));
+}
+
 /** Returns local noon on `date`; a DST transition can skip local midnight. */
 export function toLocalDate(date: CalendarDate): Date {
   return new Date(`${date}T12:00:00`);

@@ -1,8 +1,7 @@
-import type {DateRange} from '../calendar';
+import {isDateInRange, type DateRange} from '../calendar';
 import {
+  getCategoryTenths,
   getDutyPositionKey,
-  getInstrumentTenths,
-  getTotalTenths,
   hasTag,
   type Draft,
   type MinimumRule,
@@ -42,20 +41,6 @@ function matchesRuleFilters(
   );
 }
 
-function getCategoryTenths(
-  {durationTenths}: CurrencyFlight,
-  category: RuleCategory,
-): number {
-  switch (category) {
-    case 'total':
-      return getTotalTenths(durationTenths);
-    case 'instrument':
-      return getInstrumentTenths(durationTenths);
-    default:
-      return durationTenths[category];
-  }
-}
-
 /** Returns true when the flight's simulator time can substitute for aircraft time in `category`. */
 function isSimulatorSubstitute(
   {simulatorCondition}: CurrencyFlight,
@@ -82,7 +67,10 @@ export function getFlightCredit<CreditedFlight extends CurrencyFlight>(
   if (flight.deleted || !matchesRuleFilters(rule, flight)) {
     return null;
   }
-  const uncappedAmount = getCategoryTenths(flight, rule.category);
+  const uncappedAmount = getCategoryTenths(
+    flight.durationTenths,
+    rule.category,
+  );
   const cappedAmount = isSimulatorSubstitute(flight, rule.category)
     ? Math.min(flight.durationTenths.simulator, rule.simulatorCreditTenths)
     : 0;
@@ -99,10 +87,10 @@ export function getFlightCredit<CreditedFlight extends CurrencyFlight>(
 export function listFlightCredits<CreditedFlight extends CurrencyFlight>(
   rule: Draft<MinimumRule>,
   flights: readonly CreditedFlight[],
-  {start, end}: DateRange,
+  range: DateRange,
 ): FlightCredit<CreditedFlight>[] {
   return flights
-    .filter(({date}) => date >= start && date <= end)
+    .filter(({date}) => isDateInRange(date, range))
     .map(flight => getFlightCredit(rule, flight))
     .filter(credit => credit !== null);
 }

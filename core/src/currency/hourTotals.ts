@@ -1,6 +1,7 @@
 import {addCalendarDays, getPeriod, type CalendarDate} from '../calendar';
 import {
   computeCareerDuration,
+  filterFlights,
   getTotalTenths,
   sumDurations,
   type Flight,
@@ -22,7 +23,7 @@ export function computeHourTotals(
 ): HourTotals {
   const sumTenthsSince = (start: CalendarDate) =>
     getTotalTenths(
-      sumDurations(flights.filter(({date}) => date >= start && date <= today)),
+      sumDurations(filterFlights(flights, {dateRange: {start, end: today}})),
     );
   return {
     periodTenths: sumTenthsSince(getPeriod(today, periodStartMonth).start),

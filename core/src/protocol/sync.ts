@@ -1,11 +1,5 @@
 import {z} from 'zod';
-import {
-  flightSchema,
-  hasEqualContent,
-  includesAllEdits,
-  recordChangeSchema,
-  type LogbookRecord,
-} from '../records';
+import {flightSchema, recordChangeSchema} from '../records';
 import {cursorSchema} from './cursor';
 import {membershipSchema} from './unit';
 
@@ -84,22 +78,3 @@ export type FlightPage = z.infer<typeof flightPageSchema>;
 export type PushResult = z.infer<typeof pushResultSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
-
-export type MergeDecision = 'keepStored' | 'writeIncoming' | 'conflict';
-
-/** Decides between two versions of one record by edit history, never by device clocks. */
-export function decideMerge(
-  incoming: LogbookRecord,
-  stored: LogbookRecord | undefined,
-): MergeDecision {
-  if (stored === undefined) {
-    return 'writeIncoming';
-  }
-  if (includesAllEdits(stored, incoming)) {
-    return 'keepStored';
-  }
-  if (includesAllEdits(incoming, stored)) {
-    return 'writeIncoming';
-  }
-  return hasEqualContent(incoming, stored) ? 'keepStored' : 'conflict';
-}

@@ -56,6 +56,38 @@ export function getInstrumentTenths(duration: DurationTenths): number {
   return duration.hood + duration.actualInstrument;
 }
 
+/** Returns the tenths of one category, or of the sum that `total` or `instrument` names. */
+export function getCategoryTenths(
+  duration: DurationTenths,
+  category: TimeCategory | 'total' | 'instrument',
+): number {
+  switch (category) {
+    case 'total':
+      return getTotalTenths(duration);
+    case 'instrument':
+      return getInstrumentTenths(duration);
+    default:
+      return duration[category];
+  }
+}
+
+/**
+ * Returns `duration` with each tenth under exactly one condition: hood and actual instrument are
+ * subtracted from day first, then from night unaided, NVG and NVS.
+ */
+export function separateInstrumentTime(
+  duration: DurationTenths,
+): DurationTenths {
+  const separated = {...duration};
+  let remainingTenths = getInstrumentTenths(duration);
+  for (const condition of BASE_CONDITIONS) {
+    const subtractedTenths = Math.min(duration[condition], remainingTenths);
+    separated[condition] -= subtractedTenths;
+    remainingTenths -= subtractedTenths;
+  }
+  return separated;
+}
+
 export function sumDurations(
   records: Iterable<{durationTenths: DurationTenths}>,
 ): DurationTenths {

@@ -33,3 +33,22 @@ export function hasEqualContent(
     {...right, ...BLANK_METADATA},
   );
 }
+
+type MergeDecision = 'keepStored' | 'writeIncoming' | 'conflict';
+
+/** Decides between two versions of one record by edit history, never by device clocks. */
+export function decideMerge(
+  incoming: LogbookRecord,
+  stored: LogbookRecord | undefined,
+): MergeDecision {
+  if (stored === undefined) {
+    return 'writeIncoming';
+  }
+  if (includesAllEdits(stored, incoming)) {
+    return 'keepStored';
+  }
+  if (includesAllEdits(incoming, stored)) {
+    return 'writeIncoming';
+  }
+  return hasEqualContent(incoming, stored) ? 'keepStored' : 'conflict';
+}

@@ -1,5 +1,5 @@
 import {
-  BASE_CONDITIONS,
+  separateInstrumentTime,
   getInstrumentTenths,
   getTotalTenths,
   type Condition,
@@ -19,18 +19,6 @@ export interface DutyConditionRow {
 export interface DutyConditionTable {
   rows: (DutyConditionRow & {dutyPosition: string})[];
   totals: DutyConditionRow;
-}
-
-/** Subtracts hood and actual instrument from day first, then from night unaided, NVG and NVS. */
-function separateInstrumentTime(duration: DurationTenths): DurationTenths {
-  const separated = {...duration};
-  let remainingTenths = getInstrumentTenths(duration);
-  for (const condition of BASE_CONDITIONS) {
-    const subtractedTenths = Math.min(duration[condition], remainingTenths);
-    separated[condition] -= subtractedTenths;
-    remainingTenths -= subtractedTenths;
-  }
-  return separated;
 }
 
 function sumConditions(

@@ -7,6 +7,7 @@ import {
   type DateRange,
 } from '../calendar';
 import {groupByKey} from '../collections';
+import {groupFlightsByMonth} from '../flights';
 import type {Flight} from '../records';
 import {computeTotals, type ReportTotals} from './reportGroups';
 
@@ -64,12 +65,10 @@ function getChartedRange(
 
 /** Returns the months that have flights. `flights` must be oldest first. */
 export function groupByMonth(flights: readonly Flight[]): Interval[] {
-  return [...groupByKey(flights, flight => getMonthKey(flight.date))].map(
-    ([monthKey, monthFlights]) => ({
-      dateRange: getMonthRange(`${monthKey}-01`),
-      ...computeTotals(monthFlights),
-    }),
-  );
+  return groupFlightsByMonth(flights).map(month => ({
+    dateRange: getMonthRange(month.startDate),
+    ...computeTotals(month.flights),
+  }));
 }
 
 /** `flights` must be oldest first. Each interval is clamped to `dateRange`. */

@@ -46,7 +46,7 @@ function evaluateSnapshot(
     .sort(compareItemsByUrgency);
   const items = filterSnapshotItems(allItems, filter);
   const worst = getWorstStatus(items.map(item => item.status));
-  // Deadlines alone say nothing about flying currency, so they never make a member green.
+  // Deadlines alone do not establish flight currency, so they never make a member green.
   const isUnknown =
     worst === 'green' &&
     filter.itemName === null &&
@@ -75,7 +75,7 @@ function compareMembersByUrgency(
 }
 
 /**
- * Returns the board as it stands on `date`, today or later, if nobody flies. The uploaded statuses
+ * Returns the board evaluated on `date`, today or later, if nobody flies. The uploaded statuses
  * are ignored. A filter omits the members who have no matching item.
  */
 export function evaluateBoard(

@@ -1,4 +1,8 @@
-import {countDaysBetween, toCalendarDate, type CalendarDate} from '../calendar';
+import {
+  countDaysBetween,
+  getTimestampDate,
+  type CalendarDate,
+} from '../calendar';
 import {getWorstStatus, type ReadinessItem} from '../currency';
 import {
   MAX_SNAPSHOT_ITEM_COUNT,
@@ -45,7 +49,7 @@ export function buildSnapshotContent(
 
 /** Returns 0 for an ISO 8601 `timestamp` after `today`, which a clock difference can produce. */
 export function getAgeDays(timestamp: string, today: CalendarDate): number {
-  const date = toCalendarDate(new Date(timestamp));
+  const date = getTimestampDate(timestamp);
   return Math.max(countDaysBetween(date, today), 0);
 }
 

@@ -2,7 +2,7 @@ import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatCsv,
   getLastCurrentDate,
-  toCalendarDate,
+  getTimestampDate,
   type BoardMember,
   type CalendarDate,
   type SnapshotItem,
@@ -56,7 +56,7 @@ function listMemberRows(
   const memberCells = [
     formatMemberName(member),
     formatStatus(member.worst),
-    toCalendarDate(new Date(member.receivedAt)),
+    getTimestampDate(member.receivedAt),
     joinTextParts([
       formatHiddenLapses(member),
       formatStaleWarning(member, today),

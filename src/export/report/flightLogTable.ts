@@ -3,8 +3,7 @@ import {
   formatDate,
   formatHours,
   getAirframeName,
-  getMonthKey,
-  groupByKey,
+  groupFlightsByMonth,
   type Flight,
   type Report,
 } from '@bladetime/core';
@@ -28,11 +27,10 @@ function buildFlightRows(
       }),
     ]),
   );
-  const flightsByMonth = groupByKey(flights, ({date}) => getMonthKey(date));
 
-  return [...flightsByMonth].flatMap(([monthKey, monthFlights]) => {
-    const monthLabel = formatDate(`${monthKey}-01`, 'shortMonthYear');
-    return monthFlights.map(flight => ({
+  return groupFlightsByMonth(flights).flatMap(month => {
+    const monthLabel = formatDate(month.startDate, 'shortMonthYear');
+    return month.flights.map(flight => ({
       cells: [
         `${Number(flight.date.slice(-2))} ${monthLabel}`,
         getAirframeName(airframeNames, flight.airframeId),

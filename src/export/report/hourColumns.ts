@@ -1,6 +1,6 @@
 import {
   formatHours,
-  getTotalTenths,
+  getCategoryTenths,
   TIME_CATEGORIES,
   type DurationTenths,
 } from '@bladetime/core';
@@ -13,13 +13,6 @@ const NUMERIC_COLUMN_WIDTH_PX = 52;
 const CHARACTER_WIDTH_PX = 6;
 /** `max` fits "45,000.0" in bold. */
 const FITTED_WIDTH_PX = {padding: 11, min: 36, max: 48};
-
-function getCategoryTenths(
-  duration: DurationTenths,
-  category: (typeof HOUR_CATEGORIES)[number],
-): number {
-  return category === 'total' ? getTotalTenths(duration) : duration[category];
-}
 
 export function buildNumericColumn(label: string): TableColumn {
   return {label, widthPx: NUMERIC_COLUMN_WIDTH_PX, isNumeric: true};

@@ -2,6 +2,7 @@ import {t} from 'i18next';
 import {
   countDaysBetween,
   formatDate,
+  getTimestampDate,
   toCalendarDate,
   type CalendarDate,
 } from '@bladetime/core';
@@ -23,7 +24,7 @@ export function formatCompactDate(
 
 /** Formats the local date of an ISO 8601 `timestamp`. */
 export function formatTimestampDate(timestamp: string): string {
-  return formatDate(toCalendarDate(new Date(timestamp)));
+  return formatDate(getTimestampDate(timestamp));
 }
 
 /** Formats an ISO 8601 `timestamp` in local time, as `Today 08:12`. */

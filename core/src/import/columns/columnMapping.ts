@@ -101,7 +101,7 @@ export function detectColumnMapping(
     : mapping;
 }
 
-/** Assigns `field` to a column. A field that cannot repeat leaves the column that had it. */
+/** Assigns `field` to a column. A field that cannot repeat is removed from its previous column. */
 export function remapColumn(
   mapping: ColumnMapping,
   columnIndex: number,

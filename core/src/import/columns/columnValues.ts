@@ -10,7 +10,7 @@ import {
 
 const SAMPLE_ROW_COUNT = 300;
 
-/** Whole numbers are left out, because they are usually counts of landings or approaches. */
+/** Integers are excluded, because they are usually counts of landings or approaches. */
 const FRACTIONAL_HOURS = /^\d?[.,:]\d\d?$/;
 
 /** Returns a column's distinct non-blank values, from rows spread over the whole table. */
@@ -26,7 +26,7 @@ export function sampleColumnValues(
   return [...values].filter(Boolean);
 }
 
-/** A lone letter proves nothing: a column of N can mean "no". */
+/** One distinct letter is ambiguous: a column of N can mean "no". */
 function areConditionSymbols(values: string[]): boolean {
   return values.join('').length > 1 && values.every(parseConditionSymbol);
 }
@@ -50,7 +50,7 @@ export function inferConditionColumn(
     : remapColumn(mapping, columnIndex, 'condition');
 }
 
-/** Returns the index of the first column that looks like hours and is not imported, or -1. */
+/** Returns the index of the first column that has fractional hours and is not imported, or -1. */
 export function findUnmappedHoursColumn(
   table: ImportTable,
   mapping: ColumnMapping,

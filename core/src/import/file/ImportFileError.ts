@@ -3,11 +3,11 @@ export type ImportFileErrorCode =
 
 /** The whole file is refused. Screens translate `code`. */
 export class ImportFileError extends Error {
+  override readonly name = 'ImportFileError';
   readonly code: ImportFileErrorCode;
 
   constructor(code: ImportFileErrorCode, message: string) {
     super(message);
-    this.name = 'ImportFileError';
     this.code = code;
   }
 }

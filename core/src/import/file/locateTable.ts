@@ -66,11 +66,13 @@ function locateKnownHeader(
   return location;
 }
 
+function isHoursCell(cell: string): boolean {
+  const hours = parseHours(cell);
+  return hours !== 'blank' && hours !== 'invalid' && !parseDate(cell);
+}
+
 function isFlightRow(cells: readonly string[]): boolean {
-  return (
-    cells.some(parseDate) &&
-    cells.some(cell => !parseDate(cell) && typeof parseHours(cell) === 'object')
-  );
+  return cells.some(parseDate) && cells.some(isHoursCell);
 }
 
 /** Finds the first line with a date and hours, and takes the line above it as the header. */

@@ -52,7 +52,10 @@ export function* readImportTable(bytes: Uint8Array): Task<ImportTable> {
   const lines = splitLines(decodeText(bytes));
   const location = locateTable(lines);
   if (!location) {
-    throw new ImportFileError('noRows', 'No line is a header or a flight');
+    throw new ImportFileError(
+      'noRows',
+      'lines must contain a header or a flight row',
+    );
   }
 
   const {delimiter, startIndex, hasHeader} = location;
@@ -69,7 +72,7 @@ export function* readImportTable(bytes: Uint8Array): Task<ImportTable> {
   if (rows.length === 0 || rows.length > MAX_ROW_COUNT) {
     throw new ImportFileError(
       rows.length === 0 ? 'noRows' : 'tooManyRows',
-      `The table must have 1 to ${MAX_ROW_COUNT} rows, read ${rows.length}`,
+      `rows.length must be between 1 and ${MAX_ROW_COUNT}, received ${rows.length}`,
     );
   }
 

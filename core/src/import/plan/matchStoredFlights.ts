@@ -60,7 +60,7 @@ function matchByHash({
     candidate => candidate.importHash,
   );
 
-  function cancelCandidates(
+  function markDuplicates(
     getHash: (flight: Flight) => string | null,
     {requiresEqualHours}: {requiresEqualHours: boolean},
   ) {
@@ -79,10 +79,10 @@ function matchByHash({
     }
   }
 
-  cancelCandidates(computeImportHash, {requiresEqualHours: true});
-  cancelCandidates(computeImportHash, {requiresEqualHours: false});
+  markDuplicates(computeImportHash, {requiresEqualHours: true});
+  markDuplicates(computeImportHash, {requiresEqualHours: false});
   // An imported flight that was edited since still matches the row that it came from.
-  cancelCandidates(flight => flight.importHash, {requiresEqualHours: false});
+  markDuplicates(flight => flight.importHash, {requiresEqualHours: false});
 }
 
 function matchByDay({

@@ -46,11 +46,11 @@ export type RowErrorReason =
   | {code: 'tooManyTags'; tagCount: number};
 
 export class RowError extends Error {
+  override readonly name = 'RowError';
   readonly reason: RowErrorReason;
 
   constructor(reason: RowErrorReason) {
     super(`Row rejected with code ${reason.code}`);
-    this.name = 'RowError';
     this.reason = reason;
   }
 }

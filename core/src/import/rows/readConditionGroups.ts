@@ -50,7 +50,7 @@ function readConditionEntry(
   };
 }
 
-/** Adds the hood, actual instrument, combat and simulator columns that stand beside a condition. */
+/** Adds the hood, actual instrument, combat and simulator columns of a file that also has a condition column. */
 function addCategoryColumns(
   segment: FlightSegment,
   cells: readonly string[],

@@ -13,7 +13,7 @@ import {parseDate, type DateOrder, type ParsedDate} from '../values/parseDate';
 import {AirframeResolver} from './AirframeResolver';
 import {HoursReader} from './HoursReader';
 
-/** What parsing one row needs to know about the whole file. */
+/** The file-wide values that parsing one row reads. */
 export interface RowContext extends ColumnLayout {
   table: ImportTable;
   options: ImportOptions;
@@ -64,7 +64,7 @@ export function* buildRowContext(
     isVerbatim,
     dateLimits: getFlightDateLimits(today),
     datesByText,
-    dateOrder: (ambiguousDate && options.dateOrder) ?? dateOrder,
+    dateOrder: ambiguousDate ? (options.dateOrder ?? dateOrder) : dateOrder,
     ambiguousDate,
     people: peopleByKey.size > 1 ? [...peopleByKey.values()] : [],
     hoursReader: new HoursReader(table.headers),

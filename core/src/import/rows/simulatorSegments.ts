@@ -1,8 +1,7 @@
 import {
-  BASE_CONDITIONS,
   CONDITIONS,
   createDuration,
-  getInstrumentTenths,
+  separateInstrumentTime,
   type Condition,
 } from '../../records';
 import type {FlightSegment} from './importCandidate';
@@ -44,13 +43,7 @@ export function convertToSimulatorSegments({
   durationTenths,
   tags,
 }: FlightSegment): FlightSegment[] {
-  const tenthsByCondition = {...durationTenths};
-  let overlayTenths = getInstrumentTenths(durationTenths);
-  for (const condition of BASE_CONDITIONS) {
-    const overlapTenths = Math.min(overlayTenths, durationTenths[condition]);
-    tenthsByCondition[condition] -= overlapTenths;
-    overlayTenths -= overlapTenths;
-  }
+  const tenthsByCondition = separateInstrumentTime(durationTenths);
   return CONDITIONS.filter(condition => tenthsByCondition[condition] > 0).map(
     condition => ({
       dutyPosition,

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import type {CalendarDate} from '../../calendar';
 
 export type DateOrder = 'monthFirst' | 'dayFirst';
@@ -23,7 +24,6 @@ const MONTH_NAMES = [
 /** Two-digit years from this one on are in the 1900s. */
 const CENTURY_PIVOT = 70;
 const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
-const MS_PER_DAY = 86_400_000;
 
 const WEEKDAY = /(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+)?/;
 const TIME =
@@ -102,7 +102,9 @@ export function parseDate(text: string): ParsedDate | null {
   }
   match = EXCEL_SERIAL.exec(text);
   if (match) {
-    const instant = new Date(EXCEL_EPOCH_MS + Number(match[1]) * MS_PER_DAY);
+    const instant = new Date(
+      EXCEL_EPOCH_MS + Number(match[1]) * millisecondsInDay,
+    );
     return toUnambiguousDate(instant.toISOString().slice(0, 10));
   }
   return null;

@@ -15,7 +15,7 @@ const HOURS_WITH_UNITS =
 const MAX_HOURS_LENGTH = 30;
 const SECONDS_PER_TENTH = 360;
 
-// A spreadsheet writes 0.1 + 0.2 as 0.30000000000000004, which is not a finer value.
+// A spreadsheet writes 0.1 + 0.2 as 0.30000000000000004, which must not count as rounded.
 const FLOAT_TOLERANCE = 1e-6;
 
 function roundTenths(exactTenths: number): ParsedHours {

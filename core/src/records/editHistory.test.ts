@@ -1,5 +1,5 @@
 import {buildFlight} from '../../../dev/testing/builders';
-import {decideMerge} from './sync';
+import {decideMerge} from './editHistory';
 
 const stored = buildFlight({editIds: ['a', 'b'], mission: 'Training'});
 
