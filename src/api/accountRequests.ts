@@ -9,8 +9,7 @@ import {
   type RegisterRequest,
   type Session,
 } from '@bladetime/core';
-import {z} from 'zod';
-import type {ApiRequest} from './apiClient';
+import {noContentSchema, type ApiRequest} from './apiClient';
 
 /** A request that returns a token for the account of `body.email`. */
 export interface SignInRequest extends ApiRequest<
@@ -47,7 +46,11 @@ export function buildRecoverRequest(body: RecoverRequest): SignInRequest {
 }
 
 export function buildLogoutRequest(): ApiRequest<unknown> {
-  return {method: 'POST', path: '/auth/logout', responseSchema: z.unknown()};
+  return {
+    method: 'POST',
+    path: '/auth/logout',
+    responseSchema: noContentSchema,
+  };
 }
 
 export function buildChangePasswordRequest(
@@ -57,7 +60,7 @@ export function buildChangePasswordRequest(
     method: 'PUT',
     path: '/account/password',
     body,
-    responseSchema: z.unknown(),
+    responseSchema: noContentSchema,
   };
 }
 
@@ -79,6 +82,6 @@ export function buildDeleteAccountRequest(
     method: 'DELETE',
     path: '/account',
     body,
-    responseSchema: z.unknown(),
+    responseSchema: noContentSchema,
   };
 }

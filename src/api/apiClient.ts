@@ -5,16 +5,17 @@ import {
 } from '@bladetime/core';
 import {createTaskQueue} from '@store/taskQueue';
 import axios, {isAxiosError, isCancel, type AxiosResponse} from 'axios';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {ApiError} from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+
+export const noContentSchema = z.unknown();
 
 export interface ApiRequest<Response> {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   body?: object;
-  /** `z.unknown()` for a response with no content. */
   responseSchema: z.ZodType<Response>;
 }
 

@@ -10,12 +10,10 @@ import {
   type SnapshotRequest,
   type UnitRole,
 } from '@bladetime/core';
-import {z} from 'zod';
-import type {ApiRequest} from './apiClient';
+import type {z} from 'zod';
+import {noContentSchema, type ApiRequest} from './apiClient';
 
-const noContentSchema = z.unknown();
-
-function buildRequest<Response>(
+function buildUnitRequest<Response>(
   method: ApiRequest<Response>['method'],
   pathSegments: string[],
   responseSchema: z.ZodType<Response>,
@@ -26,41 +24,41 @@ function buildRequest<Response>(
 }
 
 export function buildCreateUnitRequest(body: CreateUnitRequest) {
-  return buildRequest('POST', [], createdUnitSchema, body);
+  return buildUnitRequest('POST', [], createdUnitSchema, body);
 }
 
 export function buildJoinUnitRequest(body: JoinUnitRequest) {
-  return buildRequest('POST', ['join'], joinedUnitSchema, body);
+  return buildUnitRequest('POST', ['join'], joinedUnitSchema, body);
 }
 
 export function buildMembershipRequest() {
-  return buildRequest('GET', ['membership'], membershipSchema);
+  return buildUnitRequest('GET', ['membership'], membershipSchema);
 }
 
 export function buildLeaveUnitRequest() {
-  return buildRequest('DELETE', ['membership'], noContentSchema);
+  return buildUnitRequest('DELETE', ['membership'], noContentSchema);
 }
 
 export function buildStartSharingRequest() {
-  return buildRequest('PATCH', ['membership'], membershipSchema, {
+  return buildUnitRequest('PATCH', ['membership'], membershipSchema, {
     shareStatus: true,
   });
 }
 
 export function buildStopSharingRequest() {
-  return buildRequest('DELETE', ['snapshot'], noContentSchema);
+  return buildUnitRequest('DELETE', ['snapshot'], noContentSchema);
 }
 
 export function buildUploadSnapshotRequest(body: SnapshotRequest) {
-  return buildRequest('PUT', ['snapshot'], noContentSchema, body);
+  return buildUnitRequest('PUT', ['snapshot'], noContentSchema, body);
 }
 
 export function buildBoardRequest(unitId: string) {
-  return buildRequest('GET', [unitId, 'board'], boardSchema);
+  return buildUnitRequest('GET', [unitId, 'board'], boardSchema);
 }
 
 export function buildRosterRequest(unitId: string) {
-  return buildRequest('GET', [unitId, 'members'], rosterSchema);
+  return buildUnitRequest('GET', [unitId, 'members'], rosterSchema);
 }
 
 export function buildSetRoleRequest(
@@ -68,23 +66,36 @@ export function buildSetRoleRequest(
   userId: string,
   role: UnitRole,
 ) {
-  return buildRequest('PATCH', [unitId, 'members', userId], noContentSchema, {
-    role,
-  });
+  return buildUnitRequest(
+    'PATCH',
+    [unitId, 'members', userId],
+    noContentSchema,
+    {
+      role,
+    },
+  );
 }
 
 export function buildRemoveMemberRequest(unitId: string, userId: string) {
-  return buildRequest('DELETE', [unitId, 'members', userId], noContentSchema);
+  return buildUnitRequest(
+    'DELETE',
+    [unitId, 'members', userId],
+    noContentSchema,
+  );
 }
 
 export function buildReplaceCodeRequest(unitId: string) {
-  return buildRequest('POST', [unitId, 'join-code'], joinCodeResponseSchema);
+  return buildUnitRequest(
+    'POST',
+    [unitId, 'join-code'],
+    joinCodeResponseSchema,
+  );
 }
 
 export function buildTransferOwnershipRequest(unitId: string, userId: string) {
-  return buildRequest('PUT', [unitId, 'owner'], noContentSchema, {userId});
+  return buildUnitRequest('PUT', [unitId, 'owner'], noContentSchema, {userId});
 }
 
 export function buildDisbandUnitRequest(unitId: string) {
-  return buildRequest('DELETE', [unitId], noContentSchema);
+  return buildUnitRequest('DELETE', [unitId], noContentSchema);
 }

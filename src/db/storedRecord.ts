@@ -1,16 +1,16 @@
 import type {LogbookRecord, RecordByType, RecordType} from '@bladetime/core';
 
 /** A record with its sync state, as storage holds it. */
-export type StoredRecord<Record = LogbookRecord> = {record: Record} & (
+export type StoredRecord<SavedRecord = LogbookRecord> = {
+  record: SavedRecord;
+} & (
   | {
       /** `local`: the logbook belongs to no account. `pending`: the server lacks this version. */
       syncState: 'local' | 'pending' | 'synced';
     }
-  | {syncState: 'conflict'; serverRecord: Record}
+  | {syncState: 'conflict'; serverRecord: SavedRecord}
   | {syncState: 'rejected'; rejectionMessage: string}
 );
-
-export type SyncState = StoredRecord['syncState'];
 
 /** A stored record tagged with its type. */
 export interface StoredEntry {

@@ -1,3 +1,8 @@
+export interface LabeledValue {
+  label: string;
+  value: string;
+}
+
 export interface TableColumn {
   label: string;
   /** In a PDF. Columns without a width share the remaining space. */

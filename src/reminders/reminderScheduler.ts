@@ -9,7 +9,7 @@ import type {TodayStore} from '@store/todayStore';
 import {buildNotifications} from './reminderNotifications';
 import type {ReminderStore} from './reminderStore';
 
-/** Keeps the work out of a save's screen transition, and combines the pages of a pull. */
+/** Defers rescheduling past a save's screen transition, and debounces the pages of a pull. */
 export const RESCHEDULE_DELAY_MS = 500;
 
 const SCHEDULE_INPUT_KEYS = [

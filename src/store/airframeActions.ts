@@ -5,7 +5,10 @@ import {
   type DraftChange,
   type RuleDraft,
 } from '@bladetime/core';
-import {buildMissingAirframeDrafts} from './airframeDrafts';
+import {
+  buildAirframeTombstone,
+  buildMissingAirframeDrafts,
+} from './airframeDrafts';
 import {buildAirframeMoveDrafts} from './airframeMoveDrafts';
 import type {Logbook} from './Logbook';
 import {toRuleChange} from './ruleActions';
@@ -50,7 +53,7 @@ export function renameAirframe(
     }
     return {
       drafts: [
-        {type: 'airframe', record: {...airframe, deleted: true}},
+        buildAirframeTombstone(airframe),
         ...buildMissingAirframeDrafts(logbook, [name]),
         ...buildAirframeMoveDrafts(state, {sourceId: airframe.id, targetId}),
       ],
@@ -65,7 +68,7 @@ export function deleteAirframe(
 ): Promise<void> {
   return logbook.saveEdit(({rules}) => ({
     drafts: [
-      {type: 'airframe', record: {...airframe, deleted: true}},
+      buildAirframeTombstone(airframe),
       ...rules
         .filter(rule => rule.airframeId === airframe.id)
         .map(rule => toRuleChange({...rule, deleted: true})),

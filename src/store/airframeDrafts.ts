@@ -1,9 +1,14 @@
 import {
   deriveAirframeId,
   formatAirframeName,
+  type Airframe,
   type DraftChange,
 } from '@bladetime/core';
 import type {Logbook} from './Logbook';
+
+export function buildAirframeTombstone(airframe: Airframe): DraftChange {
+  return {type: 'airframe', record: {...airframe, deleted: true}};
+}
 
 /** Returns a draft for each of `names` that is absent or deleted, which adds or restores it. */
 export function buildMissingAirframeDrafts(

@@ -5,6 +5,7 @@ import {
   type DraftChange,
   type RuleDraft,
 } from '@bladetime/core';
+import {toFlightChange} from './flightActions';
 import type {LiveRecords} from './logbookState';
 import {toRuleChange} from './ruleActions';
 
@@ -31,10 +32,7 @@ function moveFlights(
 ): DraftChange[] {
   return flights
     .filter(flight => flight.airframeId === sourceId)
-    .map(flight => ({
-      type: 'flight',
-      record: {...flight, airframeId: targetId},
-    }));
+    .map(flight => toFlightChange({...flight, airframeId: targetId}));
 }
 
 function replaceAirframeIds(
@@ -70,7 +68,7 @@ function moveRules({rules}: LiveRecords, move: AirframeMove): RuleDraft[] {
 
 /**
  * An opening total replaces the flights through its `asOfDate`. The merged total takes the later
- * date and absorbs the flights that this date newly covers, so career hours do not change.
+ * date and adds the flights that this date newly covers, so career hours do not change.
  */
 function moveOpeningTotal(
   {flights, openingTotals}: LiveRecords,

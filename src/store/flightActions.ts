@@ -1,11 +1,15 @@
-import type {Draft, Flight} from '@bladetime/core';
+import type {Draft, DraftChange, Flight} from '@bladetime/core';
 import type {Logbook} from './Logbook';
+
+export function toFlightChange(flight: Draft<Flight>): DraftChange {
+  return {type: 'flight', record: flight};
+}
 
 export function saveFlight(
   logbook: Logbook,
   flight: Draft<Flight>,
 ): Promise<void> {
-  return logbook.saveEdit(() => ({drafts: [{type: 'flight', record: flight}]}));
+  return logbook.saveEdit(() => ({drafts: [toFlightChange(flight)]}));
 }
 
 export function deleteFlight(

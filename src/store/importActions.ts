@@ -15,6 +15,7 @@ import {
 } from '@bladetime/core';
 import {v4 as generateUuid} from 'uuid';
 import {buildMissingAirframeDrafts} from './airframeDrafts';
+import {toFlightChange} from './flightActions';
 import type {Edit, Logbook} from './Logbook';
 
 interface ImportRequest {
@@ -39,10 +40,13 @@ function buildFlightDraft(
   job: ImportJob,
 ): DraftChange {
   const source = job.sourceType === 'form2408' ? 'import2408' : 'importRecords';
-  return {
-    type: 'flight',
-    record: {...flight, id, source, importHash, importJobId: job.id},
-  };
+  return toFlightChange({
+    ...flight,
+    id,
+    source,
+    importHash,
+    importJobId: job.id,
+  });
 }
 
 function buildImportEdit(
@@ -78,10 +82,9 @@ function buildImportEdit(
     const derivedId = isIdInUse ? undefined : flightIds.get(candidate);
     return buildFlightDraft(candidate, derivedId ?? generateUuid(), job);
   });
-  const tombstoneDrafts = plan.replacedFlights.map((flight): DraftChange => ({
-    type: 'flight',
-    record: {...flight, deleted: true},
-  }));
+  const tombstoneDrafts = plan.replacedFlights.map(flight =>
+    toFlightChange({...flight, deleted: true}),
+  );
 
   return {
     edit: {

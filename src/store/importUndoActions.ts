@@ -1,10 +1,11 @@
 import {
   getDayKey,
   type Airframe,
-  type DraftChange,
   type Flight,
   type ImportJob,
 } from '@bladetime/core';
+import {buildAirframeTombstone} from './airframeDrafts';
+import {toFlightChange} from './flightActions';
 import type {Edit, Logbook} from './Logbook';
 import type {LogbookState} from './logbookState';
 
@@ -18,7 +19,7 @@ function listReplacedFlights(logbook: Logbook, job: ImportJob): Flight[] {
 
 /**
  * Where a later job replaced the undone job's flights in turn, restoring the originals would double
- * that day. The later job takes them over instead, and restores them when it is undone.
+ * that day. They are reassigned to the later job, which restores them when it is undone.
  */
 function reassignReplacedFlights(
   logbook: Logbook,
@@ -74,20 +75,16 @@ function buildUndoEdit(logbook: Logbook, job: ImportJob): Edit {
     ...state.flights.filter(flight => flight.importJobId !== job.id),
     ...restoredFlights,
   ]);
-  const buildFlightDrafts = (flights: Flight[], deleted: boolean) =>
-    flights.map((flight): DraftChange => ({
-      type: 'flight',
-      record: {...flight, deleted},
-    }));
 
   return {
     drafts: [
-      ...buildFlightDrafts(importedFlights, true),
-      ...buildFlightDrafts(restoredFlights, false),
-      ...unusedAirframes.map((airframe): DraftChange => ({
-        type: 'airframe',
-        record: {...airframe, deleted: true},
-      })),
+      ...importedFlights.map(flight =>
+        toFlightChange({...flight, deleted: true}),
+      ),
+      ...restoredFlights.map(flight =>
+        toFlightChange({...flight, deleted: false}),
+      ),
+      ...unusedAirframes.map(buildAirframeTombstone),
     ],
     documents: {importJobs},
   };

@@ -50,7 +50,7 @@ export class Connection {
     }
   }
 
-  /** Stores the outcome of a request, unless the connection closed before the write's turn. */
+  /** Stores the outcome of a request, unless the connection closed while the write was queued. */
   commitTransaction(
     buildTransaction: (
       state: LogbookState,
@@ -62,7 +62,7 @@ export class Connection {
     );
   }
 
-  /** Best effort: signing out must also work with no signal. */
+  /** Best effort: signing out must also work offline. */
   revokeToken(): void {
     const {apiClient, serverUrl, token} = this.options;
     apiClient

@@ -7,7 +7,7 @@ import {
   STATUSES_BY_URGENCY,
 } from '@screens/shared/unit/unitMappers';
 import {format} from 'date-fns/format';
-import type {LabeledValue} from '../pdf/renderPdfHtml';
+import type {LabeledValue} from '../table';
 
 /** Returns what an exported board covers, so that a filter or forecast is never mistaken for the whole. */
 export function listBoardFields(

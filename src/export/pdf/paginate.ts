@@ -16,7 +16,7 @@ export interface Section {
 interface Content {
   leadingBlock: Block;
   sections: readonly Section[];
-  /** Shares a page with the last row, so that signatures never stand alone. */
+  /** Shares a page with the last row, so that no page has only signatures. */
   trailingBlock: Block;
 }
 

@@ -1,6 +1,6 @@
 import {t} from '@i18n/i18n';
 import escapeHtml from 'escape-html';
-import type {Table} from '../table';
+import type {LabeledValue, Table} from '../table';
 import {
   joinHorizontally,
   joinVertically,
@@ -20,11 +20,6 @@ import {paginateContent} from './paginate';
 
 /** Bold text is up to this much wider than `wrapText` estimates. */
 const BOLD_WIDTH_RATIO = 1.1;
-
-export interface LabeledValue {
-  label: string;
-  value: string;
-}
 
 /** Every string is plain text. */
 export interface PdfDocument {

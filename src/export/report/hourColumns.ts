@@ -5,8 +5,7 @@ import {
   type DurationTenths,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
-import type {LabeledValue} from '../pdf/renderPdfHtml';
-import type {TableColumn} from '../table';
+import type {LabeledValue, TableColumn} from '../table';
 
 const HOUR_CATEGORIES = ['total', ...TIME_CATEGORIES] as const;
 const NUMERIC_COLUMN_WIDTH_PX = 52;

@@ -14,8 +14,8 @@ import {
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import {formatDateRange} from '@screens/shared/dateRangeMappers';
-import {renderPdfHtml, type LabeledValue} from '../pdf/renderPdfHtml';
-import type {Table} from '../table';
+import {renderPdfHtml} from '../pdf/renderPdfHtml';
+import type {LabeledValue, Table} from '../table';
 import {buildFlightLogTable} from './flightLogTable';
 import {listHourFigures} from './hourColumns';
 import type {ReportFileOptions, TableContext} from './reportContext';
