@@ -1,7 +1,7 @@
 import type {ApiErrorCode} from '@bladetime/core';
 
 /** A code that the server returned, or the reason that there is no usable response. */
-export type RequestErrorCode =
+type RequestErrorCode =
   | ApiErrorCode
   | 'offline'
   | 'timeout'

@@ -19,7 +19,7 @@ export interface ApiRequest<Response> {
   responseSchema: z.ZodType<Response>;
 }
 
-export interface RequestTarget {
+interface RequestTarget {
   serverUrl: string;
   token?: string;
   /** Aborted at sign-out: a queued request is then not sent, and one in flight is cancelled. */

@@ -1,4 +1,4 @@
-export type StorageErrorCode =
+type StorageErrorCode =
   'unreadable' | 'newerFormat' | 'writeFailed' | 'valueTooLarge';
 
 export class StorageError extends Error {

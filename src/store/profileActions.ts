@@ -2,7 +2,7 @@ import {PROFILE_ID, type Draft, type Profile} from '@bladetime/core';
 import {buildAirframeSetupDrafts, type AirframeSetup} from './airframeActions';
 import type {Logbook} from './Logbook';
 
-export type ProfileValues = Pick<
+type ProfileValues = Pick<
   Profile,
   'initials' | 'rank' | 'role' | 'periodStartMonth'
 >;

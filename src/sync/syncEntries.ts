@@ -7,7 +7,7 @@ export interface ConflictEntry {
   stored: Extract<StoredRecord, {syncState: 'conflict'}>;
 }
 
-export interface UnsyncedEntries {
+interface UnsyncedEntries {
   /** In the order of `RECORD_TYPES`, so that the profile and rules are pushed before the flights. */
   pending: StoredEntry[];
   conflicts: ConflictEntry[];

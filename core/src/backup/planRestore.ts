@@ -6,7 +6,7 @@ import {
   type RecordChange,
 } from '../records';
 
-export type RestoreEffect =
+type RestoreEffect =
   | 'added'
   | 'updated'
   | 'deleted'

@@ -22,7 +22,7 @@ const DATE_PATTERNS = {
   day: 'd',
 } as const;
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 export function formatDate(
   date: CalendarDate,

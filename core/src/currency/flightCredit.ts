@@ -13,7 +13,7 @@ import type {CurrencyFlight} from './types';
 export const EARLIEST_DATE = '0000-01-01';
 
 /** Both amounts are in the rule's `measurementUnit`. */
-export interface CreditAmounts {
+interface CreditAmounts {
   uncappedAmount: number;
   /** Simulator time, whose sum over a window or period is limited to `simulatorCreditTenths`. */
   cappedAmount: number;

@@ -4,7 +4,7 @@ import {getFlightCredit} from './flightCredit';
 import {getShortfall, getStatusOnDate, type CurrencyStatus} from './status';
 import type {CurrencyContext, CurrencyFlight} from './types';
 
-export type FlightEffectKind =
+type FlightEffectKind =
   /** A rolling rule stays current through the later `after.dueDate`. */
   | 'extended'
   /** A rolling rule that was never met is current through `after.dueDate`. */

@@ -26,10 +26,7 @@ export const currencyStatusSchema = z.object({
 });
 
 export type CurrencyStatus = z.infer<typeof currencyStatusSchema>;
-export type StatusDates = Pick<
-  CurrencyStatus,
-  'amberStartDate' | 'redStartDate'
->;
+type StatusDates = Pick<CurrencyStatus, 'amberStartDate' | 'redStartDate'>;
 export type StatusAmounts = Pick<
   CurrencyStatus,
   'completedAmount' | 'requiredAmount'

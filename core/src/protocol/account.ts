@@ -9,7 +9,7 @@ export const emailSchema = z
   .toLowerCase()
   .max(254)
   .check(z.email());
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH)
   .max(MAX_PASSWORD_LENGTH);

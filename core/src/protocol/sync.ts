@@ -16,7 +16,7 @@ export const pushRequestSchema = z.object({
 const resultFields = {type: z.string(), id: z.string()};
 const serverRecordSchema = z.record(z.string(), z.unknown());
 
-export const pushResultSchema = z.discriminatedUnion('outcome', [
+const pushResultSchema = z.discriminatedUnion('outcome', [
   z.object({
     ...resultFields,
     outcome: z.literal('accepted'),

@@ -16,7 +16,7 @@ export const MAX_UNIT_NAME_LENGTH = 40;
 export const JOIN_CODE_LENGTH = 6;
 export const MAX_SNAPSHOT_ITEM_COUNT = 500;
 
-export const unitRoleSchema = z.enum(['member', 'commander']);
+const unitRoleSchema = z.enum(['member', 'commander']);
 
 /** How a member appears on the roster. */
 const rosterIdentityFields = {
@@ -55,7 +55,7 @@ export const membershipSchema = z.object({
   shareStatus: z.boolean(),
 });
 
-export const rosterMemberSchema = z.object({
+const rosterMemberSchema = z.object({
   userId: z.string(),
   initials: initialsSchema,
   rank: rankSchema,
@@ -78,7 +78,7 @@ export const snapshotItemSchema = z.strictObject({
   windowDays: z.int().min(1).max(MAX_WINDOW_DAYS).nullable(),
 });
 
-export const statusSnapshotSchema = z.strictObject({
+const statusSnapshotSchema = z.strictObject({
   initials: initialsSchema,
   rank: rankSchema,
   items: z.array(snapshotItemSchema).max(MAX_SNAPSHOT_ITEM_COUNT),
@@ -91,7 +91,7 @@ export const snapshotRequestSchema = statusSnapshotSchema.extend({
   cursor: cursorSchema,
 });
 
-export const boardSnapshotSchema = statusSnapshotSchema.extend({
+const boardSnapshotSchema = statusSnapshotSchema.extend({
   userId: z.string(),
   /** From the server's clock; `computedAt` is from the member's. */
   receivedAt: timestampSchema,

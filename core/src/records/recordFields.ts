@@ -30,10 +30,9 @@ export const recordFields = {
 export type VersionField = 'editIds' | 'updatedAt' | 'deleted';
 
 /** `Omit` applied to each member of a union. */
-export type DistributiveOmit<
-  Union,
-  Key extends PropertyKey,
-> = Union extends unknown ? Omit<Union, Key> : never;
+type DistributiveOmit<Union, Key extends PropertyKey> = Union extends unknown
+  ? Omit<Union, Key>
+  : never;
 
 /**
  * A record before it is saved. `editIds`, when present, identifies the version that was edited.

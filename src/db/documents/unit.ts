@@ -1,6 +1,6 @@
 import type {Board, Membership} from '@bladetime/core';
 
-export interface UnitDocument {
+interface UnitDocument {
   membership: Membership;
   /** The date and content of the snapshot on the server; null when this device cannot know them. */
   uploadedSnapshotKey: string | null;

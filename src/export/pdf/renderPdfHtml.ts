@@ -22,7 +22,7 @@ import {paginateContent} from './paginate';
 const BOLD_WIDTH_RATIO = 1.1;
 
 /** Every string is plain text. */
-export interface PdfDocument {
+interface PdfDocument {
   /** Must fit one line; text that a user entered belongs in `fields`. */
   title: string;
   fields: LabeledValue[];
