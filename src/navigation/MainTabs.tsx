@@ -3,6 +3,7 @@ import {faChartPie} from '@fortawesome/free-solid-svg-icons/faChartPie';
 import {faGaugeHigh} from '@fortawesome/free-solid-svg-icons/faGaugeHigh';
 import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
+import {useReminderPresses} from '@hooks/planning/useReminderPresses';
 import {t} from '@i18n/i18n';
 import {
   createBottomTabNavigator,
@@ -40,6 +41,8 @@ function renderTabBar({state, navigation}: BottomTabBarProps) {
 }
 
 export function MainTabs() {
+  // The logbook's routes exist once this mounts, so a press that launched the app can open one.
+  useReminderPresses();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {TAB_ROUTES.map(({name, component}) => (

@@ -1,5 +1,4 @@
 import {DoubleTapGuard} from '@components/atoms/DoubleTapGuard';
-import {useReminderPresses} from '@hooks/planning/useReminderPresses';
 import {useLogbook} from '@hooks/useLogbook';
 import {ProfileContext} from '@hooks/useProfile';
 import {
@@ -10,40 +9,15 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useColors} from '@theme/theme';
 import {useMemo, type ReactNode} from 'react';
-import {MainTabs} from './MainTabs';
-import {accountRoutes} from './routes/accountRoutes';
-import {currencyRoutes} from './routes/currencyRoutes';
-import {flightRoutes} from './routes/flightRoutes';
-import {importRoutes} from './routes/importRoutes';
-import {onboardingRoutes} from './routes/onboardingRoutes';
-import {planningRoutes} from './routes/planningRoutes';
-import {reportRoutes} from './routes/reportRoutes';
-import type {RouteTable} from './routes/routeTable';
-import {settingsRoutes} from './routes/settingsRoutes';
-import {signInRoutes} from './routes/signInRoutes';
-import {unitRoutes} from './routes/unitRoutes';
-import {unlockRoutes} from './routes/unlockRoutes';
+import {
+  LOGBOOK_ROUTES,
+  ONBOARDING_ROUTES,
+  SHARED_ROUTES,
+  type RouteTable,
+} from './routes';
 import type {StackParams} from './types';
 
 const Stack = createNativeStackNavigator<StackParams>();
-
-/** Mounts once the logbook's screens are available, so a press that launched the app can open one. */
-function TabsScreen() {
-  useReminderPresses();
-  return <MainTabs />;
-}
-
-const logbookRoutes = {
-  Tabs: TabsScreen,
-  ...flightRoutes,
-  ...currencyRoutes,
-  ...importRoutes,
-  ...reportRoutes,
-  ...planningRoutes,
-  ...unitRoutes,
-  ...accountRoutes,
-  ...settingsRoutes,
-};
 
 function renderScreens(routes: Partial<RouteTable<StackParams>>) {
   return Object.entries(routes).map(([name, component]) => (
@@ -86,10 +60,10 @@ export function RootStack() {
         <Stack.Navigator
           layout={renderStackLayout}
           screenOptions={{headerShown: false}}>
-          {renderScreens(profile ? logbookRoutes : onboardingRoutes)}
+          {renderScreens(profile ? LOGBOOK_ROUTES : ONBOARDING_ROUTES)}
           {/* A changed navigationKey closes these screens when a profile arrives or is erased. */}
           <Stack.Group navigationKey={profile ? 'logbook' : 'onboarding'}>
-            {renderScreens({...signInRoutes, ...unlockRoutes})}
+            {renderScreens(SHARED_ROUTES)}
           </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>

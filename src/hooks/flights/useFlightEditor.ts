@@ -8,7 +8,7 @@ import {useRuntime} from '@hooks/useRuntime';
 import {useToday} from '@hooks/useToday';
 import {t} from '@i18n/i18n';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import type {FlightListParams} from '@navigation/routes/flightRoutes';
+import type {FlightListParams} from '@navigation/types';
 import {saveFlight} from '@store/flightActions';
 import {useMemo} from 'react';
 import {useForm, type FieldErrors} from 'react-hook-form';

@@ -3,7 +3,7 @@ import {formatDate, type Flight, type FlightMonth} from '@bladetime/core';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {useRefreshControl} from '@hooks/useRefreshControl';
-import type {FlightListParams} from '@navigation/routes/flightRoutes';
+import type {FlightListParams} from '@navigation/types';
 import {DeleteFlightDialog} from '@screens/shared/DeleteFlightDialog';
 import type {FlashListRef, ListRenderItemInfo} from '@shopify/flash-list';
 import {spacing} from '@theme/tokens';
