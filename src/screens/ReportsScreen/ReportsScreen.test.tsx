@@ -116,3 +116,16 @@ it('exports the CSV but not the PDF while the app is locked', async () => {
   ]);
   expect(screen.queryByRole('button', {name: 'Export PDF'})).toBeNull();
 });
+
+it('opens the Unlock screen for Import while the app is locked', async () => {
+  await openReports(
+    {profile: buildProfile()},
+    {deviceState: {isUnlocked: false}},
+  );
+
+  await pressButtons('Import');
+
+  expect(
+    screen.getByRole('button', {name: 'Restore purchase'}),
+  ).toBeOnTheScreen();
+});

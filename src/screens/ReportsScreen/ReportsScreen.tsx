@@ -1,3 +1,4 @@
+import {useOpenImport} from '@hooks/import/useOpenImport';
 import {Text} from '@components/atoms/Text';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
@@ -16,6 +17,7 @@ import {SummaryCards} from './partials/SummaryCards';
 export function ReportsScreen() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
+  const openImport = useOpenImport();
   const refreshControl = useRefreshControl();
   const {report, selection, updateSelection, isLogbookEmpty} = useReport();
   const clearFilter = useCallback(
@@ -42,7 +44,7 @@ export function ReportsScreen() {
             },
             {
               label: t('reports.empty.import'),
-              onPress: () => navigation.navigate('Import'),
+              onPress: openImport,
             },
           ]}
         />

@@ -1,3 +1,4 @@
+import {useOpenImport} from '@hooks/import/useOpenImport';
 import {ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
@@ -12,7 +13,6 @@ import {faListCheck} from '@fortawesome/free-solid-svg-icons/faListCheck';
 import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
 import {useLogbook} from '@hooks/useLogbook';
 import {useRefreshControl} from '@hooks/useRefreshControl';
-import {useUnlockGate} from '@hooks/useUnlockGate';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {useTranslation} from 'react-i18next';
 import {AccountCard} from './partials/AccountCard';
@@ -24,7 +24,7 @@ import {UnitRow} from './partials/UnitRow';
 export function SettingsScreen() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const runWhenUnlocked = useUnlockGate();
+  const openImport = useOpenImport();
   const refreshControl = useRefreshControl();
   const airframeCount = useLogbook(state => state.airframes.length);
   const ruleCount = useLogbook(state => state.rules.length);
@@ -67,7 +67,7 @@ export function SettingsScreen() {
         <ListRow
           icon={faFileImport}
           title={t('settings.import')}
-          onPress={() => runWhenUnlocked(() => navigation.navigate('Import'))}
+          onPress={openImport}
         />
         <ListRow
           icon={faFileExport}
