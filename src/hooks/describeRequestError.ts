@@ -1,5 +1,5 @@
+import {describeSaveError} from './describeSaveError';
 import {ApiError} from '@api/ApiError';
-import {describeSaveError} from './useAsyncAction';
 import {t} from '@i18n/i18n';
 
 /** Describes the failure of a request, or of storing its response. */

@@ -1,13 +1,6 @@
+import {describeSaveError} from './describeSaveError';
 import {useShowToast} from '@components/organisms/Toast';
-import {StorageError} from '@db/StorageError';
-import {t} from '@i18n/i18n';
 import {useRef, useState} from 'react';
-
-export function describeSaveError(error: unknown): string {
-  const isTooLarge =
-    error instanceof StorageError && error.code === 'valueTooLarge';
-  return t(isTooLarge ? 'common.monthTooLarge' : 'common.saveFailed');
-}
 
 export interface AsyncAction<Args extends unknown[] = []> {
   /** Resolves to true when the action succeeded. Never rejects. */

@@ -1,3 +1,4 @@
+import {describeSaveError} from '@hooks/describeSaveError';
 import {describeRestoreResult} from './describeRestoreResult';
 import {
   BackupError,
@@ -7,7 +8,7 @@ import {
   type RestorePlan,
 } from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
-import {describeSaveError, useAsyncAction} from '@hooks/useAsyncAction';
+import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import type {FilePicker} from '@services/types';

@@ -1,5 +1,6 @@
+import {describeSaveError} from '@hooks/describeSaveError';
 import {StorageError} from '@db/StorageError';
-import {describeSaveError, useAsyncAction} from '@hooks/useAsyncAction';
+import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useLogbook} from '@hooks/useLogbook';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';

@@ -1,3 +1,4 @@
+import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
 import {
   computeSemiannualReport,
   computeSummaryReport,
@@ -8,9 +9,7 @@ import {
   type Report,
 } from '@bladetime/core';
 import {useLogbook} from '@hooks/useLogbook';
-import {useProfile} from '@hooks/useProfile';
 import {useRuntime} from '@hooks/useRuntime';
-import {useToday} from '@hooks/useToday';
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 
@@ -40,8 +39,7 @@ function useFlightsWhileFocused(): readonly Flight[] {
 
 /** Returns the selected report, which the screen, the PDF and the CSV all read. */
 export function useReport() {
-  const today = useToday();
-  const {periodStartMonth} = useProfile();
+  const context = useCurrencyContext();
   const flights = useFlightsWhileFocused();
   const rules = useLogbook(state => state.rules);
   const openingTotals = useLogbook(state => state.openingTotals);
@@ -50,8 +48,8 @@ export function useReport() {
   const [choices, setChoices] = useState<Partial<ReportSelection>>({});
 
   const currentPeriod = useMemo(
-    () => getPeriod(today, periodStartMonth),
-    [today, periodStartMonth],
+    () => getPeriod(context.today, context.periodStartMonth),
+    [context],
   );
   const selection: ReportSelection = {
     kind: 'summary',
@@ -72,7 +70,7 @@ export function useReport() {
         : computeSemiannualReport(
             {flights, rules, airframeNames},
             shiftPeriod(currentPeriod, periodOffset),
-            {today, periodStartMonth},
+            context,
           ),
     [
       kind,
@@ -84,8 +82,7 @@ export function useReport() {
       openingTotals,
       rules,
       airframeNames,
-      today,
-      periodStartMonth,
+      context,
     ],
   );
 

@@ -22,7 +22,7 @@ export function describeBackup({records, createdAt}: Backup): string {
   ]);
 }
 
-export function describeConflicts(
+export function describeRestoreConflicts(
   conflicts: readonly RecordChange[],
   airframeNames: AirframeNames,
 ): string {

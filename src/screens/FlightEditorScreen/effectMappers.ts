@@ -57,7 +57,7 @@ function getTone(key: MessageKey, {after}: FlightEffect): Tone {
   }
 }
 
-function describeOutcome(effect: FlightEffect, today: CalendarDate) {
+function mapEffectOutcome(effect: FlightEffect, today: CalendarDate) {
   const {rule, after} = effect;
   const key = getMessageKey(effect);
   const tone = getTone(key, effect);
@@ -96,7 +96,7 @@ export function toEffectMessages(
 ): EffectMessage[] {
   const outcomes = effects
     .map(effect => ({
-      ...describeOutcome(effect, context.today),
+      ...mapEffectOutcome(effect, context.today),
       name: formatRuleName(effect, context),
     }))
     .sort(

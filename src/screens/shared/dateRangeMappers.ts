@@ -1,7 +1,7 @@
 import {
-  addCalendarDays,
   addCalendarMonths,
   formatDate,
+  getLast30Days,
   getMonthRange,
   getPeriod,
   shiftPeriod,
@@ -31,7 +31,7 @@ export function buildDateRangeOptions(
 ): Option<DateRange | null>[] {
   const thisPeriod = getPeriod(today, periodStartMonth);
   const presets = [
-    ['last30Days', {start: addCalendarDays(today, -30), end: today}],
+    ['last30Days', getLast30Days(today)],
     ['thisPeriod', thisPeriod],
     ['lastPeriod', shiftPeriod(thisPeriod, -1)],
     ['last12Months', getMonthRange(addCalendarMonths(today, -11), 12)],

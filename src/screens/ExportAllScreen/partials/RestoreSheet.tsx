@@ -15,7 +15,7 @@ import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useLogbook} from '@hooks/useLogbook';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {describeBackup, describeConflicts} from '../mappers';
+import {describeBackup, describeRestoreConflicts} from '../mappers';
 
 const EFFECT_ICONS = [
   ['added', faPlus],
@@ -91,7 +91,7 @@ export function RestoreSheet({
           <Callout
             tone="amber"
             icon={faCodeCompare}
-            message={describeConflicts(plan.conflict, airframeNames)}
+            message={describeRestoreConflicts(plan.conflict, airframeNames)}
           />
           <SwitchRow
             title={t('reports.restore.useBackup', {

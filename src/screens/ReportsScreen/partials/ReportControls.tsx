@@ -1,3 +1,4 @@
+import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
 import {listReportPeriods} from '@bladetime/core';
 import {Column} from '@components/atoms/Stack';
 import {ChipGroup} from '@components/molecules/ChipGroup';
@@ -6,8 +7,6 @@ import {DropdownChip} from '@components/organisms/DropdownChip';
 import {faCalendar} from '@fortawesome/free-solid-svg-icons/faCalendar';
 import type {ReportSelection} from '@hooks/reports/useReport';
 import {useLogbook} from '@hooks/useLogbook';
-import {useProfile} from '@hooks/useProfile';
-import {useToday} from '@hooks/useToday';
 import {AirframeFilterChip} from '@screens/shared/AirframeFilterChip';
 import {DateRangeChip} from '@screens/shared/DateRangeChip';
 import {formatDateRange} from '@screens/shared/dateRangeMappers';
@@ -56,22 +55,21 @@ export function ReportControls({selection, onChange}: ReportControlsProps) {
 
 function PeriodChip({selection, onChange}: ReportControlsProps) {
   const {t} = useTranslation();
-  const today = useToday();
-  const {periodStartMonth} = useProfile();
-  const earliestDate = useLogbook(state => state.flights.at(-1)?.date ?? today);
+  const context = useCurrencyContext();
+  const earliestDate = useLogbook(
+    state => state.flights.at(-1)?.date ?? context.today,
+  );
   const options = useMemo(() => {
     const descriptions = [
       t('common.dateRange.thisPeriod'),
       t('common.dateRange.lastPeriod'),
     ];
-    return listReportPeriods(earliestDate, {today, periodStartMonth}).map(
-      (period, index) => ({
-        value: -index,
-        label: formatDateRange(period),
-        description: descriptions[index],
-      }),
-    );
-  }, [earliestDate, today, periodStartMonth, t]);
+    return listReportPeriods(earliestDate, context).map((period, index) => ({
+      value: -index,
+      label: formatDateRange(period),
+      description: descriptions[index],
+    }));
+  }, [earliestDate, context, t]);
 
   return (
     <DropdownChip

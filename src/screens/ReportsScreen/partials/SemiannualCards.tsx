@@ -1,3 +1,4 @@
+import {useOpenItem} from '@hooks/useOpenItem';
 import {
   formatDate,
   getInstrumentTenths,
@@ -11,7 +12,6 @@ import {StatRow} from '@components/molecules/StatRow';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {useOpenFlights} from '@hooks/reports/useOpenFlights';
 import {useToday} from '@hooks/useToday';
-import {useStackNavigation} from '@navigation/navigationHooks';
 import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
 import {formatItemName} from '@screens/shared/statusMappers';
 import {memo} from 'react';
@@ -86,7 +86,7 @@ function PeriodCard({report}: {report: SemiannualReport}) {
 function CurrencyCard({report}: {report: SemiannualReport}) {
   const {t} = useTranslation();
   const today = useToday();
-  const navigation = useStackNavigation();
+  const openItem = useOpenItem();
   return (
     <ReportCard
       title={t('reports.sections.currency', {date: formatDate(today)})}>
@@ -97,9 +97,7 @@ function CurrencyCard({report}: {report: SemiannualReport}) {
             item={item}
             date={today}
             title={formatItemName(item)}
-            onPress={() =>
-              navigation.navigate('CurrencyDetail', {ruleId: item.id})
-            }
+            onPress={() => openItem(item)}
           />
         ))}
       </DividedList>
