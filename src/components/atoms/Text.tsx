@@ -2,10 +2,12 @@ import type {ColorName} from '@theme/colors';
 import {useLayerColorNames} from '@theme/layer';
 import {useColors} from '@theme/theme';
 import {getMaxFontScale, typography, type TextVariant} from '@theme/tokens';
+import {Children} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
+import {insertNoBreakSpaces} from './insertNoBreakSpaces';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,6 +23,7 @@ export function Text({
   isSecondary,
   isCentered,
   style,
+  children,
   ...textProps
 }: TextProps) {
   const colors = useColors();
@@ -36,7 +39,10 @@ export function Text({
         {color: colors[colorName], textAlign},
         style,
       ]}
-      {...textProps}
-    />
+      {...textProps}>
+      {Children.map(children, child =>
+        typeof child === 'string' ? insertNoBreakSpaces(child) : child,
+      )}
+    </NativeText>
   );
 }
