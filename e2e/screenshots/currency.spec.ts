@@ -84,7 +84,7 @@ test('after setup', async ({openDevice}) => {
 
 test('no airframes', async ({openDevice}) => {
   const page = await openDevice({seed: {profile: buildProfile()}});
-  await expect(getButton(page, 'Add an airframe')).toBeVisible();
+  await expect(getButton(page, 'Add airframe')).toBeVisible();
   await captureScreen(page, 'currency-dashboard-empty');
 });
 

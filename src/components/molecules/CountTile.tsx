@@ -1,4 +1,4 @@
-import type {IconDefinition} from '@components/atoms/Icon';
+import {Icon, type IconDefinition} from '@components/atoms/Icon';
 import {IconTile} from '@components/atoms/IconTile';
 import {Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
@@ -6,7 +6,8 @@ import {TONE_ICONS} from '@components/atoms/toneIcons';
 import {Touchable} from '@components/atoms/Touchable';
 import type {Tone} from '@theme/colors';
 import {createThemedStyles} from '@theme/theme';
-import {radius, shadow, spacing} from '@theme/tokens';
+import {radius, shadow, spacing, typography} from '@theme/tokens';
+import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 
 interface CountTileProps {
@@ -31,6 +32,7 @@ export function CountTile({
 }: CountTileProps) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const isCompact = useIsCompact();
   const countText = t('common.number', {value: count});
   return (
     <Touchable
@@ -39,11 +41,13 @@ export function CountTile({
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={[styles.tile, isSelected && styles.selected]}>
-      <Row justify="space-between" isWrapping>
-        <Text variant={count < 1000 ? 'figure' : 'subheading'}>
-          {countText}
-        </Text>
-        <IconTile icon={icon} tone={tone} size={28} />
+      <Row justify="space-between" isWrapping style={styles.count}>
+        <Text variant={count < 1000 ? 'figure' : 'button'}>{countText}</Text>
+        {isCompact ? (
+          <Icon icon={icon} color={`${tone}Text`} size={14} />
+        ) : (
+          <IconTile icon={icon} tone={tone} size={28} />
+        )}
       </Row>
       <Text
         variant="caption"
@@ -67,5 +71,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: shadow.card,
   },
+  count: {minHeight: typography.figure.lineHeight, alignContent: 'center'},
   selected: {borderColor: colors.primary},
 }));

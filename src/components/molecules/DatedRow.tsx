@@ -3,7 +3,7 @@ import {DateTile} from '@components/atoms/DateTile';
 import {Column, Row} from '@components/atoms/Stack';
 import {Tag} from '@components/atoms/Tag';
 import {Text} from '@components/atoms/Text';
-import {spacing} from '@theme/tokens';
+import {spacing, typography} from '@theme/tokens';
 import {useHasLargeText} from '@theme/useHasLargeText';
 import type {ComponentProps, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
@@ -34,7 +34,7 @@ export function DatedRow({
     <Row gap="md" align="flex-start" style={styles.row}>
       <DateTile date={date} caption={dateCaption} />
       <Column isFlexible>
-        <SummaryStack style={styles.summary}>
+        <SummaryStack align="stretch" style={styles.summary}>
           <Column isFlexible={!hasLargeText}>
             <Text variant="rowTitle">{title}</Text>
             {subtitle !== '' && (
@@ -43,7 +43,7 @@ export function DatedRow({
               </Text>
             )}
           </Column>
-          <Column align={hasLargeText ? 'flex-start' : 'flex-end'}>
+          <Column style={!hasLargeText && styles.amount}>
             {amount}
             {amountCaption !== undefined && (
               <Text variant="caption" isSecondary>
@@ -68,4 +68,11 @@ export function DatedRow({
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.md},
   summary: {columnGap: spacing.md, paddingVertical: spacing.xs},
+  // Centered on the first two lines of text, however far the title wraps.
+  amount: {
+    minHeight: typography.rowTitle.lineHeight + typography.caption.lineHeight,
+    alignSelf: 'flex-start',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

@@ -23,9 +23,13 @@ export function EmptyState({
   actions = [],
 }: EmptyStateProps) {
   const styles = useStyles();
-  const discSize = useIsCompact() ? 64 : 104;
+  const isCompact = useIsCompact();
+  const discSize = isCompact ? 64 : 104;
   return (
-    <Column gap="xl" justify="center" style={styles.container}>
+    <Column
+      gap="xl"
+      justify="center"
+      style={[styles.container, isCompact && styles.compact]}>
       <View style={[styles.ring, {padding: discSize * 0.2}]}>
         <View style={[styles.disc, {width: discSize, height: discSize}]}>
           <Icon icon={icon} color="accent" size={discSize * 0.44} />
@@ -58,6 +62,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.lg,
   },
+  compact: {paddingHorizontal: spacing.xs},
   ring: {
     alignSelf: 'center',
     borderRadius: radius.pill,

@@ -14,6 +14,8 @@ export interface ListRowProps extends Pick<
   'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled'
 > {
   title: string;
+  /** Shortens `title` to one line, for text that has no spaces to wrap at. */
+  isTitleTruncated?: boolean;
   subtitle?: ReactNode;
   /** Secondary text before the chevron. */
   value?: string;
@@ -28,6 +30,7 @@ export interface ListRowProps extends Pick<
 
 export function ListRow({
   title,
+  isTitleTruncated,
   subtitle,
   value,
   icon,
@@ -53,7 +56,11 @@ export function ListRow({
           <IconTile icon={icon} tone={isDestructive ? 'red' : 'info'} />
         ))}
       <Column isFlexible>
-        <Text variant="rowTitle" color={isDestructive ? 'redText' : undefined}>
+        <Text
+          variant="rowTitle"
+          color={isDestructive ? 'redText' : undefined}
+          numberOfLines={isTitleTruncated ? 1 : undefined}
+          ellipsizeMode="middle">
           {title}
         </Text>
         {subtitle ? (
@@ -85,5 +92,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  value: {maxWidth: '40%', textAlign: 'right'},
+  value: {maxWidth: '45%', textAlign: 'right'},
 });

@@ -12,7 +12,6 @@ const INPUT_PATTERNS: Record<NumberFormat, RegExp> = {
   integer: /^\d{0,4}$/,
 };
 
-const MIN_WIDTH_IN_DIGITS = 5;
 const DIGIT_WIDTH = 12;
 
 function parseNumber(text: string, format: NumberFormat): number {
@@ -24,6 +23,8 @@ export interface NumberInputProps {
   label: string;
   value: number;
   format: NumberFormat;
+  /** Raised for a column of long values, so that its inputs have one width. */
+  minWidthInDigits?: number;
   onChange(value: number): void;
   /** Called with true when a keystroke is refused, and with false once input is valid or ends. */
   onRejectionChange(isRejected: boolean): void;
@@ -35,6 +36,7 @@ export function NumberInput({
   label,
   value,
   format,
+  minWidthInDigits = 5,
   onChange,
   onRejectionChange,
   onFocus,
@@ -52,7 +54,7 @@ export function NumberInput({
       ? typedText
       : formattedValue;
   const width =
-    Math.max(text.length + 1, MIN_WIDTH_IN_DIGITS) * DIGIT_WIDTH * fontScale;
+    Math.max(text.length + 1, minWidthInDigits) * DIGIT_WIDTH * fontScale;
 
   function handleChangeText(nextText: string) {
     const isValid = INPUT_PATTERNS[format].test(nextText);

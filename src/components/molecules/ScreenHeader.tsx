@@ -3,11 +3,15 @@ import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {size, spacing} from '@theme/tokens';
+import {getMaxFontScale, size, spacing} from '@theme/tokens';
 import {useIsCompact} from '@theme/useIsCompact';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+
+/** A stack screen's title wraps beside the actions. With less width than this, they move under it. */
+const MIN_TITLE_WIDTH = 84;
+const MAX_HEADING_LENGTH = 20;
 
 interface ScreenHeaderProps {
   title: string;
@@ -29,7 +33,11 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const {t} = useTranslation();
   const tabTitleVariant = useIsCompact() ? 'figure' : 'title';
-  const stackTitleVariant = subtitle ? 'subheading' : 'heading';
+  const stackTitleVariant =
+    subtitle || title.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading';
+  const {fontScale} = useWindowDimensions();
+  const flexBasis =
+    MIN_TITLE_WIDTH * Math.min(fontScale, getMaxFontScale(stackTitleVariant));
   return (
     <Row gap="md" align="flex-start" style={styles.header}>
       {onBack && (
@@ -40,7 +48,7 @@ export function ScreenHeader({
         />
       )}
       <Row isFlexible isWrapping justify="space-between" style={styles.content}>
-        <Column style={styles.title}>
+        <Column style={[styles.title, onBack && {flexBasis}]}>
           <Text
             role="heading"
             variant={onBack ? stackTitleVariant : tabTitleVariant}>
@@ -69,5 +77,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.xs,
   },
-  title: {maxWidth: '100%'},
+  title: {flexGrow: 1, maxWidth: '100%'},
 });

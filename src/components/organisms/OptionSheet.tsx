@@ -1,8 +1,7 @@
-import {Icon} from '@components/atoms/Icon';
+import {RadioIndicator} from '@components/atoms/RadioIndicator';
 import {DividedList} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import type {Option} from '@components/molecules/option';
-import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Sheet} from './Sheet';
@@ -39,11 +38,7 @@ export function OptionSheet<Value>({
               aria-checked={option.value === value}
               title={option.label}
               subtitle={option.description}
-              trailing={
-                option.value === value ? (
-                  <Icon icon={faCheck} color="link" />
-                ) : null
-              }
+              trailing={<RadioIndicator isSelected={option.value === value} />}
               onPress={() => {
                 onSelect(option.value);
                 sheetProps.onClose();

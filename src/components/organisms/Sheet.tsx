@@ -71,10 +71,7 @@ function SheetContent({
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
-      style={[
-        styles.sheet,
-        {marginTop, paddingBottom, transform: [{translateY}]},
-      ]}>
+      style={[styles.sheet, {marginTop, transform: [{translateY}]}]}>
       <Row gap="md" style={styles.header} {...panHandlers}>
         <View style={styles.handle} />
         {icon && <IconTile icon={icon} tone={tone} size={44} />}
@@ -100,10 +97,10 @@ function SheetContent({
         ref={scrollRef}
         alwaysBounceVertical={false}
         style={styles.scroll}
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={[styles.content, !footer && {paddingBottom}]}>
         {children}
       </FormScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, {paddingBottom}]}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -117,7 +114,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   header: {
     paddingHorizontal: spacing.pageMargin,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.xxl,
     paddingBottom: spacing.sm,
   },
   handle: {
@@ -134,11 +131,14 @@ const useStyles = createThemedStyles(colors => ({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.pageMargin,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
   },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.pageMargin,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
 }));

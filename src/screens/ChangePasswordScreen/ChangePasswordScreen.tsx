@@ -1,5 +1,5 @@
-import {Callout} from '@components/molecules/Callout';
 import {useChangePassword} from '@hooks/account/useChangePassword';
+import {FormIntro} from '@screens/shared/account/FormIntro';
 import {PasswordField} from '@screens/shared/account/PasswordField';
 import {SignedInScreen} from '@screens/shared/account/SignedInScreen';
 import {SubmitButton} from '@screens/shared/account/SubmitButton';
@@ -20,6 +20,10 @@ export function ChangePasswordScreen() {
           error={requestError}
         />
       }>
+      <FormIntro
+        heading={t('account.changePassword.heading')}
+        message={t('account.changePassword.message')}
+      />
       <PasswordField
         control={form.control}
         name="password"
@@ -35,7 +39,6 @@ export function ChangePasswordScreen() {
         label={t('account.fields.newPassword')}
         onSubmitEditing={() => submit.run()}
       />
-      <Callout message={t('account.changePassword.message')} />
     </SignedInScreen>
   );
 }

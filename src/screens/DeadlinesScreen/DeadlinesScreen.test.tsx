@@ -25,7 +25,7 @@ it('saves no suggestion that is opened but not confirmed', async () => {
 
 it('saves a private custom deadline that does not repeat', async () => {
   const device = await openDeadlines();
-  await pressButtons('Add a deadline', /^Due date/, '15 Jul 2027');
+  await pressButtons('Add deadline', /^Due date/, '15 Jul 2027');
   await enterText('Name', ' Dunker ');
   await enterText('Amber days', '45');
   await pressControl('switch', /Repeats/);
@@ -57,7 +57,7 @@ it.each([
 
 it('keeps the entered values when the save fails', async () => {
   await openDeadlines([], {deviceState: {isStorageFull: true}});
-  await pressButtons('Add a deadline');
+  await pressButtons('Add deadline');
   await enterText('Name', 'Dunker');
   await pressButtons('Save deadline');
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();

@@ -29,7 +29,6 @@ export function FlightListScreen() {
       actions={[
         {
           label: t('flights.list.noResults.action'),
-          variant: 'secondary',
           onPress: list.clearCriteria,
         },
       ]}

@@ -5,7 +5,9 @@ import {
   ScreenFrame,
   useContentPadding,
 } from '@components/templates/ScreenFrame';
+import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 const ROW_WIDTHS = ['40%', '60%', '50%'] as const;
 
@@ -14,7 +16,7 @@ function AirframeCardSkeleton() {
     <Card>
       <Skeleton height={24} width="30%" />
       {ROW_WIDTHS.map(width => (
-        <Row key={width} gap="md">
+        <Row key={width} gap="md" style={styles.row}>
           <Column gap="sm" isFlexible>
             <Skeleton height={16} width={width} />
             <Skeleton height={12} width="75%" />
@@ -39,10 +41,12 @@ export function LoadingScreen() {
         gap="cardGap"
         style={contentPadding}>
         <Skeleton height={40} width="50%" />
-        <Skeleton height={176} />
+        <Skeleton height={200} />
         <AirframeCardSkeleton />
         <AirframeCardSkeleton />
       </Column>
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({row: {paddingVertical: spacing.sm - 2}});

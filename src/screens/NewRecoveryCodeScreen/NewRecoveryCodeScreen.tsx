@@ -1,5 +1,5 @@
-import {Callout} from '@components/molecules/Callout';
 import {useNewRecoveryCode} from '@hooks/account/useNewRecoveryCode';
+import {FormIntro} from '@screens/shared/account/FormIntro';
 import {PasswordField} from '@screens/shared/account/PasswordField';
 import {SignedInScreen} from '@screens/shared/account/SignedInScreen';
 import {SubmitButton} from '@screens/shared/account/SubmitButton';
@@ -19,13 +19,16 @@ export function NewRecoveryCodeScreen() {
           error={requestError}
         />
       }>
+      <FormIntro
+        heading={t('account.newRecoveryCode.heading')}
+        message={t('account.newRecoveryCode.message')}
+      />
       <PasswordField
         control={form.control}
         name="password"
         label={t('account.fields.password')}
         onSubmitEditing={() => submit.run()}
       />
-      <Callout message={t('account.newRecoveryCode.message')} />
     </SignedInScreen>
   );
 }

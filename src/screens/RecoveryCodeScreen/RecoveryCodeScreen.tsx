@@ -9,6 +9,7 @@ import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpF
 import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
 import {useRecoveryCode} from '@hooks/account/useRecoveryCode';
 import {LayerContext} from '@theme/layer';
+import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 
 /**
@@ -18,6 +19,7 @@ import {useTranslation} from 'react-i18next';
 export function RecoveryCodeScreen() {
   const {t} = useTranslation();
   const {code, shareCode, dismissCode} = useRecoveryCode();
+  const codeVariant = useIsCompact() ? 'button' : 'heading';
   const title = t('account.recoveryCode.title');
   return (
     <ModalLayer
@@ -39,7 +41,7 @@ export function RecoveryCodeScreen() {
             <Text variant="overline" color="accent">
               {t('account.fields.recoveryCode')}
             </Text>
-            <Text selectable variant="heading">
+            <Text selectable variant={codeVariant}>
               {code}
             </Text>
             <Button

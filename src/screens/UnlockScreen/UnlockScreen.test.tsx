@@ -24,7 +24,7 @@ it.each([
 });
 
 it.each([
-  ['Buy Bladetime', 'declined', /^Purchase cancelled/],
+  ['Buy Bladetime', 'declined', /^Purchase canceled/],
   ['Buy Bladetime', 'failure', /^The store could not finish/],
   ['Restore purchase', 'declined', /^Nothing to restore/],
   ['Restore purchase', 'failure', /^The store could not finish/],

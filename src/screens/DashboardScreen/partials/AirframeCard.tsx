@@ -3,9 +3,9 @@ import {Card} from '@components/atoms/Card';
 import {IconTile} from '@components/atoms/IconTile';
 import {Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
-import {TONE_ICONS} from '@components/atoms/toneIcons';
 import {DividedList} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
+import {faListCheck} from '@fortawesome/free-solid-svg-icons/faListCheck';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
 import {spacing} from '@theme/tokens';
@@ -46,7 +46,7 @@ export function AirframeCard({group, today}: AirframeCardProps) {
         ))}
         {items.length === 0 && (
           <ListRow
-            leading={<IconTile icon={TONE_ICONS.neutral} tone="neutral" />}
+            leading={<IconTile icon={faListCheck} tone="neutral" />}
             title={t('currency.airframe.addMinimums')}
             subtitle={t('currency.airframe.notTracked')}
             onPress={() => navigation.navigate('Minimums', {airframeId})}

@@ -3,6 +3,7 @@ import {joinTextParts} from '@screens/shared/textMappers';
 import {
   groupByKey,
   type CalendarDate,
+  type ReadinessItem,
   type RemainingRequirement,
 } from '@bladetime/core';
 import {Text} from '@components/atoms/Text';
@@ -14,6 +15,7 @@ import {
   formatQualifyingAmount,
   formatRequirement,
 } from '@screens/shared/ruleMappers';
+import {mapItemStatus} from '@screens/shared/statusMappers';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ForecastRow} from './ForecastRow';
@@ -36,9 +38,12 @@ export function RequirementList({requirements, today}: RequirementListProps) {
   }
 
   const groups = groupByKey(requirements, ({item}) => item.airframeName ?? '');
-  const formatDueDate = (dueDate: CalendarDate | null) =>
+  const formatBadgeLabel = (
+    item: ReadinessItem,
+    dueDate: CalendarDate | null,
+  ) =>
     dueDate === null
-      ? t('currency.badge.neverMet')
+      ? mapItemStatus(item, today).badgeLabel
       : t('planning.forecast.by', {date: formatCompactDate(dueDate, today)});
 
   return (
@@ -56,7 +61,10 @@ export function RequirementList({requirements, today}: RequirementListProps) {
                   rule.name,
                   formatRequirement(rule),
                 ])}
-                badge={{tone: item.status, label: formatDueDate(dueDate)}}
+                badge={{
+                  tone: item.status,
+                  label: formatBadgeLabel(item, dueDate),
+                }}
               />
             ))}
           </ListCard>

@@ -26,6 +26,7 @@ export function FileCard({review, onOpenMapping}: FileCardProps) {
         <ListRow
           icon={isCompact ? undefined : faFileCsv}
           title={file.name}
+          isTitleTruncated
           subtitle={t('import.rowCount', {count: file.table.rows.length})}
           trailing={
             <Button

@@ -86,6 +86,7 @@ export function DurationField({
     <Stepper
       label={formatCategoryLabel(category)}
       format="hours"
+      minWidthInDigits={7}
       max={MAX_OPENING_TOTAL_TENTHS}
       value={field.value}
       error={

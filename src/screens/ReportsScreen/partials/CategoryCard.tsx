@@ -13,6 +13,7 @@ import {Touchable} from '@components/atoms/Touchable';
 import {DonutChart} from '@components/organisms/DonutChart';
 import {useColors} from '@theme/theme';
 import {size, spacing} from '@theme/tokens';
+import {useHasLargeText} from '@theme/useHasLargeText';
 import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -41,8 +42,12 @@ export function CategoryCard({duration, onSelect}: CategoryCardProps) {
   const {t} = useTranslation();
   const colors = useColors();
   const isCompact = useIsCompact();
-  const ChartLayout = isCompact ? Column : Row;
+  const hasLargeText = useHasLargeText();
   const totalTenths = getTotalTenths(duration);
+  const hasLongTotal = totalTenths >= MIN_LONG_TOTAL_TENTHS;
+  const isStacked = hasLargeText || (isCompact && hasLongTotal);
+  const ChartLayout = isStacked ? Column : Row;
+  const legendKey = isCompact ? 'categoryShort' : 'category';
   const getTouchableProps = (category: TimeCategory) => ({
     'aria-label': formatHoursLabel(
       t(`common.category.${category}`),
@@ -52,16 +57,14 @@ export function CategoryCard({duration, onSelect}: CategoryCardProps) {
   });
 
   return (
-    <Card style={!isCompact && styles.regularCard}>
-      <ChartLayout gap={isCompact ? 'xs' : 'xl'}>
+    <Card style={!isStacked && styles.regularCard}>
+      <ChartLayout gap={isCompact ? 'sm' : 'xl'}>
         <DonutChart
           label={formatHoursLabel(t('common.category.total'), totalTenths)}
           segments={mapConditionSegments(duration)}>
           <Hours
             tenths={totalTenths}
-            variant={
-              totalTenths < MIN_LONG_TOTAL_TENTHS ? 'figure' : 'subheading'
-            }
+            variant={hasLongTotal ? 'subheading' : 'figure'}
             maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}
           />
           <Text
@@ -71,7 +74,7 @@ export function CategoryCard({duration, onSelect}: CategoryCardProps) {
             {t('reports.hours')}
           </Text>
         </DonutChart>
-        <Column isFlexible={!isCompact}>
+        <Column isFlexible={!isStacked}>
           {BASE_CONDITIONS.map(condition => (
             <Touchable
               key={condition}
@@ -84,7 +87,7 @@ export function CategoryCard({duration, onSelect}: CategoryCardProps) {
                 ]}
               />
               <Text style={styles.legendLabel}>
-                {t(`common.category.${condition}`)}
+                {t(`common.${legendKey}.${condition}`)}
               </Text>
               <Hours tenths={duration[condition]} />
             </Touchable>

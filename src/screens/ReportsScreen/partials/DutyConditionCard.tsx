@@ -126,7 +126,9 @@ function BlockRow({label, conditionTenths, totalTenths}: RowProps) {
             <Text variant="footnote" isSecondary>
               {CONDITION_SYMBOLS[condition]}
             </Text>
-            <Text variant="label">
+            <Text
+              variant="label"
+              isSecondary={conditionTenths[condition] === 0}>
               {formatHours(conditionTenths[condition])}
             </Text>
           </Column>

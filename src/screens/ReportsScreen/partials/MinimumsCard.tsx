@@ -85,5 +85,5 @@ function MinimumRow({minimum}: {minimum: PeriodMinimum}) {
 
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.md},
-  texts: {maxWidth: '100%'},
+  texts: {flexGrow: 1, flexBasis: '50%'},
 });

@@ -1,6 +1,7 @@
 import {formatCompactDate} from '@screens/shared/dateMappers';
 import {listBoardFilterValues} from '@bladetime/core';
 import {Row} from '@components/atoms/Stack';
+import {TONE_ICONS} from '@components/atoms/toneIcons';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {CountTile} from '@components/molecules/CountTile';
 import type {Option} from '@components/molecules/option';
@@ -42,7 +43,8 @@ export function BoardFilters({
           <CountTile
             key={status}
             role="checkbox"
-            tone={status}
+            icon={TONE_ICONS[status]}
+            tone={counts[status] > 0 ? status : 'neutral'}
             count={counts[status]}
             label={formatStatus(status)}
             isSelected={selection.statuses.includes(status)}

@@ -17,6 +17,9 @@ import {BoardActions} from './BoardActions';
 import {BoardOverview} from './BoardOverview';
 import {MemberList} from './MemberList';
 
+/** A longer unit name needs the width of the join code's label. */
+const MAX_SHORT_NAME_LENGTH = 14;
+
 interface LoadedBoardProps {
   unit: Membership['unit'];
   board: FetchedBoard;
@@ -68,7 +71,9 @@ export function LoadedBoard({unit, board, loadStatus}: LoadedBoardProps) {
             accessibilityLabel={t('unit.code.shareLabel', {joinCode})}
             icon={faArrowUpFromBracket}
             isAction
-            isLabelHidden={isCompact}
+            isLabelHidden={
+              isCompact || unit.name.length > MAX_SHORT_NAME_LENGTH
+            }
             onPress={shareJoinCode.run}
           />
           <BoardActions unitName={unit.name} view={controls.view} />

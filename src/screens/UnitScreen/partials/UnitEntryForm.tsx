@@ -64,6 +64,7 @@ export function UnitEntryForm() {
             control={forms.create.form.control}
             name="name"
             label={t('unit.create.name')}
+            placeholder={t('unit.create.namePlaceholder')}
             hint={t('common.sensitiveTextReminder')}
             invalidMessage={t('unit.create.invalid')}
             autoCapitalize="words"

@@ -18,7 +18,7 @@ import {mapSyncSummary} from '@screens/shared/sync/syncMappers';
 import {SyncProgressView} from '@screens/shared/sync/SyncProgressView';
 import {SyncSheet} from '@screens/shared/sync/SyncSheet';
 import {size, spacing} from '@theme/tokens';
-import {useIsCompact} from '@theme/useIsCompact';
+import {useHasLargeText} from '@theme/useHasLargeText';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -37,7 +37,11 @@ export function AccountSummaryCard({onPress}: {onPress?(): void}) {
       <Avatar initials={profile.initials} size={size.button} />
       <Column isFlexible>
         <Text variant="heading">{name}</Text>
-        <Text variant="caption" isSecondary>
+        <Text
+          variant="caption"
+          isSecondary
+          numberOfLines={onPress ? 1 : undefined}
+          ellipsizeMode="middle">
           {detail}
         </Text>
       </Column>
@@ -66,7 +70,7 @@ function SyncStatusRow() {
   const {t} = useTranslation();
   const summary = useSyncSummary();
   const openSignIn = useOpenSignIn();
-  const Stack = useIsCompact() ? Column : Row;
+  const Stack = useHasLargeText() ? Column : Row;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {icon, title, lastSync, accessibilityLabel} = mapSyncSummary(
     summary,
@@ -121,6 +125,6 @@ const styles = StyleSheet.create({
     minHeight: size.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
   },
 });

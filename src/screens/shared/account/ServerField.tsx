@@ -3,6 +3,7 @@ import {ListRow} from '@components/molecules/ListRow';
 import {faServer} from '@fortawesome/free-solid-svg-icons/faServer';
 import type {SignInValues} from '@hooks/account/useSignInForm';
 import {ControlledTextField} from '@screens/shared/ControlledTextField';
+import {useIsCompact} from '@theme/useIsCompact';
 import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 /** The server's address as a row, which becomes a field when it is pressed, missing or invalid. */
 export function ServerField({control}: {control: Control<SignInValues>}) {
   const {t} = useTranslation();
+  const isCompact = useIsCompact();
   const {field, fieldState} = useController({control, name: 'serverUrl'});
   const [isEditing, setIsEditing] = useState(field.value === '');
   if (fieldState.invalid && !isEditing) {
@@ -33,7 +35,7 @@ export function ServerField({control}: {control: Control<SignInValues>}) {
         icon={faServer}
         title={t('account.fields.server')}
         subtitle={field.value}
-        value={t('account.fields.serverChange')}
+        value={isCompact ? undefined : t('account.fields.serverChange')}
         onPress={() => setIsEditing(true)}
       />
     </ListCard>

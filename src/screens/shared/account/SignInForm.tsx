@@ -1,8 +1,5 @@
 import {Button} from '@components/atoms/Button';
-import {Column} from '@components/atoms/Stack';
-import {Text} from '@components/atoms/Text';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
-import {SummaryCard} from '@components/molecules/SummaryCard';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {faRightLeft} from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import {
@@ -12,11 +9,11 @@ import {
 } from '@hooks/account/useSignInForm';
 import {useLogbook} from '@hooks/useLogbook';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {useIsCompact} from '@theme/useIsCompact';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CredentialFields} from './CredentialFields';
 import {EraseLogbookDialog} from './EraseLogbookDialog';
+import {FormIntro} from './FormIntro';
 import {ServerField} from './ServerField';
 import {SubmitButton} from './SubmitButton';
 
@@ -56,7 +53,10 @@ export function SignInForm({
           error={requestError}
         />
       }>
-      <SignInIntro mode={mode} />
+      <FormIntro
+        heading={t(`account.form.${mode}.heading`)}
+        message={t(`account.form.${mode}.message`)}
+      />
       {modeControl}
       <CredentialFields mode={mode} form={form} onSubmit={submit.run} />
       {mode === 'login' && (
@@ -81,21 +81,5 @@ export function SignInForm({
         onCancel={cancelSwitch}
       />
     </ScrollScreen>
-  );
-}
-
-/** On a small screen the card would push the fields out of view. */
-function SignInIntro({mode}: {mode: SignInMode}) {
-  const {t} = useTranslation();
-  const message = <Text isSecondary>{t(`account.form.${mode}.message`)}</Text>;
-  return useIsCompact() ? (
-    message
-  ) : (
-    <SummaryCard>
-      <Column gap="xs">
-        <Text variant="heading">{t(`account.form.${mode}.heading`)}</Text>
-        {message}
-      </Column>
-    </SummaryCard>
   );
 }

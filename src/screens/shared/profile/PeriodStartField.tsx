@@ -8,7 +8,7 @@ import {ChipGroup} from '@components/molecules/ChipGroup';
 import {StatRow} from '@components/molecules/StatRow';
 import type {ProfileControl} from '@hooks/settings/useProfileForm';
 import {useToday} from '@hooks/useToday';
-import {useIsCompact} from '@theme/useIsCompact';
+import {useHasLargeText} from '@theme/useHasLargeText';
 import {useImperativeHandle, useRef} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -24,7 +24,7 @@ interface PeriodStartFieldProps {
 export function PeriodStartField({control, onReveal}: PeriodStartFieldProps) {
   const {t} = useTranslation();
   const today = useToday();
-  const cellStyle = useIsCompact() ? styles.thirdCell : styles.quarterCell;
+  const cellStyle = useHasLargeText() ? styles.thirdCell : styles.quarterCell;
   const {field, fieldState} = useController({
     control,
     name: 'periodStartMonth',

@@ -9,7 +9,7 @@ import {Text} from '@components/atoms/Text';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import type {FormScrollHandle} from '@components/organisms/FormScrollView';
 import type {ProfileControl} from '@hooks/settings/useProfileForm';
-import {useIsCompact} from '@theme/useIsCompact';
+import {useHasLargeText} from '@theme/useHasLargeText';
 import type {RefObject} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -24,15 +24,15 @@ interface ProfileFieldsProps {
 
 export function ProfileFields({control, scrollRef}: ProfileFieldsProps) {
   const {t} = useTranslation();
-  const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const roleField = useController({control, name: 'role'}).field;
-  const FieldStack = isCompact ? Column : Row;
+  const FieldStack = hasLargeText ? Column : Row;
 
   return (
     <>
       <Card>
-        <FieldStack gap="md" align="stretch">
-          <Column isFlexible={!isCompact}>
+        <FieldStack gap="sm" align="stretch">
+          <Column isFlexible={!hasLargeText}>
             <ControlledTextField
               control={control}
               name="initials"
@@ -42,7 +42,7 @@ export function ProfileFields({control, scrollRef}: ProfileFieldsProps) {
               autoCapitalize="characters"
             />
           </Column>
-          <Column isFlexible={!isCompact}>
+          <Column isFlexible={!hasLargeText}>
             <ControlledTextField
               control={control}
               name="rank"

@@ -24,7 +24,7 @@ export function RemindersRow() {
       icon={faBell}
       title={t('planning.reminders.title')}
       value={error ? undefined : stateLabel}
-      trailing={errorBadge}
+      trailing={errorBadge ?? undefined}
       onPress={() => navigation.navigate('Reminders')}
     />
   );
