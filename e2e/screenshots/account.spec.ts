@@ -1,4 +1,5 @@
 import {buildSampleLogbook} from '../../dev/sample/buildSampleLogbook';
+import {TEST_LOGINS} from '../../dev/testLogins';
 import {
   buildCredentials,
   expectSyncStatus,
@@ -7,7 +8,12 @@ import {
   saveRecoveryCode,
   submitCredentials,
 } from '../support/accountActions';
-import {getButton, getVisibleText, openTab} from '../support/deviceActions';
+import {
+  getButton,
+  getVisibleText,
+  openTab,
+  restartApp,
+} from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
 import {captureScreen} from './captureScreen';
 
@@ -34,6 +40,21 @@ test('sign-in screens', async ({openDevice}) => {
   await getButton(page, 'Try again').click();
   await expect(getVisibleText(page, 'Your account is ready')).toBeVisible();
   await captureScreen(page, 'account-first-sync-empty');
+});
+
+test('requests in progress', async ({openDevice}) => {
+  const page = await openDevice();
+  await page.route(/\/(auth\/register|sync\/pull)/, () => {});
+  await openSignIn(page);
+  await submitCredentials(page, buildCredentials(), 'Create account');
+  await captureScreen(page, 'account-create-busy');
+
+  await restartApp(page);
+  await openSignIn(page);
+  await submitCredentials(page, TEST_LOGINS.aviator, 'Sign in');
+  await expect(getVisibleText(page, 'Getting your logbook')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'account-first-sync-loading');
 });
 
 test('account screens', async ({openDevice}) => {

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 
 const OUTPUT_DIRECTORY = `${__dirname}/../../output/screenshots`;
 
@@ -26,17 +26,32 @@ async function expectNoAccessibilityViolations(page: Page, name: string) {
   expect.soft(findings, `accessibility of ${name}`).toEqual([]);
 }
 
-/** Saves `<name>.<scheme>.<width>.png` in both schemes and sizes, and checks accessibility. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/**
+ * Saves `<name>.<scheme>.<width>.png` in both schemes and sizes, and checks accessibility.
+ * `prepareVariant` runs before each screenshot, for state that a resize or a timeout changes.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  prepareVariant?: () => Promise<unknown>,
+): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({colorScheme});
     for (const viewport of [SMALL_VIEWPORT, DEFAULT_VIEWPORT]) {
       await page.setViewportSize(viewport);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await prepareVariant?.();
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.${viewport.width}.png`,
       });
     }
     await expectNoAccessibilityViolations(page, `${name} (${colorScheme})`);
   }
+}
+
+/** Captures the screen with `element` scrolled to its center at each size. */
+export function captureScreenAt(element: Locator, name: string): Promise<void> {
+  return captureScreen(element.page(), name, () =>
+    element.evaluate(node => node.scrollIntoView({block: 'center'})),
+  );
 }

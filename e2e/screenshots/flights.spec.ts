@@ -4,14 +4,15 @@ import {
   buildFlight,
   buildProfile,
 } from '../../dev/testing/builders';
-import {getButton, openTab} from '../support/deviceActions';
-import {test, TODAY} from '../support/fixtures';
+import {getButton, getVisibleText, openTab} from '../support/deviceActions';
+import {expect, test, TODAY} from '../support/fixtures';
 import {chooseHours, getFlightRows, swipeLeft} from '../support/flightActions';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureScreenAt} from './captureScreen';
 
 test('flight editor', async ({openDevice}) => {
   const page = await openDevice({seed: buildSampleLogbook(TODAY)});
   await getButton(page, 'New Flight').last().click();
+  await captureScreen(page, 'flights-editor-new');
   await page.getByRole('textbox', {name: 'Day'}).fill('0.8');
   await chooseHours(page, 'NVG', '1.5');
   await captureScreen(page, 'flights-editor');
@@ -26,11 +27,31 @@ test('flight editor', async ({openDevice}) => {
 
   await page.getByRole('radio', {name: 'UH-60M'}).click();
   await page.getByRole('checkbox', {name: 'Hoist'}).click();
-  await page.getByLabel('Remarks').click();
-  await captureScreen(page, 'flights-editor-details');
+  await captureScreenAt(page.getByLabel('Remarks'), 'flights-editor-details');
 
   await getButton(page, /^Keeps/).click();
   await captureScreen(page, 'flights-editor-effects');
+});
+
+test('discarding and saving', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY)});
+  await getButton(page, 'New Flight').click();
+  await chooseHours(page, 'NVG', '1.5');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'flights-editor-discard');
+
+  await getButton(page, 'Keep editing').click();
+  // Drops timeouts of 2 s or more, so that the toast is visible in all four screenshots.
+  await page.evaluate(() => {
+    const {setTimeout} = window;
+    Object.assign(window, {
+      setTimeout: (callback, delayMs = 0) =>
+        delayMs < 2000 ? setTimeout(callback, delayMs) : 0,
+    });
+  });
+  await getButton(page, 'Save flight').click();
+  await expect(getVisibleText(page, 'Flight saved')).toBeVisible();
+  await captureScreen(page, 'flights-saved');
 });
 
 test('flight list', async ({openDevice}) => {

@@ -11,7 +11,7 @@ import {
   openTab,
 } from '../support/deviceActions';
 import {expect, test} from '../support/fixtures';
-import {captureScreen} from './captureScreen';
+import {captureScreenAt} from './captureScreen';
 
 const LONG_MISSION =
   'Battalion air assault rehearsal with sling loads and gunnery';
@@ -30,11 +30,8 @@ async function openImport(openDevice) {
   return page;
 }
 
-async function captureAt(page, text, name) {
-  await getVisibleText(page, text)
-    .first()
-    .evaluate(element => element.scrollIntoView({block: 'center'}));
-  await captureScreen(page, name);
+function captureAt(page, text, name) {
+  return captureScreenAt(getVisibleText(page, text).first(), name);
 }
 
 test('import from start to undo', async ({openDevice}) => {

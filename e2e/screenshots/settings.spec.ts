@@ -11,9 +11,10 @@ import {
   getVisibleText,
   openSetting,
   openTab,
+  restartApp,
 } from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureScreenAt} from './captureScreen';
 
 test('settings', async ({openDevice}) => {
   const page = await openDevice({seed: buildSampleLogbook(TODAY)});
@@ -45,6 +46,20 @@ test('settings', async ({openDevice}) => {
   await captureScreen(page, 'settings-appearance');
 });
 
+test('new airframe and starter minimums', async ({openDevice}) => {
+  const page = await openDevice({
+    seed: {profile: buildProfile(), airframes: [buildAirframe()]},
+  });
+  await openSetting(page, 'Airframes');
+  await getButton(page, 'Add airframe').click();
+  await captureScreen(page, 'settings-add-airframe');
+
+  await restartApp(page);
+  await openSetting(page, 'Minimums');
+  await getButton(page, 'Choose starter minimums').click();
+  await captureScreen(page, 'minimums-starter');
+});
+
 test('minimums', async ({openDevice}) => {
   const page = await openDevice({seed: buildSampleLogbook(TODAY)});
   await openSetting(page, 'Minimums');
@@ -53,7 +68,7 @@ test('minimums', async ({openDevice}) => {
   await captureScreen(page, 'minimums-editor');
   await getField(page, 'Name').fill('');
   await getField(page, 'Hours required').fill('0');
-  await captureScreen(page, 'minimums-editor-errors');
+  await captureScreenAt(getRadio(page, 'Hours'), 'minimums-editor-errors');
 });
 
 test('minimums with long text or none', async ({openDevice}) => {

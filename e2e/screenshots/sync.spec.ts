@@ -47,6 +47,24 @@ test('sync sheet', async ({openDevice}) => {
   await captureScreen(page, 'sync-indicator');
 });
 
+test('offline and expired session', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY, 30)});
+  await registerDevice(page);
+  await setDeviceState(page, {isAirplaneMode: true});
+  await getSyncStatus(page).click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'sync-offline');
+
+  await page.route(/\/sync\/pull/, route =>
+    route.continue({
+      headers: {...route.request().headers(), authorization: ''},
+    }),
+  );
+  await setDeviceState(page, {isAirplaneMode: false});
+  await expect(getVisibleText(page, /signed this phone out/)).toBeVisible();
+  await captureScreen(page, 'sync-signed-out');
+});
+
 test('conflict sheet', async ({openDevice}) => {
   const longAirframe = buildAirframe({name: 'EXPERIMENTAL TILT-20'});
   const shared = {
