@@ -60,7 +60,9 @@ export function ScreenHeader({
             </Text>
           )}
         </Column>
-        <Row gap="sm">{children}</Row>
+        <Row gap="sm" style={styles.actions}>
+          {children}
+        </Row>
       </Row>
     </Row>
   );
@@ -78,4 +80,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   title: {flexGrow: 1, maxWidth: '100%'},
+  actions: {alignSelf: 'flex-start'},
 });

@@ -2,6 +2,7 @@ import type {LoadStatus} from '@hooks/unit/loadStatus';
 import {Skeleton} from '@components/atoms/Skeleton';
 import {Column} from '@components/atoms/Stack';
 import {EmptyState} from '@components/molecules/EmptyState';
+import {ListCardSkeleton} from '@components/molecules/ListCardSkeleton';
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import {size} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
@@ -25,7 +26,7 @@ export function LoadingState({
       gap="md">
       <Skeleton height={size.row * 1.5} />
       <Skeleton height={size.chip} width="70%" />
-      <Skeleton height={size.row * 5} />
+      <ListCardSkeleton />
     </Column>
   ) : (
     <EmptyState
