@@ -22,6 +22,8 @@ interface StepperProps extends Omit<NumberInputProps, 'onRejectionChange'> {
   max: number;
   step?: number;
   error?: string | null;
+  /** Displayed instead of `label`, which screen readers still read. */
+  visibleLabel?: string;
   /** Makes the label a button. */
   labelAction?: {
     accessibilityLabel: string;
@@ -38,6 +40,7 @@ export function Stepper({
   max,
   step = 1,
   error,
+  visibleLabel,
   labelAction,
   children,
   ...inputProps
@@ -51,7 +54,7 @@ export function Stepper({
   ];
   const labelText = (
     <Text variant="rowTitle" style={styles.labelText}>
-      {label}
+      {visibleLabel ?? label}
     </Text>
   );
   const changeBy = (delta: number) =>

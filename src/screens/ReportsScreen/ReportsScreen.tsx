@@ -4,6 +4,8 @@ import {EmptyState} from '@components/molecules/EmptyState';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {faChartPie} from '@fortawesome/free-solid-svg-icons/faChartPie';
+import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
+import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useReport} from '@hooks/reports/useReport';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {useStackNavigation} from '@navigation/navigationHooks';
@@ -40,10 +42,12 @@ export function ReportsScreen() {
           actions={[
             {
               label: t('common.newFlight'),
+              icon: faPlus,
               onPress: () => navigation.navigate('FlightEditor'),
             },
             {
               label: t('reports.empty.import'),
+              icon: faFileImport,
               onPress: openImport,
             },
           ]}

@@ -64,7 +64,7 @@ export const DurationFields = memo(function DurationFieldsView({
         {TIME_CATEGORIES.filter(isVisible).map(category => (
           <View key={category} {...registerAnchor(category)}>
             <DurationRow
-              label={t(`common.category.${category}`)}
+              category={category}
               tenths={duration[category]}
               error={formState.errors.durationTenths?.[category]?.message}
               isExpanded={category === expandedCategory}

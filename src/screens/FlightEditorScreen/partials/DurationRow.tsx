@@ -1,4 +1,8 @@
-import {formatHours, MAX_FLIGHT_TENTHS} from '@bladetime/core';
+import {
+  formatHours,
+  MAX_FLIGHT_TENTHS,
+  type TimeCategory,
+} from '@bladetime/core';
 import {Chip} from '@components/atoms/Chip';
 import {Row} from '@components/atoms/Stack';
 import {Stepper} from '@components/molecules/Stepper';
@@ -10,7 +14,7 @@ const QUICK_VALUES = [5, 10, 15, 20, 25, 30];
 const COMPACT_QUICK_VALUES = QUICK_VALUES.slice(0, -1);
 
 interface DurationRowProps {
-  label: string;
+  category: TimeCategory;
   tenths: number;
   error: string | undefined;
   /** Shows the quick values. */
@@ -20,7 +24,7 @@ interface DurationRowProps {
 }
 
 export function DurationRow({
-  label,
+  category,
   tenths,
   error,
   isExpanded,
@@ -28,11 +32,14 @@ export function DurationRow({
   onChange,
 }: DurationRowProps) {
   const {t} = useTranslation();
-  const quickValues = useIsCompact() ? COMPACT_QUICK_VALUES : QUICK_VALUES;
+  const isCompact = useIsCompact();
+  const label = t(`common.category.${category}`);
+  const quickValues = isCompact ? COMPACT_QUICK_VALUES : QUICK_VALUES;
   const quickValuesLabel = t('flights.hours.quickValues', {category: label});
   return (
     <Stepper
       label={label}
+      visibleLabel={isCompact ? t(`common.categoryShort.${category}`) : label}
       format="hours"
       value={tenths}
       max={MAX_FLIGHT_TENTHS}
