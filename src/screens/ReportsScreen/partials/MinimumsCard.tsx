@@ -10,6 +10,7 @@ import {useLogbook} from '@hooks/useLogbook';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {formatAmount, formatProgress} from '@screens/shared/ruleMappers';
 import {spacing} from '@theme/tokens';
+import {useHasLargeText} from '@theme/useHasLargeText';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {listMinimumNotes} from '@export/report/reportText';
@@ -43,6 +44,7 @@ export function MinimumsCard({minimums}: {minimums: readonly PeriodMinimum[]}) {
 
 function MinimumRow({minimum}: {minimum: PeriodMinimum}) {
   const {t} = useTranslation();
+  const hasLargeText = useHasLargeText();
   const airframeNames = useLogbook(state => state.airframeNames);
   const {rule, outcome, completedAmount, requiredAmount} = minimum;
   const tone = getMinimumTone(minimum);
@@ -51,7 +53,7 @@ function MinimumRow({minimum}: {minimum: PeriodMinimum}) {
   return (
     <Column gap="sm" style={styles.row}>
       <Row gap="sm" justify="space-between" isWrapping>
-        <Column style={styles.texts}>
+        <Column isFlexible={!hasLargeText} style={styles.texts}>
           <Text variant="rowTitle">{rule.name}</Text>
           <Text variant="caption" isSecondary>
             {joinTextParts([
@@ -85,5 +87,5 @@ function MinimumRow({minimum}: {minimum: PeriodMinimum}) {
 
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.md},
-  texts: {flexGrow: 1, flexBasis: '50%'},
+  texts: {maxWidth: '100%'},
 });
