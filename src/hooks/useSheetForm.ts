@@ -1,5 +1,5 @@
 import {useShowToast} from '@components/organisms/Toast';
-import {t} from 'i18next';
+import {t} from '@i18n/i18n';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {useAsyncAction} from './useAsyncAction';
 import {useSheetDiscardGuard} from './useSheetDiscardGuard';

@@ -1,5 +1,5 @@
 import {useShowToast} from '@components/organisms/Toast';
-import {t} from 'i18next';
+import {t} from '@i18n/i18n';
 import {useSheetForm} from '@hooks/useSheetForm';
 import {
   createOpeningTotalEntrySchema,
