@@ -1,5 +1,6 @@
 import {
   groupByKey,
+  mergeEditIds,
   type DraftChange,
   type LogbookRecord,
   type RecordType,
@@ -14,6 +15,7 @@ import {createStore} from 'zustand/vanilla';
 import {
   deriveLiveRecords,
   INITIAL_STATE,
+  selectInitialSyncState,
   type LogbookState,
 } from './logbookState';
 import {RecordTable} from './RecordTable';
@@ -79,7 +81,7 @@ export class Logbook {
       const {drafts, documents} = buildEdit(state);
       const editId = generateUuid();
       const updatedAt = this.clock.getNow().toISOString();
-      const syncState = state.account ? 'pending' : 'local';
+      const syncState = selectInitialSyncState(state);
       const entries = drafts.map((draft): StoredEntry => {
         const record: LogbookRecord = {
           ...draft.record,
@@ -137,9 +139,7 @@ export class Logbook {
     const isLocalVersion =
       stored?.syncState === 'local' || stored?.syncState === 'pending';
     if (isLocalVersion) {
-      return [
-        ...new Set([...stored.record.editIds, ...(record.editIds ?? [])]),
-      ];
+      return mergeEditIds(stored.record, {editIds: record.editIds ?? []});
     }
     return record.editIds ?? stored?.record.editIds ?? [];
   }

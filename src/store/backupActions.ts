@@ -15,7 +15,7 @@ import {
 import type {StoredEntry} from '@db/storedRecord';
 import {v4 as generateUuid} from 'uuid';
 import type {Logbook} from './Logbook';
-import type {LogbookState} from './logbookState';
+import {selectInitialSyncState, type LogbookState} from './logbookState';
 
 /** Omits sync states, the account, the cursor, the unit and preferences: they belong to this device. */
 export function createBackup(logbook: Logbook): Backup {
@@ -82,7 +82,7 @@ export async function restoreBackup(
   let plan: RestorePlan = {};
   await logbook.commitTransaction(state => {
     plan = previewRestore(logbook, backup);
-    const syncState = state.account ? 'pending' : 'local';
+    const syncState = selectInitialSyncState(state);
     const overwrites = (overwritesConflicts ? (plan.conflict ?? []) : []).map(
       change => ({
         type: change.type,

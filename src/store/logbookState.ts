@@ -54,9 +54,16 @@ export const INITIAL_STATE: LogbookState = {
   ...DEFAULT_DOCUMENTS,
 };
 
-function listLiveRecords<Record extends LogbookRecord>(
-  storedRecords: readonly StoredRecord<Record>[],
-): Record[] {
+/** Returns the sync state of a record version that this device creates. */
+export function selectInitialSyncState({
+  account,
+}: LogbookState): 'pending' | 'local' {
+  return account ? 'pending' : 'local';
+}
+
+function listLiveRecords<SavedRecord extends LogbookRecord>(
+  storedRecords: readonly StoredRecord<SavedRecord>[],
+): SavedRecord[] {
   return storedRecords
     .map(stored => stored.record)
     .filter(record => !record.deleted);

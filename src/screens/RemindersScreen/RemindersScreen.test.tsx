@@ -14,7 +14,7 @@ import {
   pressControl,
 } from '../../../dev/testing/screenActions';
 import storageValues from '../../db/fixtures/version1Storage.json';
-import {RESCHEDULE_DELAY_MS} from '../../reminders/reminderScheduler';
+import {RESCHEDULE_DELAY_MS} from '@reminders/reminderScheduler';
 
 const BLOCKED_MESSAGE = /no reminder can reach you/;
 const SEED = {
