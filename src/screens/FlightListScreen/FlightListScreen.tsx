@@ -1,3 +1,4 @@
+import {useOpenImport} from '@hooks/import/useOpenImport';
 import {IconButton} from '@components/atoms/IconButton';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
@@ -7,7 +8,6 @@ import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useFlightList} from '@hooks/flights/useFlightList';
-import {useUnlockGate} from '@hooks/useUnlockGate';
 import {useRouteParams, useStackNavigation} from '@navigation/navigationHooks';
 import {useTranslation} from 'react-i18next';
 import {FlightFilters} from './partials/FlightFilters';
@@ -18,8 +18,7 @@ export function FlightListScreen() {
   const navigation = useStackNavigation();
   const params = useRouteParams<'Flights'>();
   const list = useFlightList(params?.filter);
-  const runWhenUnlocked = useUnlockGate();
-  const openImport = () => runWhenUnlocked(() => navigation.navigate('Import'));
+  const openImport = useOpenImport();
 
   const emptyState = list.hasFlights ? (
     <EmptyState

@@ -83,3 +83,10 @@ it('gives no credit toward currency or a period', async () => {
   expect(screen.getByLabelText(/^NVG, .*Not current/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/, 0\.0 of 48\.0\sh/)).toBeOnTheScreen();
 });
+
+it('shows a toast after a save', async () => {
+  await openEditor();
+  await enterText('Day', '800');
+  await pressButtons('Save opening total');
+  expect(screen.getByText('Opening total saved')).toBeOnTheScreen();
+});

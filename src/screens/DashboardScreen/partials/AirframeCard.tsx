@@ -1,3 +1,4 @@
+import {useOpenItem} from '@hooks/useOpenItem';
 import type {AirframeGroup, CalendarDate} from '@bladetime/core';
 import {Card} from '@components/atoms/Card';
 import {IconTile} from '@components/atoms/IconTile';
@@ -21,6 +22,7 @@ interface AirframeCardProps {
 export function AirframeCard({group, today}: AirframeCardProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
+  const openItem = useOpenItem();
   const {airframeId, name, items} = group;
   return (
     <Card role="group" aria-label={name} style={styles.card}>
@@ -39,9 +41,7 @@ export function AirframeCard({group, today}: AirframeCardProps) {
             item={item}
             date={today}
             description={formatItemDescription(item, group, today)}
-            onPress={() =>
-              navigation.navigate('CurrencyDetail', {ruleId: item.id})
-            }
+            onPress={() => openItem(item)}
           />
         ))}
         {items.length === 0 && (

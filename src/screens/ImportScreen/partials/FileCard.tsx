@@ -17,7 +17,7 @@ interface FileCardProps {
 export function FileCard({review, onOpenMapping}: FileCardProps) {
   const {t} = useTranslation();
   const isCompact = useIsCompact();
-  const [isSourceOpen, setIsSourceOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {file, options, updateOptions} = review;
 
   return (
@@ -39,11 +39,11 @@ export function FileCard({review, onOpenMapping}: FileCardProps) {
         <ListRow
           title={t('import.sourceType.title')}
           value={t(`import.sourceType.${options.sourceType}`)}
-          onPress={() => setIsSourceOpen(true)}
+          onPress={() => setIsSheetVisible(true)}
         />
       </ListCard>
       <OptionSheet
-        isVisible={isSourceOpen}
+        isVisible={isSheetVisible}
         title={t('import.sourceType.title')}
         options={IMPORT_SOURCE_TYPES.map(value => ({
           value,
@@ -52,7 +52,7 @@ export function FileCard({review, onOpenMapping}: FileCardProps) {
         }))}
         value={options.sourceType}
         onSelect={sourceType => updateOptions({sourceType})}
-        onClose={() => setIsSourceOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import {HoursHeadline} from '@components/molecules/HoursHeadline';
 import {
   getTotalTenths,
   TIME_CATEGORIES,
@@ -31,15 +32,10 @@ export function TotalsCard({title, totals}: TotalsCardProps) {
     <>
       <SectionHeader title={title} />
       <SummaryCard hasWatermark={false}>
-        <Column gap="xs">
-          <Text variant="overline" color="accent">
-            {formatDateRange(dateRange)}
-          </Text>
-          <Row accessible gap="sm" align="baseline" isWrapping>
-            <Hours variant="display" tenths={getTotalTenths(durationTenths)} />
-            <Text isSecondary>{t('import.hours')}</Text>
-          </Row>
-        </Column>
+        <HoursHeadline
+          title={formatDateRange(dateRange)}
+          tenths={getTotalTenths(durationTenths)}
+        />
         <Divider />
         <Row isWrapping align="flex-start" style={styles.grid}>
           {TIME_CATEGORIES.filter(category => durationTenths[category] > 0).map(

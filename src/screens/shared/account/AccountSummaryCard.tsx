@@ -23,7 +23,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-/** Who is signed in and how sync stands. With `onPress`, the upper half is a button. */
+/** The account and its sync status. With `onPress`, the upper half is a button. */
 export function AccountSummaryCard({onPress}: {onPress?(): void}) {
   const {t} = useTranslation();
   const profile = useProfile();
