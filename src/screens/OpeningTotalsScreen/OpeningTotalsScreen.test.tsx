@@ -88,5 +88,5 @@ it('shows a toast after a save', async () => {
   await openEditor();
   await enterText('Day', '800');
   await pressButtons('Save opening total');
-  expect(screen.getByText('Opening total saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Opening total saved')).toBeOnTheScreen();
 });
