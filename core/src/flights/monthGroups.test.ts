@@ -12,12 +12,3 @@ it('separates the same month of different years', () => {
     '2026-01-01',
   ]);
 });
-
-it('excludes overlays and simulator time from the subtotal', () => {
-  const months = groupFlightsByMonth([
-    buildFlight({durationTenths: {day: 23, hood: 8, combat: 23}}),
-    buildFlight({durationTenths: {nvg: 15, simulator: 20}}),
-  ]);
-
-  expect(months).toMatchObject([{totalTenths: 38, simulatorTenths: 20}]);
-});

@@ -1,24 +1,17 @@
 import {getMonthKey, type CalendarDate} from '../calendar';
 import {groupByKey} from '../collections';
-import {getTotalTenths, sumDurations, type Flight} from '../records';
+import type {Flight} from '../records';
 
 export interface FlightMonth {
   startDate: CalendarDate;
   flights: Flight[];
-  totalTenths: number;
-  simulatorTenths: number;
 }
 
 /** Preserves the order of `flights` within and between months. */
 export function groupFlightsByMonth(flights: readonly Flight[]): FlightMonth[] {
   const groups = groupByKey(flights, flight => getMonthKey(flight.date));
-  return [...groups].map(([monthKey, monthFlights]) => {
-    const duration = sumDurations(monthFlights);
-    return {
-      startDate: `${monthKey}-01`,
-      flights: monthFlights,
-      totalTenths: getTotalTenths(duration),
-      simulatorTenths: duration.simulator,
-    };
-  });
+  return [...groups].map(([monthKey, monthFlights]) => ({
+    startDate: `${monthKey}-01`,
+    flights: monthFlights,
+  }));
 }

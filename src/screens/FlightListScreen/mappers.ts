@@ -3,6 +3,7 @@ import {
   formatDate,
   formatHours,
   getTotalTenths,
+  sumDurations,
   type Flight,
   type FlightFilter,
   type FlightMonth,
@@ -24,11 +25,10 @@ export function toListItems(months: readonly FlightMonth[]): FlightListItem[] {
   return months.flatMap(month => [month, ...month.flights]);
 }
 
-export function formatMonthSubtotal({
-  flights,
-  totalTenths,
-  simulatorTenths,
-}: FlightMonth): string {
+export function formatMonthSubtotal({flights}: FlightMonth): string {
+  const duration = sumDurations(flights);
+  const totalTenths = getTotalTenths(duration);
+  const simulatorTenths = duration.simulator;
   return joinTextParts([
     t('flights.list.entryCount', {count: flights.length}),
     totalTenths > 0
