@@ -1,5 +1,4 @@
 import {
-  computeReadinessItems,
   computeReminderSchedule,
   countDaysBetween,
   formatDate,
@@ -11,6 +10,7 @@ import {
 import {t} from '@i18n/i18n';
 import type {ScheduledNotification} from '@services/types';
 import type {LiveRecords} from '@store/logbookState';
+import {selectReadinessItems} from '@store/readinessItems';
 
 /** The payload of a notification for several items. One for a single item carries its record key. */
 export const MERGED_PAYLOAD = 'merged';
@@ -48,7 +48,7 @@ export function buildNotifications(
   if (!records.profile) {
     return [];
   }
-  const items = computeReadinessItems(records, {
+  const items = selectReadinessItems(records, {
     today: toCalendarDate(now),
     periodStartMonth: records.profile.periodStartMonth,
   });

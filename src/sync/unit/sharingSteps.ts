@@ -3,11 +3,8 @@ import {
   buildStopSharingRequest,
   buildUploadSnapshotRequest,
 } from '@api/unitRequests';
-import {
-  buildSnapshotContent,
-  computeReadinessItems,
-  toCalendarDate,
-} from '@bladetime/core';
+import {buildSnapshotContent, toCalendarDate} from '@bladetime/core';
+import {selectReadinessItems} from '@store/readinessItems';
 import type {SyncContext} from '../syncContext';
 import {updateMembership} from './membershipDocuments';
 import {omitPrivateConflicts} from './omitPrivateConflicts';
@@ -48,7 +45,7 @@ export async function uploadSnapshot({
   const now = logbook.clock.getNow();
   const today = toCalendarDate(now);
   const {periodStartMonth} = profile;
-  const items = computeReadinessItems(state, {today, periodStartMonth});
+  const items = selectReadinessItems(state, {today, periodStartMonth});
   const content = buildSnapshotContent(
     profile,
     omitPrivateConflicts(items, state.storedRecords.deadline),
