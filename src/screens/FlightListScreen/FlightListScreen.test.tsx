@@ -34,7 +34,7 @@ async function openFlightList() {
 function listSubtotals() {
   return screen
     .queryAllByText(/^\d+ entr/)
-    .map(element => element.props.children.replace(/\s/g, ' '));
+    .map(element => element.props.children.join('').replace(/\s/g, ' '));
 }
 
 async function requestDeletion() {
