@@ -1,5 +1,5 @@
-import {build, preview} from 'vite';
-import {startDevApi} from '../../dev/api/startDevApi';
+import {build} from 'vite';
+import {serveBuiltPreview} from '../../dev/preview/serveBuiltPreview';
 import {createViteConfig} from '../../dev/preview/viteConfig';
 import {createTestDatabase} from '../../dev/testing/createTestDatabase';
 import {TODAY} from './fixtures';
@@ -10,19 +10,15 @@ export default async function startTestServers() {
   const database = process.env.DATABASE_URL
     ? await createTestDatabase()
     : undefined;
-  const api = await startDevApi({
+  const servers = await serveBuiltPreview({
+    mode: 'development',
     databaseUrl: database?.url,
     today: TODAY,
   });
-  const previewServer = await preview({
-    ...createViteConfig({mode: 'development', apiUrl: api.url}),
-    preview: {port: 0},
-  });
-  process.env.API_URL = api.url;
-  process.env.PREVIEW_URL = previewServer.resolvedUrls?.local[0];
+  process.env.API_URL = servers.apiUrl;
+  process.env.PREVIEW_URL = servers.previewUrl;
   return async () => {
-    await previewServer.close();
-    await api.close();
+    await servers.close();
     await database?.drop();
   };
 }
