@@ -51,7 +51,19 @@ const dataLayerImports = {
   message: 'Components are presentational: pass data and actions as props.',
 };
 
-const appBoundaries = [serverImports, devImports, coreInternalImports];
+const globalTranslatorImport = {
+  group: ['i18next'],
+  importNames: ['t'],
+  message:
+    'The global i18next instance has no strings: import t from @i18n/i18n.',
+};
+
+const appBoundaries = [
+  serverImports,
+  devImports,
+  coreInternalImports,
+  globalTranslatorImport,
+];
 
 function restrictImports(files, patterns) {
   return {
@@ -64,10 +76,23 @@ function restrictImports(files, patterns) {
 module.exports = {
   root: true,
   extends: '@react-native',
+  plugins: ['import'],
   ignorePatterns: ['android/', 'ios/', 'output/', 'coverage/', '!.*.js'],
   rules: {
     // `void promise` marks a promise that is deliberately not awaited.
     'no-void': ['error', {allowAsStatement: true}],
+    'no-duplicate-imports': 'error',
+    'import/order': [
+      'error',
+      {
+        groups: [
+          ['builtin', 'external', 'internal', 'unknown'],
+          'parent',
+          ['sibling', 'index'],
+        ],
+        alphabetize: {order: 'asc', caseInsensitive: true},
+      },
+    ],
   },
   overrides: [
     {

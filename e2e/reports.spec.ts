@@ -1,13 +1,13 @@
 import type {Page} from '@playwright/test';
 import {extractText} from 'unpdf';
 import version1Backup from '../core/src/backup/fixtures/version1.json';
-import {buildLongTextLogbook} from '../dev/testing/buildLongTextLogbook';
 import {
   buildAirframe,
   buildFlight,
   buildPeriodRule,
   buildProfile,
 } from '../dev/testing/builders';
+import {buildLongTextLogbook} from '../dev/testing/buildLongTextLogbook';
 import {
   chooseFile,
   clickButtons,

@@ -1,5 +1,5 @@
-import {createTaskQueue} from '../../src/store/taskQueue';
 import type {Repositories} from '../../server/src/repositories/types';
+import {createTaskQueue} from '../../src/store/taskQueue';
 import {createAccountRepository} from './memory/accountRepository';
 import {createAttemptRepository} from './memory/attemptRepository';
 import {createRecordRepository} from './memory/recordRepository';

@@ -1,6 +1,6 @@
+import type {KeyValueStorage} from '@services/types';
 import type {DeviceState, DeviceStore} from '../services/deviceState';
 import type {LogbookSeed} from '../testing/createTestLogbook';
-import type {KeyValueStorage} from '@services/types';
 
 /** What a simulated phone exposes to the frame's controls and to browser tests. */
 export interface DeviceControls {

@@ -12,13 +12,11 @@ test('export all and restore', async ({openDevice}) => {
     ...seed.flights
       .slice(0, 2)
       .map(flight => ({...flight, editIds: ['other'], mission: 'Combat'})),
-    ...seed.flights
-      .slice(2, 3)
-      .map(flight => ({
-        ...flight,
-        editIds: [...flight.editIds, 'later'],
-        deleted: true,
-      })),
+    ...seed.flights.slice(2, 3).map(flight => ({
+      ...flight,
+      editIds: [...flight.editIds, 'later'],
+      deleted: true,
+    })),
     ...seed.flights.slice(3),
   ];
   const backupText = formatBackup({

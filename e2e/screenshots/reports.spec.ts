@@ -1,11 +1,11 @@
 import type {Page} from '@playwright/test';
 import {buildSampleLogbook} from '../../dev/sample/buildSampleLogbook';
-import {buildLongTextLogbook} from '../../dev/testing/buildLongTextLogbook';
 import {
   buildFlight,
   buildOpeningTotal,
   buildProfile,
 } from '../../dev/testing/builders';
+import {buildLongTextLogbook} from '../../dev/testing/buildLongTextLogbook';
 import {getButton, getVisibleText, openTab} from '../support/deviceActions';
 import {test, TODAY} from '../support/fixtures';
 import {captureScreen} from './captureScreen';

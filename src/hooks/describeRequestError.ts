@@ -1,6 +1,6 @@
-import {describeSaveError} from './describeSaveError';
 import {ApiError} from '@api/ApiError';
 import {t} from '@i18n/i18n';
+import {describeSaveError} from './describeSaveError';
 
 /** Describes the failure of a request, or of storing its response. */
 export function describeRequestError(error: unknown): string {

@@ -1,6 +1,6 @@
-import {describeSaveError} from './describeSaveError';
 import {useShowToast} from '@components/organisms/Toast';
 import {useRef, useState} from 'react';
+import {describeSaveError} from './describeSaveError';
 
 export interface AsyncAction<Args extends unknown[] = []> {
   /** Resolves to true when the action succeeded. Never rejects. */

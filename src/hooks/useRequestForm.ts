@@ -1,9 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useAsyncAction} from './useAsyncAction';
 import {useForm, type DefaultValues} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import type {z} from 'zod';
 import {describeRequestError} from './describeRequestError';
+import {useAsyncAction} from './useAsyncAction';
 
 interface RequestFormOptions<Values, Args extends unknown[]> {
   schema: z.ZodType<Values, Values>;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {flightArbitrary} from '../../../dev/testing/recordArbitraries';
 import {buildFlight} from '../../../dev/testing/builders';
+import {flightArbitrary} from '../../../dev/testing/recordArbitraries';
 import {CONDITIONS, getTotalTenths, sumDurations} from '../records';
 import {computeDutyConditionTable} from './dutyConditions';
 

@@ -1,3 +1,4 @@
+import {groupByKey} from '../collections';
 import {
   separateInstrumentTime,
   getInstrumentTenths,
@@ -8,7 +9,6 @@ import {
   getDutyPositionKey,
   sumDurations,
 } from '../records';
-import {groupByKey} from '../collections';
 
 /** Hours as Army forms record them: each tenth is under exactly one condition. */
 export interface DutyConditionRow {

@@ -1,5 +1,5 @@
-import {createMemoryRepositories} from '../../api/createMemoryRepositories';
 import {openPostgresRepositories} from '../../../server/src/repositories/postgres/openPostgresRepositories';
+import {createMemoryRepositories} from '../../api/createMemoryRepositories';
 import {createTestDatabase, type TestDatabase} from '../createTestDatabase';
 import {createTestApi, type TestApi} from './createTestApi';
 

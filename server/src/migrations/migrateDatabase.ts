@@ -1,6 +1,6 @@
 import {Kysely, Migrator, PostgresDialect, sql} from 'kysely';
-import {MIGRATIONS} from '.';
 import {createPool} from '../repositories/postgres/database';
+import {MIGRATIONS} from '.';
 import {ensureApplicationRole} from './applicationRole';
 
 async function assertDatabaseOwner(database: Kysely<unknown>): Promise<void> {

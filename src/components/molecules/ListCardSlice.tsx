@@ -1,10 +1,10 @@
-import type {SlicePosition} from './slicePosition';
 import {Divider} from '@components/atoms/Divider';
 import {LayerContext} from '@theme/layer';
 import {createThemedStyles} from '@theme/theme';
 import {radius, spacing} from '@theme/tokens';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import type {SlicePosition} from './slicePosition';
 
 interface ListCardSliceProps extends SlicePosition {
   /** false lets a swipe action reach the card's edge. */

@@ -1,4 +1,3 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatCsv,
   getLastCurrentDate,
@@ -11,6 +10,7 @@ import type {BoardView} from '@hooks/unit/useBoardView';
 import {t} from '@i18n/i18n';
 import {formatAmount} from '@screens/shared/ruleMappers';
 import {mapItemStatus} from '@screens/shared/statusMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatHiddenLapses,
   formatItemRequirement,

@@ -1,9 +1,9 @@
-import {formatTimestampDate} from '@screens/shared/dateMappers';
-import {joinTextParts} from '@screens/shared/textMappers';
 import {formatDate} from '@bladetime/core';
 import type {BoardView} from '@hooks/unit/useBoardView';
 import {t} from '@i18n/i18n';
+import {formatTimestampDate} from '@screens/shared/dateMappers';
 import {formatItemName, mapItemStatus} from '@screens/shared/statusMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatHiddenLapses,
   formatItemRequirement,

@@ -1,4 +1,3 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   buildFlightCsvRows,
   formatCsv,
@@ -14,6 +13,7 @@ import {
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import {formatDateRange} from '@screens/shared/dateRangeMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {renderPdfHtml} from '../pdf/renderPdfHtml';
 import type {LabeledValue, Table} from '../table';
 import {buildFlightLogTable} from './flightLogTable';

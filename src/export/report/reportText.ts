@@ -1,4 +1,3 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatDate,
   getAirframeName,
@@ -15,6 +14,7 @@ import {
 import {t} from '@i18n/i18n';
 import {formatDateRange} from '@screens/shared/dateRangeMappers';
 import {formatAmount} from '@screens/shared/ruleMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 
 /** The symbols of Army flight records, which are not translated. */
 export const CONDITION_SYMBOLS: Record<Condition, string> = {

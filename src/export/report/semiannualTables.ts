@@ -1,4 +1,3 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   CONDITIONS,
   formatDate,
@@ -9,6 +8,7 @@ import {
 import {t} from '@i18n/i18n';
 import {formatAmount, formatRequirement} from '@screens/shared/ruleMappers';
 import {mapItemStatus} from '@screens/shared/statusMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import type {Table, TableColumn} from '../table';
 import type {TableContext} from './reportContext';
 import {

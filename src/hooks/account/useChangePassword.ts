@@ -1,10 +1,10 @@
 import {buildChangePasswordRequest} from '@api/accountRequests';
 import {changePasswordRequestSchema} from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
+import {useRequestForm} from '@hooks/useRequestForm';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {useRequestForm} from '@hooks/useRequestForm';
 
 export function useChangePassword() {
   const {session} = useRuntime();

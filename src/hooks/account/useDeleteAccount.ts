@@ -1,11 +1,11 @@
 import {passwordConfirmationSchema} from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
+import {useRequestForm} from '@hooks/useRequestForm';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {useRouteParams, useStackNavigation} from '@navigation/navigationHooks';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import {useRequestForm} from '@hooks/useRequestForm';
 
 export function useDeleteAccount() {
   const {session} = useRuntime();

@@ -1,8 +1,8 @@
 import {buildRecoveryCodeRequest} from '@api/accountRequests';
 import {passwordConfirmationSchema} from '@bladetime/core';
+import {useRequestForm} from '@hooks/useRequestForm';
 import {useRuntime} from '@hooks/useRuntime';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {useRequestForm} from '@hooks/useRequestForm';
 
 export function useNewRecoveryCode() {
   const {session} = useRuntime();

@@ -12,15 +12,15 @@ import {
   registerRequestSchema,
 } from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
+import {describeRequestError} from '@hooks/describeRequestError';
 import {useLogbook} from '@hooks/useLogbook';
+import {useRequestForm} from '@hooks/useRequestForm';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {AccountMismatchError} from '@sync/AccountSession';
 import {useState} from 'react';
 import {z} from 'zod';
-import {describeRequestError} from '@hooks/describeRequestError';
-import {useRequestForm} from '@hooks/useRequestForm';
 
 export type SignInMode = 'login' | 'register' | 'recover';
 

@@ -1,5 +1,3 @@
-import {describeSaveError} from '@hooks/describeSaveError';
-import {describeRestoreResult} from './describeRestoreResult';
 import {
   BackupError,
   MAX_BACKUP_BYTES,
@@ -8,12 +6,14 @@ import {
   type RestorePlan,
 } from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
+import {describeSaveError} from '@hooks/describeSaveError';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import type {FilePicker} from '@services/types';
 import {previewRestore, restoreBackup} from '@store/backupActions';
 import {useState} from 'react';
+import {describeRestoreResult} from './describeRestoreResult';
 
 function throwUnreadable(error: unknown): never {
   throw new BackupError('unreadable', `The file could not be read: ${error}`);

@@ -1,6 +1,6 @@
-import {useRecordModal} from '@hooks/useRecordModal';
 import type {ImportJob} from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
+import {useRecordModal} from '@hooks/useRecordModal';
 import {t} from '@i18n/i18n';
 import {undoImport} from '@store/importUndoActions';
 import {useAsyncAction} from '../useAsyncAction';

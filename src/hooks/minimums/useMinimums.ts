@@ -1,13 +1,13 @@
 import {createDefaultRule, type RuleDraft} from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
-import {useRecordModal} from '@hooks/useRecordModal';
+import {useAirframeOptions} from '@hooks/useAirframeOptions';
 import {useLogbook} from '@hooks/useLogbook';
+import {useRecordModal} from '@hooks/useRecordModal';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {deleteRule, saveRule} from '@store/ruleActions';
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
-import {useAirframeOptions} from '@hooks/useAirframeOptions';
 
 export function useMinimums(initialAirframeId: string | undefined) {
   const {logbook} = useRuntime();

@@ -1,6 +1,6 @@
-import {useSheetForm, type SheetFormOptions} from '@hooks/useSheetForm';
 import type {MeasurementUnit, RuleDraft} from '@bladetime/core';
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useSheetForm, type SheetFormOptions} from '@hooks/useSheetForm';
 import {useToday} from '@hooks/useToday';
 import {useForm, type Control} from 'react-hook-form';
 import {z} from 'zod';

@@ -1,13 +1,13 @@
-import {useShowToast} from '@components/organisms/Toast';
-import {t} from '@i18n/i18n';
-import {useSheetForm} from '@hooks/useSheetForm';
 import {
   deadlineSchema,
   itemNameSchema,
   type DeadlineDraft,
 } from '@bladetime/core';
+import {useShowToast} from '@components/organisms/Toast';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useRuntime} from '@hooks/useRuntime';
+import {useSheetForm} from '@hooks/useSheetForm';
+import {t} from '@i18n/i18n';
 import {deleteDeadline, saveDeadline} from '@store/deadlineActions';
 import {useForm, type Control} from 'react-hook-form';
 import {z} from 'zod';

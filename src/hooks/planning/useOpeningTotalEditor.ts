@@ -1,15 +1,15 @@
-import {useShowToast} from '@components/organisms/Toast';
-import {t} from '@i18n/i18n';
-import {useSheetForm} from '@hooks/useSheetForm';
 import {
   createOpeningTotalEntrySchema,
   toOpeningTotalEntry,
   type OpeningTotalDraft,
   type OpeningTotalEntry,
 } from '@bladetime/core';
+import {useShowToast} from '@components/organisms/Toast';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useRuntime} from '@hooks/useRuntime';
+import {useSheetForm} from '@hooks/useSheetForm';
 import {useToday} from '@hooks/useToday';
+import {t} from '@i18n/i18n';
 import {deleteOpeningTotal, saveOpeningTotal} from '@store/openingTotalActions';
 import {useForm, type Control} from 'react-hook-form';
 

@@ -1,4 +1,3 @@
-import {useAirframeOptions} from '@hooks/useAirframeOptions';
 import {
   computeCareerDuration,
   createDefaultOpeningTotal,
@@ -7,6 +6,7 @@ import {
   type OpeningTotalDraft,
 } from '@bladetime/core';
 import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
+import {useAirframeOptions} from '@hooks/useAirframeOptions';
 import {useLogbook} from '@hooks/useLogbook';
 import {useMemo} from 'react';
 

@@ -3,8 +3,8 @@ import {useShowToast} from '@components/organisms/Toast';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {useStackNavigation} from '@navigation/navigationHooks';
-import {useEffect} from 'react';
 import {MERGED_PAYLOAD} from '@reminders/reminderNotifications';
+import {useEffect} from 'react';
 
 /** Opens the item of a tapped notification, or the Forecast when it has several or a deleted one. */
 export function useReminderPresses(): void {

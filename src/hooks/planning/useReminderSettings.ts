@@ -1,13 +1,13 @@
-import {describeSaveError} from '@hooks/describeSaveError';
 import {StorageError} from '@db/StorageError';
+import {describeSaveError} from '@hooks/describeSaveError';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useLogbook} from '@hooks/useLogbook';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
+import type {ReminderError} from '@reminders/reminderStore';
 import {updatePreferences} from '@store/preferenceActions';
 import {useState} from 'react';
 import {useStore} from 'zustand';
-import type {ReminderError} from '@reminders/reminderStore';
 
 export type ReminderSettings = ReturnType<typeof useReminderSettings>;
 

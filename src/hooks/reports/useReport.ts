@@ -1,4 +1,3 @@
-import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
 import {
   computeSemiannualReport,
   computeSummaryReport,
@@ -8,6 +7,7 @@ import {
   type Flight,
   type Report,
 } from '@bladetime/core';
+import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
 import {useLogbook} from '@hooks/useLogbook';
 import {useRuntime} from '@hooks/useRuntime';
 import {useIsFocused} from '@react-navigation/native';

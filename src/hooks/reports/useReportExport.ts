@@ -1,12 +1,12 @@
-import {useDocumentExport} from '@hooks/useDocumentExport';
 import type {Report} from '@bladetime/core';
+import {formatReportCsv, renderReportHtml} from '@export/report/reportFiles';
+import {formatReportScope} from '@export/report/reportText';
+import {useDocumentExport} from '@hooks/useDocumentExport';
 import {useLogbook} from '@hooks/useLogbook';
 import {useProfile} from '@hooks/useProfile';
 import {useToday} from '@hooks/useToday';
 import {t} from '@i18n/i18n';
 import {useState} from 'react';
-import {formatReportCsv, renderReportHtml} from '@export/report/reportFiles';
-import {formatReportScope} from '@export/report/reportText';
 
 export function useReportExport(report: Report) {
   const profile = useProfile();

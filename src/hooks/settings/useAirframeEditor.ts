@@ -1,5 +1,6 @@
 import {deriveAirframeId, type Airframe} from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
+import {useAirframeNameForm} from '@hooks/useAirframeNameForm';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useRuntime} from '@hooks/useRuntime';
 import {useSheetDiscardGuard} from '@hooks/useSheetDiscardGuard';
@@ -7,7 +8,6 @@ import {t} from '@i18n/i18n';
 import {deleteAirframe, renameAirframe} from '@store/airframeActions';
 import type {LiveRecords} from '@store/logbookState';
 import {useState} from 'react';
-import {useAirframeNameForm} from '@hooks/useAirframeNameForm';
 
 /** A deleted airframe is in use while it has flights or an opening total. */
 function isAirframeInUse(

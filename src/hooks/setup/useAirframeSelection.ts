@@ -1,9 +1,9 @@
-import {toggleValue} from '@hooks/toggleValue';
 import {
   deriveAirframeId,
   MAX_AIRFRAME_NAME_LENGTH,
   type Airframe,
 } from '@bladetime/core';
+import {toggleValue} from '@hooks/toggleValue';
 import {useAirframeNameForm} from '@hooks/useAirframeNameForm';
 import {t} from '@i18n/i18n';
 import {useState} from 'react';

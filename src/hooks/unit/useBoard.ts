@@ -1,7 +1,7 @@
-import type {LoadStatus} from './loadStatus';
 import {useRuntime} from '@hooks/useRuntime';
 import {useStore} from 'zustand';
 import {describeUnitError} from './describeUnitError';
+import type {LoadStatus} from './loadStatus';
 import {useRefreshAfterSync} from './useRefreshAfterSync';
 
 /** Returns the latest board of the commanded unit, and refreshes it after each sync. */

@@ -1,4 +1,3 @@
-import {toggleValue} from '@hooks/toggleValue';
 import {
   evaluateBoard,
   type BoardEvaluation,
@@ -7,6 +6,7 @@ import {
   type StatusColor,
 } from '@bladetime/core';
 import type {FetchedBoard} from '@db/documents/unit';
+import {toggleValue} from '@hooks/toggleValue';
 import {useToday} from '@hooks/useToday';
 import {useMemo, useState} from 'react';
 

@@ -1,5 +1,5 @@
-import {useProfile} from '@hooks/useProfile';
 import {useLogbook} from '@hooks/useLogbook';
+import {useProfile} from '@hooks/useProfile';
 import {selectCommandedUnitId} from '@sync/unit/membershipDocuments';
 
 /** Returns true for a unit's commander, and for a user who chose that role in their profile. */

@@ -1,5 +1,5 @@
-import type {LoadStatus} from './loadStatus';
 import {useSyncSummary} from '@hooks/sync/useSyncSummary';
+import type {LoadStatus} from './loadStatus';
 
 /** Returns null once the first sync after a sign-in has reported the membership. */
 export function useMembershipLoadStatus(): LoadStatus | null {

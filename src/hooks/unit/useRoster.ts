@@ -1,10 +1,10 @@
-import type {LoadStatus} from './loadStatus';
 import {hasErrorCode} from '@api/ApiError';
 import {buildRosterRequest} from '@api/unitRequests';
 import {compareStrings, type RosterMember} from '@bladetime/core';
 import {useRuntime} from '@hooks/useRuntime';
 import {useState} from 'react';
 import {describeUnitError} from './describeUnitError';
+import type {LoadStatus} from './loadStatus';
 import {useRefreshAfterSync} from './useRefreshAfterSync';
 
 function compareRosterMembers(left: RosterMember, right: RosterMember): number {

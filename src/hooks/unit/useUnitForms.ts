@@ -4,8 +4,8 @@ import {
   joinUnitRequestSchema,
 } from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
-import {useRequestForm} from '@hooks/useRequestForm';
 import {useProfile} from '@hooks/useProfile';
+import {useRequestForm} from '@hooks/useRequestForm';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import {useStackNavigation} from '@navigation/navigationHooks';

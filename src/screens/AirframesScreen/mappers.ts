@@ -1,6 +1,6 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import type {AirframeSummary} from '@hooks/settings/useAirframeSummaries';
 import {t} from '@i18n/i18n';
+import {joinTextParts} from '@screens/shared/textMappers';
 
 /** Returns "212 flights · 5 minimums". */
 export function formatRecordCounts({

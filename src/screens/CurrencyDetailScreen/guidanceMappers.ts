@@ -1,7 +1,7 @@
-import {formatCompactDate} from '@screens/shared/dateMappers';
 import {getShortfall, type NextStep} from '@bladetime/core';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
 import {t} from '@i18n/i18n';
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {describeRule} from '@screens/shared/ruleEditor/mappers';
 import {formatQualifyingAmount} from '@screens/shared/ruleMappers';
 

@@ -1,5 +1,3 @@
-import {formatCompactDate} from '@screens/shared/dateMappers';
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   addCalendarDays,
   countDaysBetween,
@@ -16,12 +14,14 @@ import {
 import type {Stat} from '@components/molecules/StatRow';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
 import {t} from '@i18n/i18n';
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {
   formatAmount,
   formatProgress,
   formatShortfall,
 } from '@screens/shared/ruleMappers';
 import {formatLapse, mapItemStatus} from '@screens/shared/statusMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 
 const MAX_SINGLE_LINE_TITLE_LENGTH = 17;
 

@@ -1,5 +1,3 @@
-import {formatCompactDate} from '@screens/shared/dateMappers';
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   countDaysBetween,
   formatDate,
@@ -10,7 +8,9 @@ import {
   type ReadinessItem,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {formatItemName, formatLapse} from '@screens/shared/statusMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 
 const MAX_NAMED_ITEM_COUNT = 2;
 const MAX_RELATIVE_DAYS = 90;

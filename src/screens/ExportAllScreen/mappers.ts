@@ -1,5 +1,3 @@
-import {formatTimestampDate} from '@screens/shared/dateMappers';
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatDisplayName,
   type AirframeNames,
@@ -7,7 +5,9 @@ import {
   type RecordChange,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
+import {formatTimestampDate} from '@screens/shared/dateMappers';
 import {formatRecordName} from '@screens/shared/sync/recordNames';
+import {joinTextParts} from '@screens/shared/textMappers';
 
 const MAX_LISTED_CONFLICT_COUNT = 8;
 

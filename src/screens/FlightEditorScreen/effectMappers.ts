@@ -1,4 +1,3 @@
-import {formatCompactDate} from '@screens/shared/dateMappers';
 import {
   getAirframeName,
   getShortfall,
@@ -8,6 +7,7 @@ import {
   type FlightEffect,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {formatProgress, formatShortfall} from '@screens/shared/ruleMappers';
 import type {Tone} from '@theme/colors';
 

@@ -1,4 +1,3 @@
-import {useOpenImport} from '@hooks/import/useOpenImport';
 import {IconButton} from '@components/atoms/IconButton';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
@@ -8,6 +7,7 @@ import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {useFlightList} from '@hooks/flights/useFlightList';
+import {useOpenImport} from '@hooks/import/useOpenImport';
 import {useRouteParams, useStackNavigation} from '@navigation/navigationHooks';
 import {useTranslation} from 'react-i18next';
 import {FlightFilters} from './partials/FlightFilters';

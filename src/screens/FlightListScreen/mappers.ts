@@ -1,4 +1,3 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatDate,
   formatHours,
@@ -13,6 +12,7 @@ import {
   getHeadlineTenths,
   listDurationLabels,
 } from '@screens/shared/durationMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 
 /** A month's header, or one of its flights. */
 export type FlightListItem = FlightMonth | Flight;

@@ -1,5 +1,3 @@
-import {formatCompactDate} from '@screens/shared/dateMappers';
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   addCalendarMonths,
   countDaysBetween,
@@ -12,7 +10,9 @@ import {
   type ForecastEntry,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {formatItemName} from '@screens/shared/statusMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import type {Tone} from '@theme/colors';
 
 const MAX_MONTH_LABEL_COUNT = 6;

@@ -1,3 +1,4 @@
+import {RESCHEDULE_DELAY_MS} from '@reminders/reminderScheduler';
 import {act, screen} from '@testing-library/react-native';
 import {buildDeadline, buildProfile} from '../../../dev/testing/builders';
 import {createTestDevice} from '../../../dev/testing/createTestDevice';
@@ -14,7 +15,6 @@ import {
   pressControl,
 } from '../../../dev/testing/screenActions';
 import storageValues from '../../db/fixtures/version1Storage.json';
-import {RESCHEDULE_DELAY_MS} from '@reminders/reminderScheduler';
 
 const BLOCKED_MESSAGE = /no reminder can reach you/;
 const SEED = {

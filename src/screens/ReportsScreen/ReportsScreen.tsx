@@ -1,4 +1,3 @@
-import {useOpenImport} from '@hooks/import/useOpenImport';
 import {Text} from '@components/atoms/Text';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
@@ -6,6 +5,7 @@ import {ScrollScreen} from '@components/templates/ScrollScreen';
 import {faChartPie} from '@fortawesome/free-solid-svg-icons/faChartPie';
 import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
+import {useOpenImport} from '@hooks/import/useOpenImport';
 import {useReport} from '@hooks/reports/useReport';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {useStackNavigation} from '@navigation/navigationHooks';

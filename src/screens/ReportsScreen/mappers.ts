@@ -1,4 +1,3 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   BASE_CONDITIONS,
   formatDate,
@@ -15,9 +14,10 @@ import {
 } from '@bladetime/core';
 import type {ChartSegment} from '@components/organisms/chartSegment';
 import type {Bar} from '@components/organisms/StackedBarChart';
-import {t} from '@i18n/i18n';
-import type {ColorName, Tone} from '@theme/colors';
 import {formatInterval} from '@export/report/reportText';
+import {t} from '@i18n/i18n';
+import {joinTextParts} from '@screens/shared/textMappers';
+import type {ColorName, Tone} from '@theme/colors';
 
 /** A longer chart names the year under each month. */
 const MAX_MONTH_COUNT_WITHOUT_YEAR = 6;

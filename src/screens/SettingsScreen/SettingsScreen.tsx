@@ -1,4 +1,3 @@
-import {useOpenImport} from '@hooks/import/useOpenImport';
 import {ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
@@ -11,6 +10,7 @@ import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
 import {faListCheck} from '@fortawesome/free-solid-svg-icons/faListCheck';
 import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
+import {useOpenImport} from '@hooks/import/useOpenImport';
 import {useLogbook} from '@hooks/useLogbook';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {useStackNavigation} from '@navigation/navigationHooks';

@@ -1,5 +1,5 @@
-import {useAirframeOptions} from '@hooks/useAirframeOptions';
 import {DropdownChip} from '@components/organisms/DropdownChip';
+import {useAirframeOptions} from '@hooks/useAirframeOptions';
 import {useLogbook} from '@hooks/useLogbook';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,3 @@
-import {t} from '@i18n/i18n';
 import {
   countDaysBetween,
   formatDate,
@@ -6,6 +5,7 @@ import {
   toCalendarDate,
   type CalendarDate,
 } from '@bladetime/core';
+import {t} from '@i18n/i18n';
 import {format} from 'date-fns/format';
 
 const MAX_DAYS_WITHOUT_YEAR = 184;

@@ -1,5 +1,3 @@
-import {formatCompactDate} from './dateMappers';
-import {joinTextParts} from './textMappers';
 import {
   addCalendarMonths,
   computePeriodPace,
@@ -17,12 +15,14 @@ import {
   type StatusColor,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
+import {formatCompactDate} from './dateMappers';
 import {
   formatAmount,
   formatAmountValue,
   formatProgress,
   formatShortfall,
 } from './ruleMappers';
+import {joinTextParts} from './textMappers';
 
 /** A readiness item, or a snapshot item, which has no `missedAmount`. */
 export type DisplayItem = SnapshotItem & {missedAmount?: number};

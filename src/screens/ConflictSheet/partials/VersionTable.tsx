@@ -1,8 +1,8 @@
-import {formatTimestamp} from '@screens/shared/dateMappers';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {DividedList} from '@components/molecules/ListCard';
 import {useToday} from '@hooks/useToday';
+import {formatTimestamp} from '@screens/shared/dateMappers';
 import {
   getConflictVersion,
   getNewerSide,

@@ -1,10 +1,10 @@
-import {formatCompactDate} from '@screens/shared/dateMappers';
 import {Column} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {Callout} from '@components/molecules/Callout';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {faLightbulb} from '@fortawesome/free-solid-svg-icons/faLightbulb';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';

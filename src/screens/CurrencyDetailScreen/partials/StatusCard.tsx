@@ -1,10 +1,10 @@
-import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {Divider} from '@components/atoms/Divider';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Column, Row} from '@components/atoms/Stack';
 import {StatusBadge} from '@components/atoms/StatusBadge';
 import {Text} from '@components/atoms/Text';
 import {StatRow} from '@components/molecules/StatRow';
+import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
 import {formatRequirement} from '@screens/shared/ruleMappers';

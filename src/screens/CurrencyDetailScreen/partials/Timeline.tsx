@@ -1,7 +1,7 @@
-import {formatCompactDate} from '@screens/shared/dateMappers';
 import type {CalendarDate} from '@bladetime/core';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {createThemedStyles, useColors} from '@theme/theme';
 import {radius, size, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,3 @@
-import {useOpenItem} from '@hooks/useOpenItem';
 import type {AirframeGroup, CalendarDate} from '@bladetime/core';
 import {Card} from '@components/atoms/Card';
 import {IconTile} from '@components/atoms/IconTile';
@@ -7,6 +6,7 @@ import {Text} from '@components/atoms/Text';
 import {DividedList} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {faListCheck} from '@fortawesome/free-solid-svg-icons/faListCheck';
+import {useOpenItem} from '@hooks/useOpenItem';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
 import {spacing} from '@theme/tokens';

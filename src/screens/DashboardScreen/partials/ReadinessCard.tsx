@@ -1,4 +1,3 @@
-import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import type {CalendarDate, HourTotals, ReadinessItem} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
 import {Chip} from '@components/atoms/Chip';
@@ -6,6 +5,7 @@ import {Divider} from '@components/atoms/Divider';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {StatRow} from '@components/molecules/StatRow';
+import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {faCalendarDays} from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';

@@ -1,4 +1,3 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import {evaluateBoard} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
 import {Row} from '@components/atoms/Stack';
@@ -9,6 +8,7 @@ import {useBoard} from '@hooks/unit/useBoard';
 import {useLogbook} from '@hooks/useLogbook';
 import {useToday} from '@hooks/useToday';
 import {useStackNavigation} from '@navigation/navigationHooks';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {UnitHeadline} from '@screens/shared/unit/UnitHeadline';
 import {
   formatSharingCount,

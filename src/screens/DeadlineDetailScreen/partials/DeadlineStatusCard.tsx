@@ -1,8 +1,8 @@
-import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {countDaysBetween, formatDate} from '@bladetime/core';
 import {Column, Row} from '@components/atoms/Stack';
 import {StatusBadge} from '@components/atoms/StatusBadge';
 import {Text} from '@components/atoms/Text';
+import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import type {DeadlineEntry} from '@hooks/planning/useDeadlineEntries';
 import {useToday} from '@hooks/useToday';

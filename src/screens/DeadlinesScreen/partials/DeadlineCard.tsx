@@ -1,4 +1,3 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import type {Deadline} from '@bladetime/core';
 import {Chip} from '@components/atoms/Chip';
 import {Row} from '@components/atoms/Stack';
@@ -10,6 +9,7 @@ import {useOpenItem} from '@hooks/useOpenItem';
 import {useToday} from '@hooks/useToday';
 import {formatRepeatInterval} from '@screens/shared/deadlines/mappers';
 import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';

@@ -1,4 +1,3 @@
-import {formatChangeCount} from '@hooks/backup/describeRestoreResult';
 import type {Backup, RestorePlan} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
 import {Callout} from '@components/molecules/Callout';
@@ -12,6 +11,7 @@ import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
+import {formatChangeCount} from '@hooks/backup/describeRestoreResult';
 import {useLogbook} from '@hooks/useLogbook';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

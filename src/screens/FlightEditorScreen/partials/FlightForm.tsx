@@ -1,7 +1,7 @@
 import type {Draft, Flight} from '@bladetime/core';
+import type {ButtonProps} from '@components/atoms/Button';
 import {Chip} from '@components/atoms/Chip';
 import {ButtonRow} from '@components/molecules/ButtonRow';
-import type {ButtonProps} from '@components/atoms/Button';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {DiscardDialog} from '@components/organisms/DiscardDialog';
 import {ScrollScreen} from '@components/templates/ScrollScreen';

@@ -1,7 +1,7 @@
-import {ScreenList} from '@components/templates/ScreenList';
 import {formatDate, type Flight, type FlightMonth} from '@bladetime/core';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
 import {SectionHeader} from '@components/molecules/SectionHeader';
+import {ScreenList} from '@components/templates/ScreenList';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import type {FlightListParams} from '@navigation/types';
 import {DeleteFlightDialog} from '@screens/shared/DeleteFlightDialog';

@@ -1,4 +1,3 @@
-import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {
   addCalendarDays,
   addCalendarMonths,
@@ -8,6 +7,7 @@ import {
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {RadioChips} from '@components/molecules/RadioChips';
+import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {DateChip} from '@screens/shared/DateChip';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,3 @@
-import {formatCompactDate} from '@screens/shared/dateMappers';
 import {
   formatDate,
   groupByKey,
@@ -11,6 +10,7 @@ import {IconTile} from '@components/atoms/IconTile';
 import {ListRow} from '@components/molecules/ListRow';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';

@@ -1,5 +1,3 @@
-import {formatCompactDate} from '@screens/shared/dateMappers';
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   groupByKey,
   type CalendarDate,
@@ -11,11 +9,13 @@ import {EmptyState} from '@components/molecules/EmptyState';
 import {ListCard} from '@components/molecules/ListCard';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {
   formatQualifyingAmount,
   formatRequirement,
 } from '@screens/shared/ruleMappers';
 import {mapItemStatus} from '@screens/shared/statusMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ForecastRow} from './ForecastRow';

@@ -1,6 +1,6 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import type {ImportedFlight} from '@bladetime/core';
 import {listDurationLabels} from '@screens/shared/durationMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 
 export function describeFlight({
   mission,

@@ -1,7 +1,7 @@
-import {formatTimestampDate} from '@screens/shared/dateMappers';
 import type {ImportJob} from '@bladetime/core';
 import type {UndoTarget} from '@hooks/import/useImportHistory';
 import {t} from '@i18n/i18n';
+import {formatTimestampDate} from '@screens/shared/dateMappers';
 
 /** Returns "7 imported, 2 duplicates, 1 error". */
 export function formatRowCounts(job: ImportJob): string {

@@ -1,7 +1,3 @@
-import {
-  getSlicePosition,
-  type SlicePosition,
-} from '@components/molecules/slicePosition';
 import type {
   DayConflict,
   DuplicateReason,
@@ -9,6 +5,10 @@ import type {
   ImportPreview,
   RejectedRow,
 } from '@bladetime/core';
+import {
+  getSlicePosition,
+  type SlicePosition,
+} from '@components/molecules/slicePosition';
 import type {PlannedImport} from '@hooks/import/useImportReview';
 
 /** A collapsed section keeps the totals under it near the top of the list. */

@@ -1,9 +1,9 @@
-import {ControlledTextField} from '@screens/shared/ControlledTextField';
-import {useAirframeNameForm} from '@hooks/useAirframeNameForm';
 import {MAX_AIRFRAME_NAME_LENGTH} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
 import type {IconDefinition} from '@components/atoms/Icon';
 import {OptionSheet} from '@components/organisms/OptionSheet';
+import {useAirframeNameForm} from '@hooks/useAirframeNameForm';
+import {ControlledTextField} from '@screens/shared/ControlledTextField';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';

@@ -1,9 +1,9 @@
-import {getHeadlineTenths} from '@screens/shared/durationMappers';
-import {joinTextParts} from '@screens/shared/textMappers';
 import {formatDate, type ImportCandidate} from '@bladetime/core';
 import {Hours} from '@components/atoms/Hours';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
+import {getHeadlineTenths} from '@screens/shared/durationMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';

@@ -1,5 +1,3 @@
-import {getHeadlineTenths} from '@screens/shared/durationMappers';
-import {joinTextParts} from '@screens/shared/textMappers';
 import {
   formatDate,
   getAirframeName,
@@ -16,6 +14,8 @@ import {Text} from '@components/atoms/Text';
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import type {ImportReview} from '@hooks/import/useImportReview';
 import {useLogbook} from '@hooks/useLogbook';
+import {getHeadlineTenths} from '@screens/shared/durationMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {createThemedStyles} from '@theme/theme';
 import {radius, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';

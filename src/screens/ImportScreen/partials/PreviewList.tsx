@@ -1,8 +1,8 @@
-import {ScreenList} from '@components/templates/ScreenList';
 import {Card} from '@components/atoms/Card';
 import {Column} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {Callout} from '@components/molecules/Callout';
+import {ScreenList} from '@components/templates/ScreenList';
 import {faScaleUnbalanced} from '@fortawesome/free-solid-svg-icons/faScaleUnbalanced';
 import type {ImportReview, PlannedImport} from '@hooks/import/useImportReview';
 import {spacing} from '@theme/tokens';

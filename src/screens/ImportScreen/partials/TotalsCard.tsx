@@ -1,4 +1,3 @@
-import {HoursHeadline} from '@components/molecules/HoursHeadline';
 import {
   getTotalTenths,
   TIME_CATEGORIES,
@@ -8,6 +7,7 @@ import {Divider} from '@components/atoms/Divider';
 import {Hours} from '@components/atoms/Hours';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
+import {HoursHeadline} from '@components/molecules/HoursHeadline';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {formatDateRange} from '@screens/shared/dateRangeMappers';

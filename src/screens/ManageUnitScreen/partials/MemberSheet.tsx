@@ -1,8 +1,8 @@
-import {formatTimestampDate} from '@screens/shared/dateMappers';
 import type {RosterMember} from '@bladetime/core';
 import {DividedList} from '@components/molecules/ListCard';
 import {Sheet} from '@components/organisms/Sheet';
 import type {UnitChange} from '@hooks/unit/useUnitChange';
+import {formatTimestampDate} from '@screens/shared/dateMappers';
 import {UnitChangeRow} from '@screens/shared/unit/UnitChangeRow';
 import {formatMemberName} from '@screens/shared/unit/unitMappers';
 import {useTranslation} from 'react-i18next';

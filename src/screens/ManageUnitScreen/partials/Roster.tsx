@@ -1,14 +1,14 @@
-import {joinTextParts} from '@screens/shared/textMappers';
-import {getSlicePosition} from '@components/molecules/slicePosition';
-import {ScreenList} from '@components/templates/ScreenList';
 import type {Membership, RosterMember} from '@bladetime/core';
 import {Avatar} from '@components/atoms/Avatar';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
 import {ListRow} from '@components/molecules/ListRow';
+import {getSlicePosition} from '@components/molecules/slicePosition';
+import {ScreenList} from '@components/templates/ScreenList';
 import {useRoster} from '@hooks/unit/useRoster';
 import type {UnitChange} from '@hooks/unit/useUnitChange';
 import {useLogbook} from '@hooks/useLogbook';
 import {useRefreshControl} from '@hooks/useRefreshControl';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {LoadingState} from '@screens/shared/unit/LoadingState';
 import {formatMemberName, getRoleKey} from '@screens/shared/unit/unitMappers';
 import type {ListRenderItemInfo} from '@shopify/flash-list';

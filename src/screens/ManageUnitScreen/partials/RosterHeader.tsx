@@ -1,4 +1,3 @@
-import type {LoadStatus} from '@hooks/unit/loadStatus';
 import type {Membership} from '@bladetime/core';
 import {Button} from '@components/atoms/Button';
 import {Column} from '@components/atoms/Stack';
@@ -7,6 +6,7 @@ import {ListCard} from '@components/molecules/ListCard';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+import type {LoadStatus} from '@hooks/unit/loadStatus';
 import {useShareJoinCode} from '@hooks/unit/useShareJoinCode';
 import type {UnitChange} from '@hooks/unit/useUnitChange';
 import {UnitChangeRow} from '@screens/shared/unit/UnitChangeRow';

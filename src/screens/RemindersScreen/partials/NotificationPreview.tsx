@@ -3,10 +3,10 @@ import {Logo} from '@components/atoms/Logo';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {SummaryCard} from '@components/molecules/SummaryCard';
+import {toNotification} from '@reminders/reminderNotifications';
 import {createThemedStyles} from '@theme/theme';
 import {radius, size, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
-import {toNotification} from '@reminders/reminderNotifications';
 
 export function NotificationPreview({reminder}: {reminder: Reminder}) {
   const {t} = useTranslation();

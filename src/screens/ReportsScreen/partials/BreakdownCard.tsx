@@ -11,12 +11,12 @@ import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
+import {formatDutyPosition} from '@export/report/reportText';
 import {useLogbook} from '@hooks/useLogbook';
 import {spacing} from '@theme/tokens';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatDutyPosition} from '@export/report/reportText';
 import {describeTotals, formatHoursLabel} from '../mappers';
 import {ReportCard} from './ReportCard';
 

@@ -11,9 +11,9 @@ import {Text} from '@components/atoms/Text';
 import {HoursHeadline} from '@components/molecules/HoursHeadline';
 import {StatRow} from '@components/molecules/StatRow';
 import {SummaryCard} from '@components/molecules/SummaryCard';
+import {listCareerParts} from '@export/report/reportText';
 import {useLogbook} from '@hooks/useLogbook';
 import {useTranslation} from 'react-i18next';
-import {listCareerParts} from '@export/report/reportText';
 
 interface CareerCardProps {
   career: CareerReport;

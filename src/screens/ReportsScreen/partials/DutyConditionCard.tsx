@@ -9,11 +9,11 @@ import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
 import {DividedList} from '@components/molecules/ListCard';
+import {CONDITION_SYMBOLS, formatDutyPosition} from '@export/report/reportText';
 import {size, spacing} from '@theme/tokens';
 import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {CONDITION_SYMBOLS, formatDutyPosition} from '@export/report/reportText';
 import {describeConditions} from '../mappers';
 import {ReportCard} from './ReportCard';
 

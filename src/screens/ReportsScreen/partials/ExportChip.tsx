@@ -1,11 +1,11 @@
-import {joinTextParts} from '@screens/shared/textMappers';
-import {ExportSheet} from '@screens/shared/ExportSheet';
 import type {Report} from '@bladetime/core';
 import {Chip} from '@components/atoms/Chip';
 import {Callout} from '@components/molecules/Callout';
 import {SwitchRow} from '@components/molecules/SwitchRow';
 import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import {useReportExport} from '@hooks/reports/useReportExport';
+import {ExportSheet} from '@screens/shared/ExportSheet';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,4 +1,3 @@
-import {joinTextParts} from '@screens/shared/textMappers';
 import {getAirframeName, type PeriodMinimum} from '@bladetime/core';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Column, Row} from '@components/atoms/Stack';
@@ -6,14 +5,15 @@ import {StatusBadge} from '@components/atoms/StatusBadge';
 import {Text} from '@components/atoms/Text';
 import {Callout} from '@components/molecules/Callout';
 import {DividedList} from '@components/molecules/ListCard';
+import {listMinimumNotes} from '@export/report/reportText';
 import {useLogbook} from '@hooks/useLogbook';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {formatAmount, formatProgress} from '@screens/shared/ruleMappers';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {spacing} from '@theme/tokens';
 import {useHasLargeText} from '@theme/useHasLargeText';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {listMinimumNotes} from '@export/report/reportText';
 import {getMinimumTone} from '../mappers';
 import {ReportCard} from './ReportCard';
 

@@ -1,10 +1,10 @@
-import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
 import {listReportPeriods} from '@bladetime/core';
 import {Column} from '@components/atoms/Stack';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {DropdownChip} from '@components/organisms/DropdownChip';
 import {faCalendar} from '@fortawesome/free-solid-svg-icons/faCalendar';
+import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
 import type {ReportSelection} from '@hooks/reports/useReport';
 import {useLogbook} from '@hooks/useLogbook';
 import {AirframeFilterChip} from '@screens/shared/AirframeFilterChip';

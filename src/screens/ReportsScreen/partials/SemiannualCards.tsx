@@ -1,4 +1,3 @@
-import {useOpenItem} from '@hooks/useOpenItem';
 import {
   formatDate,
   getInstrumentTenths,
@@ -11,6 +10,7 @@ import {DividedList} from '@components/molecules/ListCard';
 import {StatRow} from '@components/molecules/StatRow';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {useOpenFlights} from '@hooks/reports/useOpenFlights';
+import {useOpenItem} from '@hooks/useOpenItem';
 import {useToday} from '@hooks/useToday';
 import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
 import {formatItemName} from '@screens/shared/statusMappers';

@@ -1,5 +1,3 @@
-import {joinTextParts} from '@screens/shared/textMappers';
-import {ExportSheet} from '@screens/shared/ExportSheet';
 import {formatDate} from '@bladetime/core';
 import {IconButton} from '@components/atoms/IconButton';
 import {DividedList} from '@components/molecules/ListCard';
@@ -10,6 +8,8 @@ import {faUsersGear} from '@fortawesome/free-solid-svg-icons/faUsersGear';
 import {useBoardExport} from '@hooks/unit/useBoardExport';
 import type {BoardView} from '@hooks/unit/useBoardView';
 import {useStackNavigation} from '@navigation/navigationHooks';
+import {ExportSheet} from '@screens/shared/ExportSheet';
+import {joinTextParts} from '@screens/shared/textMappers';
 import {formatSelection} from '@screens/shared/unit/unitMappers';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

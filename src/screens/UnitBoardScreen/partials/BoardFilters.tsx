@@ -1,4 +1,3 @@
-import {formatCompactDate} from '@screens/shared/dateMappers';
 import {listBoardFilterValues} from '@bladetime/core';
 import {Row} from '@components/atoms/Stack';
 import {TONE_ICONS} from '@components/atoms/toneIcons';
@@ -8,6 +7,7 @@ import type {Option} from '@components/molecules/option';
 import {DropdownChip} from '@components/organisms/DropdownChip';
 import type {BoardControls} from '@hooks/unit/useBoardView';
 import {DateChip} from '@screens/shared/DateChip';
+import {formatCompactDate} from '@screens/shared/dateMappers';
 import {
   formatStatus,
   STATUSES_BY_URGENCY,

@@ -1,5 +1,3 @@
-import {formatTimestamp} from '@screens/shared/dateMappers';
-import type {LoadStatus} from '@hooks/unit/loadStatus';
 import {formatDate} from '@bladetime/core';
 import {Column} from '@components/atoms/Stack';
 import {Callout} from '@components/molecules/Callout';
@@ -7,8 +5,10 @@ import {SectionHeader} from '@components/molecules/SectionHeader';
 import {faCalendar} from '@fortawesome/free-solid-svg-icons/faCalendar';
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import {useSyncStore} from '@hooks/sync/useSyncStore';
+import type {LoadStatus} from '@hooks/unit/loadStatus';
 import {useIsBoardMemoryOnly} from '@hooks/unit/useBoard';
 import type {BoardControls} from '@hooks/unit/useBoardView';
+import {formatTimestamp} from '@screens/shared/dateMappers';
 import {
   formatSharingCount,
   formatUpdateAge,

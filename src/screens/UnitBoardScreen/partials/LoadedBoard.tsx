@@ -1,4 +1,3 @@
-import type {LoadStatus} from '@hooks/unit/loadStatus';
 import type {Membership} from '@bladetime/core';
 import {Chip} from '@components/atoms/Chip';
 import {EmptyState} from '@components/molecules/EmptyState';
@@ -8,6 +7,7 @@ import type {FetchedBoard} from '@db/documents/unit';
 import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import {faFilter} from '@fortawesome/free-solid-svg-icons/faFilter';
 import {faUsers} from '@fortawesome/free-solid-svg-icons/faUsers';
+import type {LoadStatus} from '@hooks/unit/loadStatus';
 import {useBoardView} from '@hooks/unit/useBoardView';
 import {useShareJoinCode} from '@hooks/unit/useShareJoinCode';
 import {useStackNavigation} from '@navigation/navigationHooks';

@@ -1,8 +1,8 @@
-import {getSlicePosition} from '@components/molecules/slicePosition';
-import {ScreenList} from '@components/templates/ScreenList';
 import type {BoardMember} from '@bladetime/core';
 import {Text} from '@components/atoms/Text';
 import {ListCardSlice} from '@components/molecules/ListCardSlice';
+import {getSlicePosition} from '@components/molecules/slicePosition';
+import {ScreenList} from '@components/templates/ScreenList';
 import type {BoardView} from '@hooks/unit/useBoardView';
 import {useRefreshControl} from '@hooks/useRefreshControl';
 import {listOmissions} from '@screens/shared/unit/unitMappers';

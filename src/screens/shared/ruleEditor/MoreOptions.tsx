@@ -1,4 +1,3 @@
-import {toggleValue} from '@hooks/toggleValue';
 import {
   MAX_REQUIRED_AMOUNT,
   type AirframeNames,
@@ -12,6 +11,7 @@ import type {Option} from '@components/molecules/option';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
 import type {RuleControl} from '@hooks/minimums/useRuleEditor';
+import {toggleValue} from '@hooks/toggleValue';
 import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,3 @@
-import {formatCompactDate} from '../dateMappers';
 import {
   getAirframeName,
   getShortfall,
@@ -8,6 +7,7 @@ import {
   type RuleDraft,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
+import {formatCompactDate} from '../dateMappers';
 import {
   formatAmount,
   formatProgress,

@@ -1,4 +1,3 @@
-import {joinTextParts} from '../textMappers';
 import {
   toggleSingleFlight,
   type RuleDraft,
@@ -12,6 +11,7 @@ import {createThemedStyles} from '@theme/theme';
 import {radius, size, spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {formatAmount, formatRequirement} from '../ruleMappers';
+import {joinTextParts} from '../textMappers';
 
 interface StarterRuleRowProps {
   starterRule: StarterRule;

@@ -1,4 +1,3 @@
-import {formatTimestamp} from '../dateMappers';
 import type {CalendarDate} from '@bladetime/core';
 import type {IconDefinition} from '@components/atoms/Icon';
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
@@ -13,6 +12,7 @@ import {t} from '@i18n/i18n';
 import type {SyncStatus} from '@sync/syncStatus';
 import type {SyncProgress} from '@sync/syncStore';
 import type {Tone} from '@theme/colors';
+import {formatTimestamp} from '../dateMappers';
 
 /** A longer number would not fit beside the Dashboard's title. */
 const MAX_LABEL_COUNT = 99;

@@ -1,9 +1,9 @@
-import type {LoadStatus} from '@hooks/unit/loadStatus';
 import {Skeleton} from '@components/atoms/Skeleton';
 import {Column} from '@components/atoms/Stack';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {ListCardSkeleton} from '@components/molecules/ListCardSkeleton';
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
+import type {LoadStatus} from '@hooks/unit/loadStatus';
 import {size} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 

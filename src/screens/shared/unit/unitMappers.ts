@@ -1,4 +1,3 @@
-import {joinTextParts} from '../textMappers';
 import {
   formatDisplayName,
   getAgeDays,
@@ -15,6 +14,7 @@ import type {BoardSelection, BoardView} from '@hooks/unit/useBoardView';
 import {t} from '@i18n/i18n';
 import {format} from 'date-fns/format';
 import {formatRequirement} from '../ruleMappers';
+import {joinTextParts} from '../textMappers';
 
 export const STATUSES_BY_URGENCY = ['red', 'amber', 'green'] as const;
 
