@@ -12,8 +12,8 @@ export function formatTagList(tags: readonly string[]): string {
 
 /** Splits a cell at commas and semicolons outside quotes. The tags are not normalized. */
 export function parseTagList(cell: string): string[] {
-  if (!RESERVED_CHARACTER.test(cell)) {
-    return cell === '' ? [] : [cell];
+  if (cell === '') {
+    return [];
   }
   return [...cell.matchAll(QUOTED_OR_PLAIN_TAG)].map(
     ([plainTag, quotedTag]) => quotedTag?.replace(/""/g, '"') ?? plainTag,

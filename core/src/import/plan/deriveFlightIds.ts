@@ -1,3 +1,4 @@
+import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {parse as parseUuid, v5 as deriveUuid} from 'uuid';
 import {TIME_CATEGORIES} from '../../records';
 import type {ImportCandidate} from '../rows/importCandidate';
@@ -25,10 +26,8 @@ export function* deriveFlightIds(
     const contentKey = `${candidate.importHash}|${tenths.join()}`;
     const occurrenceIndex = occurrenceCounts.get(contentKey) ?? 0;
     occurrenceCounts.set(contentKey, occurrenceIndex + 1);
-    flightIds.set(
-      candidate,
-      deriveUuid(`${contentKey}|${occurrenceIndex}`, FLIGHT_ID_NAMESPACE),
-    );
+    const name = utf8fromString(`${contentKey}|${occurrenceIndex}`);
+    flightIds.set(candidate, deriveUuid(name, FLIGHT_ID_NAMESPACE));
   });
   return flightIds;
 }

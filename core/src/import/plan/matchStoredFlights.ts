@@ -90,14 +90,9 @@ function matchByDay({
   duplicates,
   unmatchedFlightsById,
 }: MatchState): DayConflict[] {
-  const flights = [...unmatchedFlightsById.values()];
-  const flightsByDay = groupByKey(flights, getDayKey);
-  const dates = new Set(flights.map(flight => flight.date));
+  const flightsByDay = groupByKey(unmatchedFlightsById.values(), getDayKey);
   const candidatesByDay = groupByKey(
-    candidates.filter(
-      candidate =>
-        dates.has(candidate.flight.date) && !duplicates.has(candidate),
-    ),
+    candidates.filter(candidate => !duplicates.has(candidate)),
     candidate => getDayKey(candidate.flight),
   );
 

@@ -2,6 +2,7 @@ import type {CalendarDate} from '../../calendar';
 import type {Flight} from '../../records';
 import type {ImportTable} from '../file/readImportTable';
 import type {ImportOptions} from '../importOptions';
+import {getImportHashDate} from '../rows/importCandidate';
 import {parseImportRows, type ParsedImport} from '../rows/parseImportRows';
 import {runSubtask, type Task} from '../task';
 import {deriveFlightIds} from './deriveFlightIds';
@@ -20,7 +21,15 @@ export function* previewImport(
     0,
     0.7,
   );
-  const {candidates} = parsedImport;
+  // A row can match only a flight that has the row's date, or had it when it was imported.
+  const storedDates = new Set(
+    flights.flatMap(({date, importHash}) =>
+      importHash ? [date, getImportHashDate(importHash)] : date,
+    ),
+  );
+  const candidates = parsedImport.candidates.filter(({flight}) =>
+    storedDates.has(flight.date),
+  );
 
   // Deriving an id is slow, and only a row whose hash a flight carries can have that flight's id.
   const storedHashes = new Set(flights.map(flight => flight.importHash));

@@ -41,3 +41,7 @@ export function computeImportHash({
     getTotalTenths(durationTenths) || `sim${durationTenths.simulator}`;
   return `${date}|${airframeId}|${total}|${mission.trim().toLowerCase()}`;
 }
+
+export function getImportHashDate(importHash: string): string {
+  return importHash.slice(0, importHash.indexOf('|'));
+}

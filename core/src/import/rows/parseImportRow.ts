@@ -92,7 +92,7 @@ export function parseImportRow(
     const flight: ImportedFlight = {
       date,
       airframeId: airframe.id,
-      tail: (context.isVerbatim ? tail : parseTail(tail)) || null,
+      tail: (context.isVerbatim || !tail ? tail : parseTail(tail)) || null,
       mission,
       dutyPosition: segment.dutyPosition,
       durationTenths,
