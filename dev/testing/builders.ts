@@ -59,8 +59,9 @@ export function buildFlight(
   overrides: WithPartialDuration<Flight> = {},
 ): Flight {
   return {
-    ...buildRecordFields(),
     date: '2027-01-07',
+    // Not first: after a leading spread, V8 gives every flight its own shape, which skews benchmarks.
+    ...buildRecordFields(),
     airframeId: AIRFRAME_ID,
     tail: null,
     mission: 'Training',

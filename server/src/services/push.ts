@@ -97,8 +97,8 @@ export function pushChanges(
       const cursor = firstWrittenAt + writes.length - 1;
       await records.writeRecords(
         writes.map((change, index) => ({
-          ...change,
           writtenAt: firstWrittenAt + index,
+          ...change,
         })),
         cursor,
       );
