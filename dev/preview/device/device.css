@@ -1,5 +1,8 @@
-body {
-  overflow: hidden;
+/* A phone's window never scrolls; only the app's scroll views do. */
+#root {
+  position: fixed;
+  inset: 0;
+  overflow: clip;
 }
 
 * {
