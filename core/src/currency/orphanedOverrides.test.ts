@@ -1,6 +1,9 @@
 import {buildPeriodRule} from '../../../dev/testing/builders';
 import {computeCurrencyStatus} from './computeCurrencyStatus';
-import {findOrphanedOverrides} from './orphanedOverrides';
+import {
+  findOrphanedOverrides,
+  hasNewlyOrphanedOverride,
+} from './orphanedOverrides';
 
 const buildOverriddenRule = amountsByPeriodStart =>
   buildPeriodRule({
@@ -48,5 +51,27 @@ describe('after periodStartMonth changes from 8 to 10', () => {
     });
 
     expect(result.requiredAmount).toBe(expected);
+  });
+});
+
+describe('hasNewlyOrphanedOverride', () => {
+  const rule = buildOverriddenRule({'2026-08-01': 0});
+
+  it.each([
+    {name: 'loses its period', oldMonth: 8, newMonth: 10, expected: true},
+    {name: 'keeps its period', oldMonth: 8, newMonth: 2, expected: false},
+    {name: 'is already orphaned', oldMonth: 9, newMonth: 10, expected: false},
+    {name: 'regains its period', oldMonth: 10, newMonth: 8, expected: false},
+  ])(
+    'returns $expected when the override $name',
+    ({oldMonth, newMonth, expected}) => {
+      expect(hasNewlyOrphanedOverride(rule, oldMonth, newMonth)).toBe(expected);
+    },
+  );
+
+  it('returns true for an annual override when periodStartMonth moves by 6', () => {
+    expect(hasNewlyOrphanedOverride({...rule, kind: 'annual'}, 8, 2)).toBe(
+      true,
+    );
   });
 });
