@@ -1,5 +1,12 @@
 import {daysInWeek} from 'date-fns/constants';
-import {countDaysBetween, type CalendarDate, type DateRange} from '../calendar';
+import {
+  addCalendarMonths,
+  countDaysBetween,
+  getMonthRange,
+  PERIOD_MONTH_COUNTS,
+  type CalendarDate,
+  type PeriodKind,
+} from '../calendar';
 import {getShortfall, type StatusAmounts} from './status';
 
 export interface PeriodPace {
@@ -10,22 +17,32 @@ export interface PeriodPace {
   weeklyAmount: number;
 }
 
-/** Compares `amounts` with flying evenly through `period`, which must contain `date`. */
+export interface PeriodProgress extends StatusAmounts {
+  kind: PeriodKind;
+  /** The period's last day. */
+  dueDate: CalendarDate;
+}
+
+/** Compares `progress` with flying evenly through its period, which must contain `date`. */
 export function computePeriodPace(
-  amounts: StatusAmounts,
-  period: DateRange,
+  progress: PeriodProgress,
   date: CalendarDate,
 ): PeriodPace {
+  const monthCount = PERIOD_MONTH_COUNTS[progress.kind];
+  const period = getMonthRange(
+    addCalendarMonths(progress.dueDate, 1 - monthCount),
+    monthCount,
+  );
   const elapsedDays = countDaysBetween(period.start, date);
   const remainingDays = countDaysBetween(date, period.end) + 1;
   const elapsedFraction = elapsedDays / (elapsedDays + remainingDays);
   return {
     elapsedFraction,
     isOnPace:
-      amounts.completedAmount >=
-      Math.floor(amounts.requiredAmount * elapsedFraction),
+      progress.completedAmount >=
+      Math.floor(progress.requiredAmount * elapsedFraction),
     weeklyAmount: Math.ceil(
-      (getShortfall(amounts) * daysInWeek) /
+      (getShortfall(progress) * daysInWeek) /
         Math.max(remainingDays, daysInWeek),
     ),
   };

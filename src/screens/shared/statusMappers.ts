@@ -1,16 +1,13 @@
 import {
-  addCalendarMonths,
   computePeriodPace,
   countDaysBetween,
   formatDate,
   getLastCurrentDate,
-  getMonthRange,
   getShortfall,
   getStatusOnDate,
-  PERIOD_MONTH_COUNTS,
   type CalendarDate,
-  type PeriodKind,
   type PeriodPace,
+  type PeriodProgress,
   type SnapshotItem,
   type StatusColor,
 } from '@bladetime/core';
@@ -108,7 +105,7 @@ function formatRemainingAmount(item: DisplayItem, pace: PeriodPace): string {
 }
 
 function mapPeriodTexts(
-  item: DisplayItem & {kind: PeriodKind; dueDate: CalendarDate},
+  item: DisplayItem & PeriodProgress,
   date: CalendarDate,
 ): ItemTexts {
   const endText = t('currency.item.ends', {
@@ -126,12 +123,7 @@ function mapPeriodTexts(
     return {badgeLabel: t('currency.badge.met'), description};
   }
 
-  const monthCount = PERIOD_MONTH_COUNTS[item.kind];
-  const period = getMonthRange(
-    addCalendarMonths(item.dueDate, 1 - monthCount),
-    monthCount,
-  );
-  const pace = computePeriodPace(item, period, date);
+  const pace = computePeriodPace(item, date);
   const paceText = t(
     pace.isOnPace ? 'currency.pace.on' : 'currency.pace.behind',
   );
