@@ -2,8 +2,10 @@ import {getShortfall, type NextStep} from '@bladetime/core';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
 import {t} from '@i18n/i18n';
 import {formatCompactDate} from '@screens/shared/dateMappers';
-import {describeRule} from '@screens/shared/ruleEditor/mappers';
-import {formatQualifyingAmount} from '@screens/shared/ruleMappers';
+import {
+  describeRule,
+  formatQualifyingAmount,
+} from '@screens/shared/ruleMappers';
 
 function listRollingSteps(
   {rule, item, today}: CurrencyDetail,

@@ -1,5 +1,5 @@
 import {buildPeriodRule, buildRule} from '../../../dev/testing/builders';
-import {formatRequirement} from './ruleMappers';
+import {describeRule, formatRequirement} from './ruleMappers';
 
 it.each([
   ['1.0 h in 60 days', buildRule()],
@@ -19,4 +19,33 @@ it.each([
   ],
 ])('formats the requirement "%s"', (expected, rule) => {
   expect(formatRequirement(rule)).toBe(expected);
+});
+
+it.each([
+  ['1.0 h NVG in 60 days.', buildRule()],
+  ['48.0 h each semiannual period.', buildPeriodRule()],
+  [
+    '1 flight each annual period.',
+    buildPeriodRule({
+      kind: 'annual',
+      measurementUnit: 'events',
+      requiredAmount: 1,
+    }),
+  ],
+  [
+    '2 NVG flights of at least 1.5 h tagged Hoist as PC or IP in 60 days.',
+    buildRule({
+      measurementUnit: 'events',
+      requiredAmount: 2,
+      minEventTenths: 15,
+      tag: 'Hoist',
+      dutyPositions: ['PC', 'IP'],
+    }),
+  ],
+  [
+    '48.0 h each semiannual period. Flights in the UH-60L count too. Up to 6.0 h may be in a simulator.',
+    buildPeriodRule({similarAirframeIds: ['UH60L'], simulatorCreditTenths: 60}),
+  ],
+])('describeRule returns "%s"', (expectedText, rule) => {
+  expect(describeRule(rule, new Map())).toBe(expectedText);
 });

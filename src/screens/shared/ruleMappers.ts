@@ -1,6 +1,8 @@
 import {
   formatHours,
+  getAirframeName,
   getShortfall,
+  type AirframeNames,
   type Draft,
   type MeasurementUnit,
   type MinimumRule,
@@ -90,6 +92,30 @@ export function formatQualifyingAmount(
     dutyPositions.length > 0 &&
       t('currency.qualifying.duty', {
         duties: dutyPositions.join(t('currency.qualifying.or')),
+      }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Returns "2 NVG flights tagged Hoist in 90 days." */
+export function describeRule(
+  rule: Draft<MinimumRule>,
+  airframeNames: AirframeNames,
+): string {
+  const {simulatorCreditTenths} = rule;
+  const names = rule.similarAirframeIds
+    .map(id => getAirframeName(airframeNames, id))
+    .join(t('currency.qualifying.or'));
+  return [
+    formatQualifyingAmount(rule, rule.requiredAmount),
+    rule.kind === 'currency'
+      ? t('minimums.sentence.currency', {count: rule.windowDays})
+      : t(`minimums.sentence.${rule.kind}`),
+    names && t('minimums.sentence.similar', {names}),
+    simulatorCreditTenths > 0 &&
+      t('minimums.sentence.simulatorCredit', {
+        amount: formatAmount(simulatorCreditTenths, 'hours'),
       }),
   ]
     .filter(Boolean)

@@ -12,10 +12,8 @@ import {useCurrencyContext} from '@hooks/currency/useCurrencyContext';
 import {useLogbook} from '@hooks/useLogbook';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {ReadinessItemRow} from '@screens/shared/ReadinessItemRow';
-import {
-  describeRule,
-  listKindOptions,
-} from '@screens/shared/ruleEditor/mappers';
+import {listKindOptions} from '@screens/shared/ruleEditor/mappers';
+import {describeRule} from '@screens/shared/ruleMappers';
 import {Fragment, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -4,7 +4,8 @@ import type {RuleControl} from '@hooks/minimums/useRuleEditor';
 import {useRulePreview} from '@hooks/minimums/useRulePreview';
 import {useToday} from '@hooks/useToday';
 import {useTranslation} from 'react-i18next';
-import {describeOutcome, describeRule} from './mappers';
+import {describeRule} from '../ruleMappers';
+import {describeOutcome} from './mappers';
 
 interface RulePreviewProps {
   control: RuleControl;

@@ -1,18 +1,12 @@
 import {
-  getAirframeName,
   getShortfall,
-  type AirframeNames,
   type CalendarDate,
   type CurrencyStatus,
   type RuleDraft,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
 import {formatCompactDate} from '../dateMappers';
-import {
-  formatAmount,
-  formatProgress,
-  formatQualifyingAmount,
-} from '../ruleMappers';
+import {formatProgress} from '../ruleMappers';
 
 const RULE_KINDS = ['currency', 'semiannual', 'annual'] as const;
 const ROLLING_OUTCOMES = {
@@ -31,30 +25,6 @@ export function listKindOptions() {
     value,
     label: t(`minimums.kinds.${value}`),
   }));
-}
-
-/** Returns "2 NVG flights tagged Hoist in 90 days." */
-export function describeRule(
-  rule: RuleDraft,
-  airframeNames: AirframeNames,
-): string {
-  const {simulatorCreditTenths} = rule;
-  const names = rule.similarAirframeIds
-    .map(id => getAirframeName(airframeNames, id))
-    .join(t('currency.qualifying.or'));
-  return [
-    formatQualifyingAmount(rule, rule.requiredAmount),
-    rule.kind === 'currency'
-      ? t('minimums.sentence.currency', {count: rule.windowDays})
-      : t(`minimums.sentence.${rule.kind}`),
-    names && t('minimums.sentence.similar', {names}),
-    simulatorCreditTenths > 0 &&
-      t('minimums.sentence.simulatorCredit', {
-        amount: formatAmount(simulatorCreditTenths, 'hours'),
-      }),
-  ]
-    .filter(Boolean)
-    .join(' ');
 }
 
 /** Returns "You are current through 15 Feb." */
