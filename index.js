@@ -1,6 +1,6 @@
 // uuid reads crypto.getRandomValues, which Hermes lacks.
 import 'react-native-get-random-values';
-import {nativeServices} from '@services/native/nativeServices';
+import {createNativeServices} from '@services/native/nativeServices';
 import {AppRegistry} from 'react-native';
 import {
   initialWindowMetrics,
@@ -9,10 +9,13 @@ import {
 import {App} from './App';
 import {name as appName} from './app.json';
 
+// Not inside Root: Android runs this file without rendering it to deliver a notification event.
+const services = createNativeServices();
+
 function Root() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={nativeServices} />
+      <App services={services} />
     </SafeAreaProvider>
   );
 }

@@ -1,4 +1,5 @@
-import {nativeServices} from './nativeServices';
+import notifee from 'react-native-notify-kit';
+import {createNativeServices} from './nativeServices';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => ({
@@ -13,13 +14,24 @@ jest.mock('react-native-notify-kit', () =>
   require('react-native-notify-kit/jest-mock'),
 );
 jest.mock('react-native-share', () => ({}));
+jest.mock('../../../App', () => ({}));
 
-describe('nativeServices', () => {
+describe('createNativeServices', () => {
   it('opens the database that released versions wrote', () => {
-    expect(nativeServices.storage).toEqual({databaseName: 'bladetime'});
+    expect(createNativeServices().storage).toEqual({databaseName: 'bladetime'});
   });
 
   it('reports the paid download as unlocked', async () => {
-    expect(await nativeServices.entitlements.isUnlocked()).toBe(true);
+    expect(await createNativeServices().entitlements.isUnlocked()).toBe(true);
+  });
+});
+
+describe('index.js', () => {
+  it('registers the background notification handler without a render', () => {
+    notifee.onBackgroundEvent.mockClear();
+
+    require('../../../index');
+
+    expect(notifee.onBackgroundEvent).toHaveBeenCalledTimes(1);
   });
 });

@@ -19,19 +19,22 @@ import {systemAppearance} from './systemAppearance';
 /** Names the database file: a different value opens an empty logbook. */
 const DATABASE_NAME = 'bladetime';
 
-export const nativeServices: Services = {
-  storage: createAsyncStorage(DATABASE_NAME),
-  keychain,
-  connectivity: createConnectivity(),
-  lifecycle,
-  clock,
-  systemAppearance,
-  DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
-  filePicker,
-  fileWriter,
-  pdfRenderer,
-  shareSheet,
-  notifications: createNotifications(),
-  entitlements,
-  server: getServerConfig({isDebugBuild: __DEV__}),
-};
+/** A function, because Metro's inline requires defer a module constant until its first use. */
+export function createNativeServices(): Services {
+  return {
+    storage: createAsyncStorage(DATABASE_NAME),
+    keychain,
+    connectivity: createConnectivity(),
+    lifecycle,
+    clock,
+    systemAppearance,
+    DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
+    filePicker,
+    fileWriter,
+    pdfRenderer,
+    shareSheet,
+    notifications: createNotifications(),
+    entitlements,
+    server: getServerConfig({isDebugBuild: __DEV__}),
+  };
+}
