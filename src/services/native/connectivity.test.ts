@@ -10,8 +10,8 @@ NativeModules.RNCNetInfo = {
 };
 global.fetch = jest.fn(async () => ({status: 204}));
 
-async function subscribeWithState(isConnected) {
-  getCurrentState.mockResolvedValue({type: 'wifi', isConnected});
+async function subscribeWithState(state) {
+  getCurrentState.mockResolvedValue(state);
   const listener = jest.fn();
   jest.isolateModules(() => {
     require('./connectivity').createConnectivity().subscribe(listener);
@@ -22,20 +22,17 @@ async function subscribeWithState(isConnected) {
 
 describe('connectivity', () => {
   it.each([
-    [true, true],
-    [false, false],
-    [true, null],
-  ])(
-    'reports %s when isConnected is %s',
-    async (expectedIsOnline, isConnected) => {
-      expect(await subscribeWithState(isConnected)).toHaveBeenLastCalledWith(
-        expectedIsOnline,
-      );
-    },
-  );
+    [true, {type: 'wifi', isConnected: true}],
+    [false, {type: 'none', isConnected: false}],
+    [true, {type: 'unknown', isConnected: false}],
+  ])('reports %s for the native state %j', async (expectedIsOnline, state) => {
+    expect(await subscribeWithState(state)).toHaveBeenLastCalledWith(
+      expectedIsOnline,
+    );
+  });
 
   it('makes no reachability request', async () => {
-    await subscribeWithState(true);
+    await subscribeWithState({type: 'wifi', isConnected: true});
 
     expect(fetch).not.toHaveBeenCalled();
   });

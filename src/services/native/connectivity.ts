@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, {NetInfoStateType} from '@react-native-community/netinfo';
 import type {Connectivity} from '@services/types';
 
 export function createConnectivity(): Connectivity {
@@ -6,9 +6,10 @@ export function createConnectivity(): Connectivity {
   NetInfo.configure({reachabilityShouldRun: () => false});
   return {
     subscribe: listener =>
-      // isConnected is null when the state is unknown; a sync attempt then decides.
-      NetInfo.addEventListener(({isConnected}) =>
-        listener(isConnected !== false),
+      // Android reports type `unknown` and isConnected false for a transport that the library does
+      // not list, such as USB. A sync attempt then decides.
+      NetInfo.addEventListener(({type}) =>
+        listener(type !== NetInfoStateType.none),
       ),
   };
 }
