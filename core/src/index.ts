@@ -8,4 +8,5 @@ export * from './planning';
 export * from './protocol';
 export * from './records';
 export * from './reports';
+export * from './task';
 export * from './units';

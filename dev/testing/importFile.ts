@@ -2,7 +2,6 @@ import {
   completeTask,
   createImportOptions,
   DEFAULT_IMPORT_DECISIONS,
-  deriveFlightIds,
   previewImport,
   readImportTable,
   toCalendarDate,
@@ -70,7 +69,6 @@ export function confirmFile(
     fileName: 'flights.csv',
     sourceType: options.sourceType,
     parsedImport: preview,
-    flightIds: completeTask(deriveFlightIds(preview.candidates)),
     decisions: {...DEFAULT_IMPORT_DECISIONS, ...decisions},
   });
 }

@@ -1,4 +1,4 @@
-import {parseBackup} from '@bladetime/core';
+import {completeTask, parseBackup} from '@bladetime/core';
 import {createBackup, restoreBackup} from '@store/backupActions';
 import {readFileSync} from 'node:fs';
 import {createMemoryStorage} from '../../dev/services/memoryStorage';
@@ -36,6 +36,9 @@ it('keeps the stored preferences and defaults the absent ones', async () => {
 
 it('restores every record and import job of a version 1 backup', async () => {
   const {logbook} = await createTestLogbook();
-  await restoreBackup(logbook, parseBackup(new Uint8Array(backupBytes)));
+  await restoreBackup(
+    logbook,
+    completeTask(parseBackup(new Uint8Array(backupBytes))),
+  );
   expect(createBackup(logbook)).toMatchObject({records, importJobs});
 });

@@ -1,4 +1,9 @@
-import {splitIntoChunks, type RecordType} from '@bladetime/core';
+import {
+  mapInBatches,
+  splitIntoChunks,
+  type RecordType,
+  type Task,
+} from '@bladetime/core';
 import type {KeyValueStorage} from '@services/types';
 import {DEFAULT_DOCUMENTS, type Documents} from './documents';
 import {DEFAULT_PREFERENCES} from './documents/preferences';
@@ -17,6 +22,9 @@ const MAX_KEYS_PER_READ = 999;
 // Android cannot read a row larger than its 2 MB CursorWindow. A UTF-16 code unit takes at most
 // 3 bytes in UTF-8, and the JSON around user text is ASCII.
 const MAX_VALUE_LENGTH = 800_000;
+
+/** A partition can hold over a thousand records, so a task may pause after each. */
+export const PARTITION_BATCH_SIZE = 1;
 
 /** The records stored under one key. */
 export interface Partition {
@@ -78,28 +86,41 @@ export async function readLogbook(
   return {partitions, documents};
 }
 
-/** Writes `partitions` and `documents` in one atomic call. */
-export async function writeLogbook(
-  storage: KeyValueStorage,
+function serializeValue(key: string, content: unknown): [string, string] {
+  const value = JSON.stringify(content);
+  if (value.length > MAX_VALUE_LENGTH) {
+    throw new StorageError(
+      'valueTooLarge',
+      `${key} must be at most ${MAX_VALUE_LENGTH} characters, received ${value.length}`,
+    );
+  }
+  return [key, value];
+}
+
+/** Returns the values that store `partitions` and `documents`. Throws a `StorageError`. */
+export function* serializeLogbook(
   partitions: readonly Partition[],
   documents: Partial<Documents>,
-): Promise<void> {
-  const values: StorageValues = {[FORMAT_VERSION_KEY]: String(FORMAT_VERSION)};
-  for (const {key, records} of partitions) {
-    values[key] = JSON.stringify(records);
-  }
-  for (const [name, document] of Object.entries(documents)) {
-    values[getDocumentKey(name)] = JSON.stringify(document);
-  }
+): Task<StorageValues> {
+  const partitionEntries = yield* mapInBatches(
+    partitions,
+    ({key, records}) => serializeValue(key, records),
+    PARTITION_BATCH_SIZE,
+  );
+  return Object.fromEntries([
+    serializeValue(FORMAT_VERSION_KEY, FORMAT_VERSION),
+    ...partitionEntries,
+    ...Object.entries(documents).map(([name, document]) =>
+      serializeValue(getDocumentKey(name), document),
+    ),
+  ]);
+}
 
-  for (const [key, value] of Object.entries(values)) {
-    if (value.length > MAX_VALUE_LENGTH) {
-      throw new StorageError(
-        'valueTooLarge',
-        `${key} must be at most ${MAX_VALUE_LENGTH} characters, received ${value.length}`,
-      );
-    }
-  }
+/** Writes `values` in one atomic call. */
+export async function writeValues(
+  storage: KeyValueStorage,
+  values: StorageValues,
+): Promise<void> {
   try {
     await storage.setMany(values);
   } catch (error) {

@@ -132,6 +132,78 @@ describe('commitTransaction', () => {
   });
 });
 
+describe('a write with a pausing runTask', () => {
+  const drafts = Array.from({length: 300}, (_, index) => ({
+    type: 'flight',
+    record: buildFlight({date: `${2000 + (index % 20)}-01-05`}),
+  }));
+
+  /** Calls `onPause` with the completed fraction wherever the write can pause. */
+  function saveWithPauses(logbook, onPause) {
+    return logbook.saveEdit(
+      () => ({drafts}),
+      async task => {
+        let step = task.next();
+        while (!step.done) {
+          await onPause(step.value);
+          step = task.next();
+        }
+        return step.value;
+      },
+    );
+  }
+
+  it('changes neither storage nor memory before its last pause', async () => {
+    const {logbook, storage} = await createTestLogbook();
+    const sizes = new Set();
+
+    await saveWithPauses(logbook, () =>
+      sizes.add(storage.values.size).add(logbook.getState().flights.length),
+    );
+
+    expect([...sizes]).toEqual([0]);
+  });
+
+  it('stores every month in one setMany call', async () => {
+    const {logbook, storage} = await createTestLogbook();
+    const setMany = jest.spyOn(storage, 'setMany');
+
+    await saveWithPauses(logbook, jest.fn());
+
+    expect(setMany).toHaveBeenCalledTimes(1);
+    expect(getFlightDates(await loadLogbook(storage))).toHaveLength(300);
+  });
+
+  it('keeps a flight that is saved to the same month during a pause', async () => {
+    const {logbook, storage} = await createTestLogbook();
+    let concurrentSave;
+
+    await saveWithPauses(logbook, fraction => {
+      if (fraction > 0.9) {
+        concurrentSave ??= saveFlights(
+          logbook,
+          buildFlight({date: '2000-01-06'}),
+        );
+      }
+    });
+    await concurrentSave;
+
+    expect(getFlightDates(await loadLogbook(storage))).toHaveLength(301);
+  });
+
+  it('reports fractions that never decrease', async () => {
+    const {logbook} = await createTestLogbook();
+    const fractions = [];
+
+    await saveWithPauses(logbook, fraction => fractions.push(fraction));
+
+    expect(fractions.length).toBeGreaterThan(20);
+    expect(fractions).toEqual(
+      [...fractions].sort((left, right) => left - right),
+    );
+  });
+});
+
 describe('load', () => {
   const corruptValues = {
     formatVersion: '1',

@@ -1,12 +1,17 @@
 import {
+  completeTask,
   groupByKey,
+  mapInBatches,
   mergeEditIds,
+  runSubtask,
   type DraftChange,
   type LogbookRecord,
   type RecordType,
+  type Task,
+  type TaskRunner,
 } from '@bladetime/core';
 import type {Documents} from '@db/documents';
-import {readLogbook, writeLogbook, type Partition} from '@db/logbookStorage';
+import {readLogbook, writeValues, type Partition} from '@db/logbookStorage';
 import {StorageError} from '@db/StorageError';
 import type {StoredEntry, StoredRecordOf} from '@db/storedRecord';
 import type {Clock, KeyValueStorage} from '@services/types';
@@ -20,11 +25,14 @@ import {
 } from './logbookState';
 import {RecordTable} from './RecordTable';
 import {createTaskQueue} from './taskQueue';
+import {
+  prepareWrite,
+  runBuilder,
+  type Builder,
+  type Transaction,
+} from './transaction';
 
-export interface Transaction {
-  entries?: readonly StoredEntry[];
-  documents?: Partial<Documents>;
-}
+export type {Transaction};
 
 export interface Edit {
   drafts: readonly DraftChange[];
@@ -33,7 +41,8 @@ export interface Edit {
 
 /**
  * The logbook in memory. Writes run one at a time, each is atomic, and memory changes only after
- * storage has. A write takes a callback so that it is built from the state that it applies to.
+ * storage has. A large write passes a `runTask` that pauses between slices; later writes wait
+ * for it, so the state that it is built from cannot change.
  */
 export class Logbook {
   readonly store = createStore<LogbookState>(() => INITIAL_STATE);
@@ -76,28 +85,17 @@ export class Logbook {
   }
 
   /** Saves a user's edit: each draft becomes a new version of its record. */
-  saveEdit(buildEdit: (state: LogbookState) => Edit): Promise<void> {
-    return this.commitTransaction(state => {
-      const {drafts, documents} = buildEdit(state);
-      const editId = generateUuid();
-      const updatedAt = this.clock.getNow().toISOString();
-      const syncState = selectInitialSyncState(state);
-      const entries = drafts.map((draft): StoredEntry => {
-        const record: LogbookRecord = {
-          ...draft.record,
-          deleted: draft.record.deleted ?? false,
-          editIds: [...this.getBaseEditIds(draft), editId],
-          updatedAt,
-        };
-        return {type: draft.type, stored: {record, syncState}};
-      });
-      return {entries, documents};
-    });
+  saveEdit(buildEdit: Builder<Edit>, runTask?: TaskRunner): Promise<void> {
+    return this.commitTransaction(
+      state => this.buildEditTransaction(buildEdit, state),
+      runTask,
+    );
   }
 
   /** Stores entries and documents exactly as given. Rejects with a `StorageError`. */
   commitTransaction(
-    buildTransaction: (state: LogbookState) => Transaction,
+    buildTransaction: Builder<Transaction>,
+    runTask: TaskRunner = completeTask,
   ): Promise<void> {
     return this.enqueueTask(async () => {
       const state = this.getState();
@@ -107,18 +105,15 @@ export class Logbook {
           `status must be ready to write, received ${state.status}`,
         );
       }
-      const {entries = [], documents = {}} = buildTransaction(state);
-      if (entries.length === 0 && Object.keys(documents).length === 0) {
-        return;
-      }
-      const partitions = [...groupByKey(entries, entry => entry.type)].flatMap(
-        ([type, typeEntries]) =>
-          this.getTable(type).buildChangedPartitions(
-            typeEntries.map(entry => entry.stored),
-          ),
+      const {partitions, documents, values} = await runTask(
+        prepareWrite(runBuilder(buildTransaction, state), type =>
+          this.getTable(type),
+        ),
       );
-      await writeLogbook(this.storage, partitions, documents);
-      this.updateMemory(partitions, documents);
+      if (partitions.length > 0 || Object.keys(documents).length > 0) {
+        await writeValues(this.storage, values);
+        this.updateMemory(partitions, documents);
+      }
     });
   }
 
@@ -128,6 +123,30 @@ export class Logbook {
       await this.storage.clear();
       this.resetMemory('ready');
     });
+  }
+
+  private *buildEditTransaction(
+    buildEdit: Builder<Edit>,
+    state: LogbookState,
+  ): Task<Transaction> {
+    const {drafts, documents} = yield* runSubtask(
+      runBuilder(buildEdit, state),
+      0,
+      0.9,
+    );
+    const editId = generateUuid();
+    const updatedAt = this.clock.getNow().toISOString();
+    const syncState = selectInitialSyncState(state);
+    const entriesTask = mapInBatches(drafts, (draft): StoredEntry => {
+      const record: LogbookRecord = {
+        ...draft.record,
+        deleted: draft.record.deleted ?? false,
+        editIds: [...this.getBaseEditIds(draft), editId],
+        updatedAt,
+      };
+      return {type: draft.type, stored: {record, syncState}};
+    });
+    return {entries: yield* runSubtask(entriesTask, 0.9, 1), documents};
   }
 
   /**

@@ -1,4 +1,9 @@
-import {formatBackup, parseBackup, RECORD_TYPES} from '@bladetime/core';
+import {
+  completeTask,
+  formatBackup,
+  parseBackup,
+  RECORD_TYPES,
+} from '@bladetime/core';
 import fc from 'fast-check';
 import version1 from '../../core/src/backup/fixtures/version1.json';
 import {
@@ -59,7 +64,7 @@ it('returns every field of every record after backup and restore', async () => {
       const {logbook: target} = await createTestLogbook();
       const bytes = Buffer.from(formatBackup(createBackup(source)));
 
-      await restoreBackup(target, parseBackup(bytes));
+      await restoreBackup(target, completeTask(parseBackup(bytes)));
       await target.load();
 
       expect(listRecordsById(target)).toEqual(listRecordsById(source));

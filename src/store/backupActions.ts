@@ -11,11 +11,18 @@ import {
   type RecordChange,
   type RestorePlan,
   type ImportJob,
+  type Task,
+  type TaskRunner,
 } from '@bladetime/core';
 import type {StoredEntry} from '@db/storedRecord';
 import {v4 as generateUuid} from 'uuid';
 import type {Logbook} from './Logbook';
 import {selectInitialSyncState, type LogbookState} from './logbookState';
+
+interface RestoreOptions {
+  overwritesConflicts?: boolean;
+  runTask?: TaskRunner;
+}
 
 /** Omits sync states, the account, the cursor, the unit and preferences: they belong to this device. */
 export function createBackup(logbook: Logbook): Backup {
@@ -29,7 +36,10 @@ export function createBackup(logbook: Logbook): Backup {
   };
 }
 
-export function previewRestore(logbook: Logbook, backup: Backup): RestorePlan {
+export function previewRestore(
+  logbook: Logbook,
+  backup: Backup,
+): Task<RestorePlan> {
   return planRestore(
     backup.records,
     ({type, record}) => logbook.getStoredRecord(type, record.id)?.record,
@@ -77,11 +87,11 @@ function mergeImportJobs(
 export async function restoreBackup(
   logbook: Logbook,
   backup: Backup,
-  {overwritesConflicts = false} = {},
+  {overwritesConflicts = false, runTask}: RestoreOptions = {},
 ): Promise<RestorePlan> {
   let plan: RestorePlan = {};
-  await logbook.commitTransaction(state => {
-    plan = previewRestore(logbook, backup);
+  await logbook.commitTransaction(function* (state) {
+    plan = yield* previewRestore(logbook, backup);
     const syncState = selectInitialSyncState(state);
     const overwrites = (overwritesConflicts ? (plan.conflict ?? []) : []).map(
       change => ({
@@ -95,6 +105,6 @@ export async function restoreBackup(
       ),
       documents: {importJobs: mergeImportJobs(state, backup)},
     };
-  });
+  }, runTask);
   return plan;
 }

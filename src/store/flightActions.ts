@@ -5,6 +5,10 @@ export function toFlightChange(flight: Draft<Flight>): DraftChange {
   return {type: 'flight', record: flight};
 }
 
+export function buildFlightTombstone(flight: Draft<Flight>): DraftChange {
+  return toFlightChange({...flight, deleted: true});
+}
+
 export function saveFlight(
   logbook: Logbook,
   flight: Draft<Flight>,

@@ -1,9 +1,11 @@
 import {
+  deriveFlightIds,
+  mapInBatches,
   matchStoredFlights,
   planImport,
+  runSubtask,
   summarizeCandidates,
   type DraftChange,
-  type FlightIds,
   type ImportCandidate,
   type ImportDecisions,
   type ImportPlan,
@@ -12,18 +14,18 @@ import {
   type ParsedImport,
   type RejectedRow,
   type ImportJob,
+  type Task,
+  type TaskRunner,
 } from '@bladetime/core';
 import {v4 as generateUuid} from 'uuid';
 import {buildMissingAirframeDrafts} from './airframeDrafts';
-import {toFlightChange} from './flightActions';
+import {buildFlightTombstone, toFlightChange} from './flightActions';
 import type {Edit, Logbook} from './Logbook';
 
 interface ImportRequest {
   fileName: string;
   sourceType: ImportSourceType;
   parsedImport: ParsedImport;
-  /** The derived id of every candidate. */
-  flightIds: FlightIds;
   decisions: ImportDecisions;
 }
 
@@ -49,14 +51,19 @@ function buildFlightDraft(
   });
 }
 
-function buildImportEdit(
+function* buildImportEdit(
   logbook: Logbook,
   request: ImportRequest,
-): {edit: Edit; result: ImportResult} {
-  const {fileName, sourceType, flightIds, decisions} = request;
+): Task<{edit: Edit; result: ImportResult}> {
+  const {fileName, sourceType, decisions} = request;
   const {candidates, rejectedRows} = request.parsedImport;
   const {flights, importJobs} = logbook.getState();
-  const matches = matchStoredFlights(candidates, flightIds, flights);
+  const flightIds = yield* runSubtask(deriveFlightIds(candidates), 0, 0.7);
+  const matches = yield* runSubtask(
+    matchStoredFlights(candidates, flightIds, flights),
+    0.7,
+    0.9,
+  );
   const plan = planImport(candidates, matches, decisions);
   const totals = summarizeCandidates(plan.addedCandidates);
   const airframeDrafts = buildMissingAirframeDrafts(
@@ -77,13 +84,16 @@ function buildImportEdit(
     addedAirframeIds: airframeDrafts.map(draft => draft.record.id),
     createdAt: logbook.clock.getNow().toISOString(),
   };
-  const flightDrafts = plan.addedCandidates.map(candidate => {
+  const draftsTask = mapInBatches(plan.addedCandidates, candidate => {
     const isIdInUse = matches.duplicates.get(candidate) === 'sameId';
     const derivedId = isIdInUse ? undefined : flightIds.get(candidate);
     return buildFlightDraft(candidate, derivedId ?? generateUuid(), job);
   });
-  const tombstoneDrafts = plan.replacedFlights.map(flight =>
-    toFlightChange({...flight, deleted: true}),
+  const flightDrafts = yield* runSubtask(draftsTask, 0.9, 0.95);
+  const tombstoneDrafts = yield* runSubtask(
+    mapInBatches(plan.replacedFlights, buildFlightTombstone),
+    0.95,
+    1,
   );
 
   return {
@@ -103,13 +113,14 @@ function buildImportEdit(
 export async function commitImport(
   logbook: Logbook,
   request: ImportRequest,
+  runTask?: TaskRunner,
 ): Promise<ImportResult> {
   let result: ImportResult | undefined;
-  await logbook.saveEdit(() => {
-    const importEdit = buildImportEdit(logbook, request);
+  await logbook.saveEdit(function* () {
+    const importEdit = yield* buildImportEdit(logbook, request);
     result = importEdit.result;
     return importEdit.edit;
-  });
+  }, runTask);
   if (!result) {
     throw new Error('saveEdit resolved without calling buildEdit');
   }

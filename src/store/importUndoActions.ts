@@ -1,11 +1,14 @@
 import {
   getDayKey,
+  mapInBatches,
   type Airframe,
   type Flight,
   type ImportJob,
+  type Task,
+  type TaskRunner,
 } from '@bladetime/core';
 import {buildAirframeTombstone} from './airframeDrafts';
-import {toFlightChange} from './flightActions';
+import {buildFlightTombstone, toFlightChange} from './flightActions';
 import type {Edit, Logbook} from './Logbook';
 import type {LogbookState} from './logbookState';
 
@@ -65,7 +68,7 @@ function listUnusedAirframes(
   );
 }
 
-function buildUndoEdit(logbook: Logbook, job: ImportJob): Edit {
+function* buildUndoEdit(logbook: Logbook, job: ImportJob): Task<Edit> {
   const state = logbook.getState();
   const {importJobs, restoredFlights} = reassignReplacedFlights(logbook, job);
   const importedFlights = state.flights.filter(
@@ -75,12 +78,11 @@ function buildUndoEdit(logbook: Logbook, job: ImportJob): Edit {
     ...state.flights.filter(flight => flight.importJobId !== job.id),
     ...restoredFlights,
   ]);
+  const tombstones = yield* mapInBatches(importedFlights, buildFlightTombstone);
 
   return {
     drafts: [
-      ...importedFlights.map(flight =>
-        toFlightChange({...flight, deleted: true}),
-      ),
+      ...tombstones,
       ...restoredFlights.map(flight =>
         toFlightChange({...flight, deleted: false}),
       ),
@@ -91,9 +93,13 @@ function buildUndoEdit(logbook: Logbook, job: ImportJob): Edit {
 }
 
 /** Deletes a job with its flights and unused new airframes, and restores the flights that it replaced. */
-export function undoImport(logbook: Logbook, jobId: string): Promise<void> {
+export function undoImport(
+  logbook: Logbook,
+  jobId: string,
+  runTask?: TaskRunner,
+): Promise<void> {
   return logbook.saveEdit(({importJobs}) => {
     const job = importJobs.find(({id}) => id === jobId);
     return job ? buildUndoEdit(logbook, job) : {drafts: []};
-  });
+  }, runTask);
 }

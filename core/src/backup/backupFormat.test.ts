@@ -1,7 +1,12 @@
+import {completeTask} from '../task';
 import {parseBackup} from './backupFormat';
 import version1 from './fixtures/version1.json';
 
 const VERSION_1_TEXT = JSON.stringify(version1);
+
+function parseContent(content) {
+  return completeTask(parseBackup(Buffer.from(content)));
+}
 
 function formatVariant(changes) {
   return JSON.stringify({...version1, ...changes});
@@ -10,7 +15,7 @@ function formatVariant(changes) {
 it('returns every field of a version 1 file', () => {
   const {createdAt, records, importJobs} = version1;
 
-  expect(parseBackup(Buffer.from(VERSION_1_TEXT))).toEqual({
+  expect(parseContent(VERSION_1_TEXT)).toEqual({
     createdAt,
     records,
     importJobs,
@@ -18,7 +23,7 @@ it('returns every field of a version 1 file', () => {
 });
 
 it('accepts a byte-order mark', () => {
-  const {records} = parseBackup(Buffer.from(`\ufeff${VERSION_1_TEXT}`));
+  const {records} = parseContent(`\ufeff${VERSION_1_TEXT}`);
 
   expect(records).toHaveLength(9);
 });
@@ -51,7 +56,5 @@ it.each([
     formatVariant({formatVersion: 2, records: null}),
   ],
 ])('rejects %s as %s', (_description, code, content) => {
-  expect(() => parseBackup(Buffer.from(content))).toThrow(
-    expect.objectContaining({code}),
-  );
+  expect(() => parseContent(content)).toThrow(expect.objectContaining({code}));
 });

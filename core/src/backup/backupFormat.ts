@@ -1,7 +1,13 @@
 import {utf8toString, utf8toStringLoose} from '@exodus/bytes/utf8.js';
 import {z} from 'zod';
 import {importJobSchema} from '../import';
-import {getRecordKey, recordChangeSchema, timestampSchema} from '../records';
+import {
+  getRecordKey,
+  recordChangeSchema,
+  timestampSchema,
+  type RecordChange,
+} from '../records';
+import {mapInBatches, type Task} from '../task';
 
 const FORMAT_NAME = 'bladetime-backup';
 const FORMAT_VERSION = 1;
@@ -16,21 +22,18 @@ const headerSchema = z.object({
   formatVersion: z.int().min(1),
 });
 
-const backupSchema = z.object({
+/** `records` are validated separately, in batches. */
+const envelopeSchema = z.object({
   createdAt: timestampSchema,
-  /** Every record, tombstones included. */
-  records: z
-    .array(recordChangeSchema)
-    .refine(
-      records =>
-        new Set(records.map(({type, record}) => getRecordKey(type, record.id)))
-          .size === records.length,
-      'records must not repeat a type and id',
-    ),
+  records: z.array(z.unknown()),
   importJobs: z.array(importJobSchema).readonly(),
 });
 
-export type Backup = z.infer<typeof backupSchema>;
+export interface Backup extends z.infer<typeof envelopeSchema> {
+  /** Every record, tombstones included. */
+  records: RecordChange[];
+}
+
 type BackupErrorCode = 'unreadable' | 'notBackup' | 'damaged' | 'newerFormat';
 
 export class BackupError extends Error {
@@ -63,8 +66,35 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
+function parseContent<Output>(
+  schema: z.ZodType<Output>,
+  json: unknown,
+): Output {
+  const result = schema.safeParse(json);
+  if (!result.success) {
+    throw new BackupError('damaged', z.prettifyError(result.error));
+  }
+  return result.data;
+}
+
+function parseRecords(values: readonly unknown[]): Task<RecordChange[]> {
+  const recordKeys = new Set<string>();
+  return mapInBatches(values, value => {
+    const change = parseContent(recordChangeSchema, value);
+    const recordKey = getRecordKey(change.type, change.record.id);
+    if (recordKeys.has(recordKey)) {
+      throw new BackupError(
+        'damaged',
+        `records must not repeat a type and id, received ${recordKey} twice`,
+      );
+    }
+    recordKeys.add(recordKey);
+    return change;
+  });
+}
+
 /** Validates the whole file. Throws a `BackupError`. */
-export function parseBackup(bytes: Uint8Array): Backup {
+export function* parseBackup(bytes: Uint8Array): Task<Backup> {
   const json = parseJson(bytes);
   const header = headerSchema.safeParse(json);
   if (!header.success) {
@@ -80,9 +110,6 @@ export function parseBackup(bytes: Uint8Array): Backup {
       `formatVersion must be at most ${FORMAT_VERSION}, received ${header.data.formatVersion}`,
     );
   }
-  const backup = backupSchema.safeParse(json);
-  if (!backup.success) {
-    throw new BackupError('damaged', z.prettifyError(backup.error));
-  }
-  return backup.data;
+  const envelope = parseContent(envelopeSchema, json);
+  return {...envelope, records: yield* parseRecords(envelope.records)};
 }

@@ -1,10 +1,10 @@
-import {groupByKey} from '../collections';
 import {
   decideMerge,
   hasEqualContent,
   type LogbookRecord,
   type RecordChange,
 } from '../records';
+import {visitInBatches, type Task} from '../task';
 
 type RestoreEffect =
   | 'added'
@@ -50,15 +50,17 @@ function getRestoreEffect(
 }
 
 /** Groups a backup's `records` by what restoring each one does. */
-export function planRestore(
+export function* planRestore(
   records: readonly RecordChange[],
   getStoredRecord: (change: RecordChange) => LogbookRecord | undefined,
-): RestorePlan {
-  return Object.fromEntries(
-    groupByKey(records, change =>
-      getRestoreEffect(change.record, getStoredRecord(change)),
-    ),
-  );
+): Task<RestorePlan> {
+  const plan: RestorePlan = {};
+  yield* visitInBatches(records, change => {
+    const effect = getRestoreEffect(change.record, getStoredRecord(change));
+    plan[effect] ??= [];
+    plan[effect].push(change);
+  });
+  return plan;
 }
 
 /** Returns the records that are absent from this device or newer than its versions. */

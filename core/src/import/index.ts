@@ -27,7 +27,6 @@ export * from './plan/summarizeCandidates';
 export type {ImportCandidate, ImportedFlight} from './rows/importCandidate';
 export type {ParsedImport, RejectedRow} from './rows/parseImportRows';
 export type {RowErrorReason} from './rows/RowError';
-export {completeTask, type Task} from './task';
 export type {AmbiguousDate} from './values/detectDateOrder';
 export {truncateText} from './values/fitFreeText';
 export type {DateOrder} from './values/parseDate';

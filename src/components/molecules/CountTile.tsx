@@ -12,6 +12,8 @@ import {useTranslation} from 'react-i18next';
 
 interface CountTileProps {
   count: number;
+  /** The largest count of the row, which sets one type size for its tiles. */
+  maxCount?: number;
   label: string;
   tone: Tone;
   icon?: IconDefinition;
@@ -23,6 +25,7 @@ interface CountTileProps {
 /** A count that filters the list below it. Three share a `Row`. */
 export function CountTile({
   count,
+  maxCount = count,
   label,
   tone,
   icon = TONE_ICONS[tone],
@@ -42,7 +45,7 @@ export function CountTile({
       onPress={() => onPress()}
       style={[styles.tile, isSelected && styles.selected]}>
       <Row justify="space-between" isWrapping style={styles.count}>
-        <Text variant={count < 1000 ? 'figure' : 'button'}>{countText}</Text>
+        <Text variant={maxCount < 1000 ? 'figure' : 'button'}>{countText}</Text>
         {isCompact ? (
           <Icon icon={icon} color={`${tone}Text`} size={14} />
         ) : (

@@ -2,25 +2,35 @@ import {
   BackupError,
   MAX_BACKUP_BYTES,
   parseBackup,
+  runSubtask,
   type Backup,
   type RestorePlan,
+  type Task,
 } from '@bladetime/core';
 import {useShowToast} from '@components/organisms/Toast';
 import {describeSaveError} from '@hooks/describeSaveError';
-import {useAsyncAction} from '@hooks/useAsyncAction';
+import {useProgressAction} from '@hooks/useProgressAction';
 import {useRuntime} from '@hooks/useRuntime';
 import {t} from '@i18n/i18n';
 import type {FilePicker} from '@services/types';
 import {previewRestore, restoreBackup} from '@store/backupActions';
+import type {Logbook} from '@store/Logbook';
 import {useState} from 'react';
 import {describeRestoreResult} from './describeRestoreResult';
+
+interface RestorePreview {
+  backup: Backup;
+  plan: RestorePlan;
+}
 
 function throwUnreadable(error: unknown): never {
   throw new BackupError('unreadable', `The file could not be read: ${error}`);
 }
 
 /** Resolves to null when the user cancels. */
-async function pickBackup(filePicker: FilePicker): Promise<Backup | null> {
+async function pickBackupBytes(
+  filePicker: FilePicker,
+): Promise<Uint8Array | null> {
   const file = await filePicker.pickFile().catch(throwUnreadable);
   if (!file) {
     return null;
@@ -31,7 +41,16 @@ async function pickBackup(filePicker: FilePicker): Promise<Backup | null> {
       `sizeBytes must be at most ${MAX_BACKUP_BYTES}, received ${file.sizeBytes}`,
     );
   }
-  return parseBackup(await file.readBytes().catch(throwUnreadable));
+  return file.readBytes().catch(throwUnreadable);
+}
+
+function* buildPreview(
+  logbook: Logbook,
+  bytes: Uint8Array,
+): Task<RestorePreview> {
+  const backup = yield* runSubtask(parseBackup(bytes), 0, 0.8);
+  const plan = yield* runSubtask(previewRestore(logbook, backup), 0.8, 1);
+  return {backup, plan};
 }
 
 function describeRestoreError(error: unknown): string {
@@ -44,32 +63,37 @@ function describeRestoreError(error: unknown): string {
 export function useBackupRestore() {
   const {logbook, services} = useRuntime();
   const showToast = useShowToast();
-  const [preview, setPreview] = useState<{
-    backup: Backup;
-    plan: RestorePlan;
-  } | null>(null);
+  const [preview, setPreview] = useState<RestorePreview | null>(null);
   const [isPreviewVisible, setIsPreviewVisible] = useState(false);
 
-  const confirm = useAsyncAction(
-    async (backup: Backup, overwritesConflicts: boolean) => {
-      const plan = await restoreBackup(logbook, backup, {overwritesConflicts});
+  const confirm = useProgressAction(
+    async (runTask, backup: Backup, overwritesConflicts: boolean) => {
+      const plan = await restoreBackup(logbook, backup, {
+        overwritesConflicts,
+        runTask,
+      });
       setIsPreviewVisible(false);
       showToast(describeRestoreResult(plan, overwritesConflicts));
     },
   );
 
-  const chooseFile = useAsyncAction(async () => {
-    const backup = await pickBackup(services.filePicker);
-    if (backup && logbook.getState().profile) {
-      setPreview({backup, plan: previewRestore(logbook, backup)});
+  const chooseFile = useProgressAction(async runTask => {
+    const bytes = await pickBackupBytes(services.filePicker);
+    if (!bytes) {
+      return;
+    }
+    const newPreview = await runTask(buildPreview(logbook, bytes));
+    if (logbook.getState().profile) {
+      setPreview(newPreview);
       setIsPreviewVisible(true);
-    } else if (backup) {
-      await confirm.run(backup, false);
+    } else {
+      await confirm.run(newPreview.backup, false);
     }
   }, describeRestoreError);
 
   return {
     chooseFile,
+    saveFraction: confirm.fraction,
     previewProps: preview && {
       ...preview,
       isVisible: isPreviewVisible,

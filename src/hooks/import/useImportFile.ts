@@ -7,10 +7,10 @@ import {
 } from '@bladetime/core';
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
+import {runInTimeSlices} from '../runInTimeSlices';
 import {useAsyncAction} from '../useAsyncAction';
 import {useRuntime} from '../useRuntime';
 import {waitForNextFrame} from '../waitForNextFrame';
-import {runInTimeSlices} from './runInTimeSlices';
 
 export interface ImportFile {
   /** New for each pick, so that the review of each file starts with default options. */

@@ -3,8 +3,8 @@ import {useShowToast} from '@components/organisms/Toast';
 import {useRecordModal} from '@hooks/useRecordModal';
 import {t} from '@i18n/i18n';
 import {undoImport} from '@store/importUndoActions';
-import {useAsyncAction} from '../useAsyncAction';
 import {useLogbook} from '../useLogbook';
+import {useProgressAction} from '../useProgressAction';
 import {useRuntime} from '../useRuntime';
 
 export interface UndoTarget {
@@ -26,9 +26,9 @@ export function useImportHistory() {
     undoDialog.open({job, flightCount: flights.length});
   }
 
-  const undoAction = useAsyncAction(async () => {
+  const undoAction = useProgressAction(async runTask => {
     if (undoDialog.record) {
-      await undoImport(logbook, undoDialog.record.job.id);
+      await undoImport(logbook, undoDialog.record.job.id, runTask);
       undoDialog.close();
       showToast(t('import.history.undone'));
     }

@@ -6,9 +6,9 @@ import {
   type ImportTable,
 } from '@bladetime/core';
 import {useEffect, useState} from 'react';
+import {runInTimeSlices} from '../runInTimeSlices';
 import {useLogbook} from '../useLogbook';
 import {useToday} from '../useToday';
-import {runInTimeSlices} from './runInTimeSlices';
 
 /** Keeps a preview up to date with `options` and the logbook. The previous one stays until the next is ready. */
 export function useImportPreview(table: ImportTable, options: ImportOptions) {

@@ -1,7 +1,6 @@
 import {
   createImportOptions,
   DEFAULT_IMPORT_DECISIONS,
-  deriveFlightIds,
   planImport,
   summarizeCandidates,
   type ImportDecisions,
@@ -12,11 +11,9 @@ import {
 } from '@bladetime/core';
 import {commitImport, type ImportResult} from '@store/importActions';
 import {useMemo, useState} from 'react';
-import {useAsyncAction} from '../useAsyncAction';
 import {useDiscardGuard} from '../useDiscardGuard';
+import {useProgressAction} from '../useProgressAction';
 import {useRuntime} from '../useRuntime';
-import {waitForNextFrame} from '../waitForNextFrame';
-import {runInTimeSlices} from './runInTimeSlices';
 import {useImportDecisions} from './useImportDecisions';
 import type {ImportFile} from './useImportFile';
 import {useImportPreview} from './useImportPreview';
@@ -43,7 +40,6 @@ export function useImportReview(
   const {logbook} = useRuntime();
   const [initialOptions] = useState(() => createImportOptions(file.table));
   const [options, setOptions] = useState(initialOptions);
-  const [saveFraction, setSaveFraction] = useState(0);
   const {decisions, toggleDuplicate, resolveConflicts} = useImportDecisions();
   const {preview, mappingError, checkFraction} = useImportPreview(
     file.table,
@@ -54,24 +50,18 @@ export function useImportReview(
     [preview, decisions],
   );
 
-  const confirmAction = useAsyncAction(async (parsedImport: ImportPreview) => {
-    const flightIds = await runInTimeSlices(
-      deriveFlightIds(parsedImport.candidates),
-      setSaveFraction,
-    );
-    setSaveFraction(1);
-    await waitForNextFrame();
-    const {sourceType} = options;
-    onImported(
-      await commitImport(logbook, {
+  const confirmAction = useProgressAction(
+    async (runTask, parsedImport: ImportPreview) => {
+      const {sourceType} = options;
+      const request = {
         fileName: file.name,
         sourceType,
         parsedImport,
-        flightIds,
         decisions,
-      }),
-    );
-  });
+      };
+      onImported(await commitImport(logbook, request, runTask));
+    },
+  );
 
   const hasEdits =
     options !== initialOptions || decisions !== DEFAULT_IMPORT_DECISIONS;
@@ -84,7 +74,8 @@ export function useImportReview(
     mappingError,
     plannedImport,
     checkFraction,
-    saveFraction: confirmAction.isBusy ? saveFraction : null,
+    isSaving: confirmAction.isBusy,
+    saveFraction: confirmAction.fraction,
     discardDialogProps: dialogProps,
     updateOptions: (changes: Partial<ImportOptions>) =>
       setOptions(current => ({...current, ...changes})),

@@ -1,6 +1,7 @@
 import {getTotalTenths, sumDurations} from '@bladetime/core';
 import {Text} from '@components/atoms/Text';
 import {HoursHeadline} from '@components/molecules/HoursHeadline';
+import {ProgressStatus} from '@components/molecules/ProgressStatus';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
@@ -28,7 +29,7 @@ export function ExportAllScreen() {
   );
   const backupExport = useBackupExport();
   const csvExport = useFlightCsvExport();
-  const {chooseFile, previewProps} = useBackupRestore();
+  const {chooseFile, saveFraction, previewProps} = useBackupRestore();
   return (
     <ScrollScreen
       header={
@@ -60,8 +61,15 @@ export function ExportAllScreen() {
         action={csvExport}
         isDisabled={flights.length === 0}
       />
-      <ActionCard kind="restore" icon={faClockRotateLeft} action={chooseFile} />
-      {previewProps && <RestoreSheet {...previewProps} />}
+      <ActionCard kind="restore" icon={faClockRotateLeft} action={chooseFile}>
+        <ProgressStatus
+          label={t('reports.restore.progress.checking')}
+          fraction={chooseFile.fraction}
+        />
+      </ActionCard>
+      {previewProps && (
+        <RestoreSheet {...previewProps} saveFraction={saveFraction} />
+      )}
     </ScrollScreen>
   );
 }

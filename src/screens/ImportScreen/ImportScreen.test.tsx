@@ -5,7 +5,7 @@ import {
   buildProfile,
 } from '../../../dev/testing/builders';
 import {buildPickedFile} from '../../../dev/testing/createTestDevice';
-import {renderApp} from '../../../dev/testing/renderApp';
+import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
 import {
   openSetting,
   pressButtons,
@@ -56,6 +56,20 @@ it('rejects an oversized file without reading it', async () => {
 
   expect(screen.getByText(/larger than 20 MB/)).toBeOnTheScreen();
   expect(files.pickedFile.readBytes).not.toHaveBeenCalled();
+});
+
+it('shows a toast when the write finishes after the user has left', async () => {
+  const {storage} = await openFile(HEADER, '2026-04-07,UH-60M,Training,1.5');
+  let finishWrite;
+  jest
+    .spyOn(storage, 'setMany')
+    .mockReturnValueOnce(new Promise(resolve => (finishWrite = resolve)));
+  await pressButtons('Import 1 flight', 'Back');
+
+  finishWrite();
+  await flushUpdates();
+
+  expect(screen.getByRole('alert')).toHaveTextContent('1 flight added');
 });
 
 it('previews once an unknown column is mapped', async () => {

@@ -1,5 +1,7 @@
 import {Dialog} from '@components/organisms/Dialog';
+import {useShowToast} from '@components/organisms/Toast';
 import {useImportFile} from '@hooks/import/useImportFile';
+import {useStackNavigation} from '@navigation/navigationHooks';
 import type {ImportResult} from '@store/importActions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +11,8 @@ import {SummaryStep} from './partials/SummaryStep';
 
 export function ImportScreen() {
   const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const showToast = useShowToast();
   const {
     file,
     readFraction,
@@ -19,6 +23,16 @@ export function ImportScreen() {
     dismissError,
   } = useImportFile();
   const [result, setResult] = useState<ImportResult | null>(null);
+
+  function showResult(importResult: ImportResult) {
+    setResult(importResult);
+    closeFile();
+    // The user can leave while a large import is written.
+    if (!navigation.isFocused()) {
+      const count = importResult.plan.addedCandidates.length;
+      showToast(t('import.summary.title', {count}));
+    }
+  }
 
   if (result) {
     return <SummaryStep result={result} onDone={() => setResult(null)} />;
@@ -31,10 +45,7 @@ export function ImportScreen() {
           file={file}
           readFraction={readFraction}
           onChooseFile={chooseFile}
-          onImported={importResult => {
-            setResult(importResult);
-            closeFile();
-          }}
+          onImported={showResult}
         />
       ) : (
         <StartStep readFraction={readFraction} onChooseFile={chooseFile} />

@@ -1,11 +1,26 @@
 import {Button} from '@components/atoms/Button';
+import {ProgressStatus} from '@components/molecules/ProgressStatus';
 import {useBackupRestore} from '@hooks/backup/useBackupRestore';
+import {size} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 /** For a logbook with no profile yet, which is restored without a preview. */
 export function RestoreBackupButton() {
   const {t} = useTranslation();
-  const {chooseFile} = useBackupRestore();
+  const {chooseFile, saveFraction} = useBackupRestore();
+  const fraction = saveFraction ?? chooseFile.fraction;
+  if (fraction !== null) {
+    const phase = saveFraction === null ? 'checking' : 'saving';
+    return (
+      <View style={styles.progress}>
+        <ProgressStatus
+          label={t(`reports.restore.progress.${phase}`)}
+          fraction={fraction}
+        />
+      </View>
+    );
+  }
   return (
     <Button
       variant="link"
@@ -15,3 +30,7 @@ export function RestoreBackupButton() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  progress: {minHeight: size.touchTarget, justifyContent: 'center'},
+});

@@ -1,4 +1,4 @@
-import {completeTask} from '../task';
+import {completeTask} from '../../task';
 import {parseCsvLines} from './parseCsvLines';
 
 const parseText = text => completeTask(parseCsvLines(text.split('\n'), ',', 0));

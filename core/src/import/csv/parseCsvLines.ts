@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type {Task} from '../task';
+import type {Task} from '../../task';
 import {parseDate} from '../values/parseDate';
 
 const MAX_BATCH_LINE_COUNT = 512;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {buildFlight} from '../../../../dev/testing/builders';
 import {previewLines} from '../../../../dev/testing/importFile';
 import {flightSchema} from '../../records';
-import {completeTask} from '../task';
+import {completeTask} from '../../task';
 import {ImportFileError} from './ImportFileError';
 import {readImportTable} from './readImportTable';
 

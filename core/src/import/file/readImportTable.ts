@@ -1,7 +1,7 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
+import {completeTask, type Task} from '../../task';
 import {detectFileFormat, type FileFormat} from '../columns/fileFormats';
 import {parseCsvLines, type CsvRow} from '../csv/parseCsvLines';
-import {completeTask, type Task} from '../task';
 import {ImportFileError} from './ImportFileError';
 import {locateTable} from './locateTable';
 import {readAircraftTable} from './readAircraftTable';

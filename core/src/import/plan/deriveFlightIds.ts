@@ -1,8 +1,8 @@
 import {utf8fromString} from '@exodus/bytes/utf8.js';
 import {parse as parseUuid, v5 as deriveUuid} from 'uuid';
 import {TIME_CATEGORIES} from '../../records';
+import {visitInBatches, type Task} from '../../task';
 import type {ImportCandidate} from '../rows/importCandidate';
-import {visitInBatches, type Task} from '../task';
 
 // Changing the namespace or the name format would give rows that were imported before new ids.
 const FLIGHT_ID_NAMESPACE = parseUuid('6f0c1d7e-52b4-4a39-9c86-3e1b7a40d5f2');

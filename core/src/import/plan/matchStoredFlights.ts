@@ -5,6 +5,7 @@ import {
   type DurationTenths,
   type Flight,
 } from '../../records';
+import {runSubtask, visitInBatches, type Task} from '../../task';
 import {
   computeImportHash,
   type ImportCandidate,
@@ -50,11 +51,11 @@ function matchById(state: MatchState, flightIds: FlightIds): void {
   });
 }
 
-function matchByHash({
+function* matchByHash({
   candidates,
   duplicates,
   unmatchedFlightsById,
-}: MatchState): void {
+}: MatchState): Task<void> {
   const candidatesByHash = groupByKey(
     candidates.filter(candidate => !duplicates.has(candidate)),
     candidate => candidate.importHash,
@@ -63,8 +64,8 @@ function matchByHash({
   function markDuplicates(
     getHash: (flight: Flight) => string | null,
     {requiresEqualHours}: {requiresEqualHours: boolean},
-  ) {
-    for (const flight of unmatchedFlightsById.values()) {
+  ): Task<void> {
+    return visitInBatches([...unmatchedFlightsById.values()], flight => {
       const group = candidatesByHash.get(getHash(flight) ?? '') ?? [];
       const match = group.find(
         candidate =>
@@ -76,20 +77,32 @@ function matchByHash({
         duplicates.set(match, 'sameHash');
         unmatchedFlightsById.delete(flight.id);
       }
-    }
+    });
   }
 
-  markDuplicates(computeImportHash, {requiresEqualHours: true});
-  markDuplicates(computeImportHash, {requiresEqualHours: false});
+  yield* runSubtask(
+    markDuplicates(computeImportHash, {requiresEqualHours: true}),
+    0,
+    0.4,
+  );
+  yield* runSubtask(
+    markDuplicates(computeImportHash, {requiresEqualHours: false}),
+    0.4,
+    0.8,
+  );
   // An imported flight that was edited since still matches the row that it came from.
-  markDuplicates(flight => flight.importHash, {requiresEqualHours: false});
+  yield* runSubtask(
+    markDuplicates(flight => flight.importHash, {requiresEqualHours: false}),
+    0.8,
+    1,
+  );
 }
 
-function matchByDay({
+function* matchByDay({
   candidates,
   duplicates,
   unmatchedFlightsById,
-}: MatchState): DayConflict[] {
+}: MatchState): Task<DayConflict[]> {
   const flightsByDay = groupByKey(unmatchedFlightsById.values(), getDayKey);
   const candidatesByDay = groupByKey(
     candidates.filter(candidate => !duplicates.has(candidate)),
@@ -97,10 +110,10 @@ function matchByDay({
   );
 
   const conflicts: DayConflict[] = [];
-  for (const [dayKey, dayCandidates] of candidatesByDay) {
+  yield* visitInBatches([...candidatesByDay], ([dayKey, dayCandidates]) => {
     const storedFlights = flightsByDay.get(dayKey);
     if (!storedFlights?.[0]) {
-      continue;
+      return;
     }
     const fileSum = sumDurations(dayCandidates.map(({flight}) => flight));
     if (hasEqualHours(fileSum, sumDurations(storedFlights))) {
@@ -121,7 +134,7 @@ function matchByDay({
         storedFlights,
       });
     }
-  }
+  });
   return conflicts;
 }
 
@@ -129,11 +142,11 @@ function matchByDay({
  * Compares candidates with live flights: by id, then by hash, then by each day's sums. A stored
  * flight matches once, and candidates are never compared with each other.
  */
-export function matchStoredFlights(
+export function* matchStoredFlights(
   candidates: readonly ImportCandidate[],
   flightIds: FlightIds,
   storedFlights: readonly Flight[],
-): ImportMatches {
+): Task<ImportMatches> {
   const state: MatchState = {
     candidates,
     duplicates: new Map(),
@@ -142,7 +155,7 @@ export function matchStoredFlights(
     ),
   };
   matchById(state, flightIds);
-  matchByHash(state);
-  const conflicts = matchByDay(state);
+  yield* runSubtask(matchByHash(state), 0, 0.6);
+  const conflicts = yield* runSubtask(matchByDay(state), 0.6, 1);
   return {duplicates: state.duplicates, conflicts};
 }

@@ -1,10 +1,10 @@
 import type {CalendarDate} from '../../calendar';
 import type {Flight} from '../../records';
+import {runSubtask, type Task} from '../../task';
 import type {ImportTable} from '../file/readImportTable';
 import type {ImportOptions} from '../importOptions';
 import {getImportHashDate} from '../rows/importCandidate';
 import {parseImportRows, type ParsedImport} from '../rows/parseImportRows';
-import {runSubtask, type Task} from '../task';
 import {deriveFlightIds} from './deriveFlightIds';
 import {matchStoredFlights, type ImportMatches} from './matchStoredFlights';
 
@@ -39,11 +39,12 @@ export function* previewImport(
   const flightIds = yield* runSubtask(
     deriveFlightIds(knownCandidates),
     0.7,
-    0.95,
+    0.9,
   );
-  yield 0.95;
-  return {
-    ...parsedImport,
-    ...matchStoredFlights(candidates, flightIds, flights),
-  };
+  const matches = yield* runSubtask(
+    matchStoredFlights(candidates, flightIds, flights),
+    0.9,
+    1,
+  );
+  return {...parsedImport, ...matches};
 }

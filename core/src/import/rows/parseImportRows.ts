@@ -1,8 +1,8 @@
 import type {CalendarDate} from '../../calendar';
+import {runSubtask, visitInBatches, type Task} from '../../task';
 import type {CsvRow} from '../csv/parseCsvLines';
 import type {ImportTable} from '../file/readImportTable';
 import type {ImportOptions} from '../importOptions';
-import {runSubtask, visitInBatches, type Task} from '../task';
 import type {AmbiguousDate} from '../values/detectDateOrder';
 import type {DateOrder} from '../values/parseDate';
 import {classifyRow} from './classifyRow';

@@ -1,5 +1,6 @@
 import type {CalendarDate, DateRange} from '../../calendar';
 import {getFlightDateLimits} from '../../records';
+import {visitInBatches, type Task} from '../../task';
 import {
   buildColumnLayout,
   readCell,
@@ -7,7 +8,6 @@ import {
 } from '../columns/columnLayout';
 import type {ImportTable} from '../file/readImportTable';
 import type {ImportOptions} from '../importOptions';
-import {visitInBatches, type Task} from '../task';
 import {detectDateOrder, type AmbiguousDate} from '../values/detectDateOrder';
 import {parseDate, type DateOrder, type ParsedDate} from '../values/parseDate';
 import {AirframeResolver} from './AirframeResolver';

@@ -5,18 +5,22 @@ import {IconTile} from '@components/atoms/IconTile';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import type {AsyncAction} from '@hooks/useAsyncAction';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 interface ActionCardProps extends Pick<ButtonProps, 'variant' | 'isDisabled'> {
   kind: 'backup' | 'csv' | 'restore';
   icon: IconDefinition;
   action: AsyncAction;
+  /** Shown above the button. */
+  children?: ReactNode;
 }
 
 export function ActionCard({
   kind,
   icon,
   action,
+  children,
   ...buttonProps
 }: ActionCardProps) {
   const {t} = useTranslation();
@@ -33,6 +37,7 @@ export function ActionCard({
           </Text>
         </Column>
       </Row>
+      {children}
       <Button
         variant="secondary"
         label={t(`reports.exportAll.${kind}.action`)}

@@ -3,6 +3,7 @@ import {Button} from '@components/atoms/Button';
 import {Callout} from '@components/molecules/Callout';
 import {DividedList} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
+import {ProgressStatus} from '@components/molecules/ProgressStatus';
 import {SwitchRow} from '@components/molecules/SwitchRow';
 import {Sheet} from '@components/organisms/Sheet';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
@@ -30,6 +31,7 @@ interface RestoreSheetProps {
   plan: RestorePlan;
   isVisible: boolean;
   isBusy: boolean;
+  saveFraction: number | null;
   onConfirm(overwritesConflicts: boolean): void;
   onClose(): void;
   onHidden(): void;
@@ -39,6 +41,7 @@ export function RestoreSheet({
   backup,
   plan,
   isBusy,
+  saveFraction,
   onConfirm,
   ...sheetProps
 }: RestoreSheetProps) {
@@ -53,11 +56,17 @@ export function RestoreSheet({
       subtitle={describeBackup(backup)}
       footer={
         hasChanges ? (
-          <Button
-            label={t('reports.restore.confirm')}
-            isBusy={isBusy}
-            onPress={() => onConfirm(overwritesConflicts)}
-          />
+          <>
+            <ProgressStatus
+              label={t('reports.restore.progress.saving')}
+              fraction={saveFraction}
+            />
+            <Button
+              label={t('reports.restore.confirm')}
+              isBusy={isBusy}
+              onPress={() => onConfirm(overwritesConflicts)}
+            />
+          </>
         ) : (
           <Button
             variant="secondary"

@@ -1,6 +1,7 @@
 import {Button} from '@components/atoms/Button';
 import {ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
+import {ProgressStatus} from '@components/molecules/ProgressStatus';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {Dialog} from '@components/organisms/Dialog';
 import {faClockRotateLeft} from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
@@ -59,8 +60,12 @@ export function ImportHistory() {
             onPress: undoAction.run,
           },
         ]}
-        onCancel={undoDialog.close}
-      />
+        onCancel={undoDialog.close}>
+        <ProgressStatus
+          label={t('import.progress.undoing')}
+          fraction={undoAction.fraction}
+        />
+      </Dialog>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import {Button} from '@components/atoms/Button';
+import {ProgressStatus} from '@components/molecules/ProgressStatus';
 import type {ImportReview} from '@hooks/import/useImportReview';
 import {useTranslation} from 'react-i18next';
-import {ProgressStatus} from './ProgressStatus';
 
 interface ReviewFooterProps {
   review: ImportReview;
@@ -10,13 +10,22 @@ interface ReviewFooterProps {
 
 export function ReviewFooter({review, readFraction}: ReviewFooterProps) {
   const {t} = useTranslation();
-  const {plannedImport, checkFraction, saveFraction} = review;
+  const {plannedImport, checkFraction, saveFraction, isSaving} = review;
   const count = plannedImport?.plan.addedCandidates.length ?? 0;
   return (
     <>
-      <ProgressStatus phase="reading" fraction={readFraction} />
-      <ProgressStatus phase="checking" fraction={checkFraction} />
-      <ProgressStatus phase="saving" fraction={saveFraction} />
+      <ProgressStatus
+        label={t('import.progress.reading')}
+        fraction={readFraction}
+      />
+      <ProgressStatus
+        label={t('import.progress.checking')}
+        fraction={checkFraction}
+      />
+      <ProgressStatus
+        label={t('import.progress.saving')}
+        fraction={saveFraction}
+      />
       <Button
         label={
           plannedImport
@@ -26,7 +35,7 @@ export function ReviewFooter({review, readFraction}: ReviewFooterProps) {
         isDisabled={
           count === 0 || checkFraction !== null || readFraction !== null
         }
-        isBusy={saveFraction !== null}
+        isBusy={isSaving}
         onPress={review.confirmImport}
       />
     </>

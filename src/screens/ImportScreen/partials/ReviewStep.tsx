@@ -43,8 +43,7 @@ export function ReviewStep({
   const navigation = useStackNavigation();
   const contentPadding = useContentPadding({hasFooter: true});
   const review = useImportReview(file, onImported);
-  const {plannedImport, mappingError} = review;
-  const isSaving = review.saveFraction !== null;
+  const {plannedImport, mappingError, isSaving} = review;
   const [isMappingVisible, setIsMappingVisible] = useState(false);
   const openMapping = () => setIsMappingVisible(true);
 

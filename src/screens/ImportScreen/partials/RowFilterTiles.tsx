@@ -39,6 +39,7 @@ export function RowFilterTiles({
       icon: faTriangleExclamation,
     },
   ] as const;
+  const maxCount = Math.max(...tiles.map(tile => tile.count));
 
   return (
     <Row
@@ -51,6 +52,7 @@ export function RowFilterTiles({
           key={filter}
           role="radio"
           count={count}
+          maxCount={maxCount}
           label={t(`import.preview.${filter}`)}
           tone={count > 0 ? tone : 'neutral'}
           icon={icon}

@@ -2,6 +2,7 @@ import {Button} from '@components/atoms/Button';
 import {Divider} from '@components/atoms/Divider';
 import {Column} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
+import {ProgressStatus} from '@components/molecules/ProgressStatus';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {ScrollScreen} from '@components/templates/ScrollScreen';
@@ -9,7 +10,6 @@ import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {useTranslation} from 'react-i18next';
 import {ImportHistory} from './ImportHistory';
-import {ProgressStatus} from './ProgressStatus';
 import {TemplateList} from './TemplateList';
 
 interface StartStepProps {
@@ -27,7 +27,10 @@ export function StartStep({readFraction, onChooseFile}: StartStepProps) {
       }
       footer={
         <>
-          <ProgressStatus phase="reading" fraction={readFraction} />
+          <ProgressStatus
+            label={t('import.progress.reading')}
+            fraction={readFraction}
+          />
           <Button
             label={t('import.chooseFile')}
             icon={faFileImport}

@@ -1,7 +1,12 @@
-const BATCH_SIZE = 100;
+const DEFAULT_BATCH_SIZE = 100;
 
 /** Work that yields its completed fraction, from 0 to 1, wherever the caller may pause it. */
 export type Task<Result> = Generator<number, Result, void>;
+
+/** Runs a task to its result, without a pause or in time slices. */
+export type TaskRunner = <Result>(
+  task: Task<Result>,
+) => Result | Promise<Result>;
 
 export function completeTask<Result>(task: Task<Result>): Result {
   let step = task.next();
@@ -29,9 +34,20 @@ export function* runSubtask<Result>(
 export function* visitInBatches<Item>(
   items: readonly Item[],
   visitItem: (item: Item) => void,
+  batchSize = DEFAULT_BATCH_SIZE,
 ): Task<void> {
-  for (let index = 0; index < items.length; index += BATCH_SIZE) {
+  for (let index = 0; index < items.length; index += batchSize) {
     yield index / items.length;
-    items.slice(index, index + BATCH_SIZE).forEach(visitItem);
+    items.slice(index, index + batchSize).forEach(visitItem);
   }
+}
+
+export function* mapInBatches<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+  batchSize = DEFAULT_BATCH_SIZE,
+): Task<Result[]> {
+  const results: Result[] = [];
+  yield* visitInBatches(items, item => results.push(mapItem(item)), batchSize);
+  return results;
 }

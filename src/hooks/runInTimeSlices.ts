@@ -1,5 +1,5 @@
 import type {Task} from '@bladetime/core';
-import {waitForNextFrame} from '../waitForNextFrame';
+import {waitForNextFrame} from './waitForNextFrame';
 
 const TIME_SLICE_MS = 50;
 
