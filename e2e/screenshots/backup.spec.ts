@@ -1,8 +1,17 @@
 import {formatBackup} from '@bladetime/core';
+import {createBackup} from '@store/backupActions';
 import {buildSampleLogbook} from '../../dev/sample/buildSampleLogbook';
 import {buildFlight, buildProfile} from '../../dev/testing/builders';
-import {chooseFile, getButton, openTab} from '../support/deviceActions';
+import {createTestLogbook} from '../../dev/testing/createTestLogbook';
+import {
+  chooseFile,
+  clickButtons,
+  getButton,
+  openSetting,
+  openTab,
+} from '../support/deviceActions';
 import {test, TODAY} from '../support/fixtures';
+import {captureProgress} from './captureProgress';
 import {captureScreen} from './captureScreen';
 
 test('export all and restore', async ({openDevice}) => {
@@ -40,4 +49,41 @@ test('export all and restore', async ({openDevice}) => {
   await getButton(page, 'Close').click();
   await chooseFile(restoreButton, 'flights.csv', 'Date,Airframe');
   await captureScreen(page, 'backup-restore-error');
+});
+
+async function chooseCareerBackup(page) {
+  const {logbook} = await createTestLogbook(buildSampleLogbook(TODAY, 1500));
+  await chooseFile(
+    getButton(page, 'Restore a backup'),
+    'backup.json',
+    formatBackup(createBackup(logbook)),
+  );
+}
+
+test('restore progress in Settings', async ({openDevice}) => {
+  const page = await openDevice({
+    seed: {profile: buildSampleLogbook(TODAY).profile},
+  });
+  await openSetting(page, 'Export all');
+
+  await captureProgress(page, {
+    name: 'backup-checking',
+    label: 'Checking the backup',
+    startTask: () => chooseCareerBackup(page),
+  });
+  await captureProgress(page, {
+    name: 'backup-restoring',
+    label: 'Restoring the backup',
+    startTask: () => clickButtons(page, 'Restore'),
+  });
+});
+
+test('restore progress on Welcome', async ({openDevice}) => {
+  const page = await openDevice();
+
+  await captureProgress(page, {
+    name: 'backup-welcome-restoring',
+    label: 'Restoring the backup',
+    startTask: () => chooseCareerBackup(page),
+  });
 });

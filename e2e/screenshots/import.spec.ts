@@ -1,4 +1,6 @@
+import {buildFlightCsvRows, formatCsv} from '@bladetime/core';
 import {readFileSync} from 'node:fs';
+import {generateFlights} from '../../dev/sample/generateFlights';
 import {
   buildAirframe,
   buildFlight,
@@ -6,11 +8,13 @@ import {
 } from '../../dev/testing/builders';
 import {
   chooseFile,
+  clickButtons,
   getButton,
   getVisibleText,
   openTab,
 } from '../support/deviceActions';
 import {expect, test} from '../support/fixtures';
+import {captureProgress} from './captureProgress';
 import {captureScreenAt} from './captureScreen';
 
 const LONG_MISSION =
@@ -94,4 +98,37 @@ test('import refusal and column mapping', async ({openDevice}) => {
   await captureAt(page, 'Match the columns', 'import-unmapped');
   await getButton(page, 'Match columns').click();
   await captureAt(page, 'Done', 'import-columns');
+});
+
+test('import progress', async ({openDevice}) => {
+  const page = await openImport(openDevice);
+  const flights = generateFlights({flightCount: 3000, endDate: '2026-02-28'});
+  const csvText = formatCsv(
+    buildFlightCsvRows(flights, new Map(), {includesRemarks: true}),
+  );
+  const chooseCsv = () =>
+    chooseFile(getButton(page, 'Choose a file'), 'career.csv', csvText);
+
+  await captureProgress(page, {
+    name: 'import-reading',
+    label: 'Reading the file',
+    startTask: chooseCsv,
+  });
+  await clickButtons(page, 'Back', /^Import/);
+  await captureProgress(page, {
+    name: 'import-checking',
+    label: 'Checking the rows',
+    startTask: chooseCsv,
+  });
+  await captureProgress(page, {
+    name: 'import-saving',
+    label: 'Adding the flights',
+    startTask: () => clickButtons(page, 'Import 3,000 flights'),
+  });
+  await captureProgress(page, {
+    name: 'import-undoing',
+    label: 'Removing the flights',
+    startTask: () => clickButtons(page, 'Done', /^Undo/, 'Undo import'),
+  });
+  await expect(getVisibleText(page, 'Import undone')).toBeVisible();
 });
