@@ -1,4 +1,5 @@
 import {t} from '@i18n/i18n';
+import {PdfTimeoutError} from '@services/PdfTimeoutError';
 import {useAsyncAction, type AsyncAction} from './useAsyncAction';
 import {useRuntime} from './useRuntime';
 import {waitForNextFrame} from './waitForNextFrame';
@@ -15,6 +16,14 @@ interface ExportFile {
   format: keyof typeof MIME_TYPES;
   /** HTML for a PDF, otherwise the file's text. */
   content: string;
+}
+
+function describeExportError(error: unknown): string {
+  return t(
+    error instanceof PdfTimeoutError
+      ? 'common.pdfTimeout'
+      : 'common.exportFailed',
+  );
 }
 
 /** Returns an action that builds a file, writes it and opens the share sheet. */
@@ -34,5 +43,5 @@ export function useFileExport<Args extends unknown[]>(
     await shareSheet.shareFile({uri, fileName, mimeType: MIME_TYPES[format]});
   }
 
-  return useAsyncAction(exportFile, () => t('common.exportFailed'));
+  return useAsyncAction(exportFile, describeExportError);
 }

@@ -67,7 +67,10 @@ export interface FileWriter {
 }
 
 export interface PdfRenderer {
-  /** Renders `html` on US Letter pages with no margin and resolves to the file's URI. */
+  /**
+   * Renders `html` on US Letter pages with no margin and resolves to the file's URI. Rejects with a
+   * `PdfTimeoutError` when the document is too long.
+   */
   renderPdf(fileName: string, html: string): Promise<string>;
 }
 

@@ -36,6 +36,17 @@ describe('renderPdf', () => {
     );
   });
 
+  it.each([
+    ['PdfTimeoutError', 'PDF_CONVERSION_TIMEOUT'],
+    ['Error', 'EUNSPECIFIED'],
+  ])('rejects with %s for the code %s', async (name, code) => {
+    generatePDF.mockRejectedValue(Object.assign(new Error('failed'), {code}));
+
+    await expect(pdfRenderer.renderPdf('report.pdf', '')).rejects.toMatchObject(
+      {name},
+    );
+  });
+
   it('replaces an earlier export with the same fileName', async () => {
     await pdfRenderer.renderPdf('report.pdf', 'first');
     await pdfRenderer.renderPdf('report.pdf', 'second');
