@@ -7,8 +7,7 @@ import {openingTotalSchema} from './openingTotal';
 import {profileSchema} from './profile';
 import type {Draft} from './recordFields';
 
-/** A record tagged with its type, as sync and backup transfer it. */
-export const recordChangeSchema = z.discriminatedUnion('type', [
+const recordChangeUnion = z.discriminatedUnion('type', [
   z.object({type: z.literal('profile'), record: profileSchema}),
   z.object({type: z.literal('airframe'), record: airframeSchema}),
   z.object({type: z.literal('minimumRule'), record: minimumRuleSchema}),
@@ -16,6 +15,12 @@ export const recordChangeSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('openingTotal'), record: openingTotalSchema}),
   z.object({type: z.literal('flight'), record: flightSchema}),
 ]);
+
+/**
+ * A record tagged with its type, as sync and backup transfer it. Both validate thousands at a time,
+ * so the schema is compiled; `lazy` keeps the compilation out of the app's launch.
+ */
+export const recordChangeSchema = z.lazy(() => z.compile(recordChangeUnion));
 
 export type RecordChange = z.infer<typeof recordChangeSchema>;
 export type RecordType = RecordChange['type'];
@@ -25,7 +30,7 @@ export type RecordByType = {
 };
 
 export const RECORD_TYPES: readonly RecordType[] =
-  recordChangeSchema.options.map(option => option.shape.type.value);
+  recordChangeUnion.options.map(option => option.shape.type.value);
 
 /** An unsaved record tagged with its type. */
 export type DraftChange = {

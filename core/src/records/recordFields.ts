@@ -3,7 +3,7 @@ import {z} from 'zod';
 // PostgreSQL cannot store U+0000 or an unpaired surrogate in text or jsonb.
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 
-/** Text that a user entered, of at most `maxLength` UTF-16 code units. */
+/** Text that a user entered, of at most `maxLength` code points. */
 export function createTextSchema(maxLength: number) {
   return z
     .string()
