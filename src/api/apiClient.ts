@@ -15,7 +15,8 @@ export const noContentSchema = z.unknown();
 export interface ApiRequest<Response> {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
-  body?: object;
+  /** A string is JSON that is already serialized. */
+  body?: object | string;
   responseSchema: z.ZodType<Response>;
 }
 
@@ -78,8 +79,13 @@ async function fetchResponseBody(
       baseURL: serverUrl,
       url: path,
       method,
-      data: body,
-      headers: {Authorization: token && `Bearer ${token}`},
+      data: typeof body === 'object' ? JSON.stringify(body) : body,
+      // The default transform would parse `data` again to check it.
+      transformRequest: [],
+      headers: {
+        Authorization: token && `Bearer ${token}`,
+        'Content-Type': body !== undefined && 'application/json',
+      },
       signal,
       timeout: REQUEST_TIMEOUT_MS,
       transitional: {clarifyTimeoutError: true},

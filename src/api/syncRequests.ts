@@ -8,9 +8,10 @@ import {
 import type {StoredEntry} from '@db/storedRecord';
 import type {ApiRequest} from './apiClient';
 
-export function buildPushRequest(
-  entries: readonly StoredEntry[],
-): ApiRequest<PushResponse> {
+/** `body` is serialized, so that its length can be checked before it is sent. */
+export type PushRequest = ApiRequest<PushResponse> & {body: string};
+
+export function buildPushRequest(entries: readonly StoredEntry[]): PushRequest {
   const changes = entries.map(({type, stored}) => ({
     type,
     record: stored.record,
@@ -18,7 +19,7 @@ export function buildPushRequest(
   return {
     method: 'POST',
     path: '/sync/push',
-    body: {changes},
+    body: JSON.stringify({changes}),
     responseSchema: pushResponseSchema,
   };
 }

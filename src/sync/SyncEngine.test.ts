@@ -46,6 +46,12 @@ beforeEach(() => {
   network = createTestNetwork();
 });
 
+function listPushSizes() {
+  return network.requests
+    .filter(({route}) => route === PUSH_ROUTE)
+    .map(({options}) => JSON.parse(options.payload).changes.length);
+}
+
 it('makes one request when idle', async () => {
   await syncDevices(await createDeviceWithPending([]));
 
@@ -200,6 +206,7 @@ it("splits large records to stay within the server's body limit", async () => {
   await syncDevices(device);
 
   expect(selectPendingCount(device.logbook.getState())).toBe(0);
+  expect(listPushSizes()).toEqual([250, 250, 250, 250]);
 });
 
 it('pushes smaller batches after a timeout', async () => {
@@ -208,10 +215,7 @@ it('pushes smaller batches after a timeout', async () => {
 
   await syncDevices(device, device);
 
-  const pushes = network.requests.filter(({route}) => route === PUSH_ROUTE);
-  expect(
-    pushes.map(({options}) => JSON.parse(options.payload).changes.length),
-  ).toEqual([120, 50, 50, 20]);
+  expect(listPushSizes()).toEqual([120, 50, 50, 20]);
 });
 
 it('pulls smaller pages after a timeout', async () => {

@@ -1,9 +1,10 @@
 import {parseResponse} from '@api/apiClient';
 import {ApiError} from '@api/ApiError';
-import {buildPushRequest} from '@api/syncRequests';
+import {buildPushRequest, type PushRequest} from '@api/syncRequests';
 import {
   MAX_PUSH_BODY_BYTES,
   recordChangeSchema,
+  splitIntoChunks,
   type PushResult,
 } from '@bladetime/core';
 import type {StoredEntry, StoredRecord} from '@db/storedRecord';
@@ -14,28 +15,24 @@ import {selectUnsyncedEntries} from './syncEntries';
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a batch under the body limit.
 const MAX_BATCH_JSON_LENGTH = MAX_PUSH_BODY_BYTES / 3;
 
-function splitIntoBatches(
-  entries: readonly StoredEntry[],
+interface Batch {
+  entries: readonly StoredEntry[];
+  request: PushRequest;
+}
+
+/** Serializes each batch when it is due, and halves one whose body is too long. */
+function* generateBatches(
+  pendingEntries: readonly StoredEntry[],
   batchSize: number,
-): StoredEntry[][] {
-  const batches: StoredEntry[][] = [];
-  let batchJsonLength = 0;
-  for (const entry of entries) {
-    const jsonLength = JSON.stringify(entry).length;
-    const batch = batches.at(-1);
-    if (
-      batch &&
-      batch.length < batchSize &&
-      batchJsonLength + jsonLength <= MAX_BATCH_JSON_LENGTH
-    ) {
-      batch.push(entry);
-      batchJsonLength += jsonLength;
+): Generator<Batch> {
+  for (const entries of splitIntoChunks(pendingEntries, batchSize)) {
+    const request = buildPushRequest(entries);
+    if (request.body.length > MAX_BATCH_JSON_LENGTH && entries.length > 1) {
+      yield* generateBatches(entries, Math.ceil(entries.length / 2));
     } else {
-      batches.push([entry]);
-      batchJsonLength = jsonLength;
+      yield {entries, request};
     }
   }
-  return batches;
 }
 
 function applyPushResult(
@@ -62,14 +59,13 @@ function applyPushResult(
 
 async function pushBatch(
   {connection, logbook}: SyncContext,
-  batch: readonly StoredEntry[],
+  {entries, request}: Batch,
 ): Promise<void> {
-  const {results, previousCursor, cursor} = await connection.sendRequest(
-    buildPushRequest(batch),
-  );
+  const {results, previousCursor, cursor} =
+    await connection.sendRequest(request);
 
   await connection.commitTransaction((_state, account) => ({
-    entries: batch.flatMap((sentEntry, index) => {
+    entries: entries.flatMap((sentEntry, index) => {
       const {type, stored} = sentEntry;
       const isEditedSinceSent =
         logbook.getStoredRecord(type, stored.record.id)?.record !==
@@ -86,10 +82,9 @@ async function pushBatch(
 /** Pushes the records that are pending now. One saved during the push waits for the next run. */
 export async function pushRecords(context: SyncContext): Promise<void> {
   const {pending} = selectUnsyncedEntries(context.logbook.getState());
-  const batches = splitIntoBatches(pending, context.batchSize);
   let recordCount = 0;
-  for (const batch of batches) {
-    if (batches.length > 1) {
+  for (const batch of generateBatches(pending, context.batchSize)) {
+    if (batch.entries.length < pending.length) {
       context.reportProgress({
         phase: 'push',
         recordCount,
@@ -97,6 +92,6 @@ export async function pushRecords(context: SyncContext): Promise<void> {
       });
     }
     await pushBatch(context, batch);
-    recordCount += batch.length;
+    recordCount += batch.entries.length;
   }
 }
