@@ -23,7 +23,12 @@ export function createRecordRepository(
         .filter(
           change => change.writtenAt > since && (!type || change.type === type),
         )
-        .slice(0, limit),
+        .slice(0, limit)
+        .map(change => ({
+          type: change.type,
+          recordJson: JSON.stringify(change.record),
+          writtenAt: change.writtenAt,
+        })),
     async writeRecords(changes, cursor) {
       for (const change of changes) {
         const key = getRecordKey(change.type, change.record.id);

@@ -27,6 +27,13 @@ export interface StoredToken {
 /** `writtenAt` is in microseconds, and unique and increasing for each user. */
 export type StoredChange = RecordChange & {writtenAt: number};
 
+/** The record stays serialized, because a pull sends it on unchanged. */
+export interface SerializedChange {
+  type: RecordType;
+  recordJson: string;
+  writtenAt: number;
+}
+
 export interface RecordQuery {
   since: number;
   limit: number;
@@ -66,7 +73,7 @@ export interface RecordRepository {
   /** Returns the records of every type that have one of `ids`. */
   findRecords(ids: string[]): Promise<RecordChange[]>;
   /** Returns records written after `since`, in `writtenAt` order. */
-  listRecords(query: RecordQuery): Promise<StoredChange[]>;
+  listRecords(query: RecordQuery): Promise<SerializedChange[]>;
   /** Upserts `changes`, whose keys must be distinct, and sets the account's cursor. */
   writeRecords(changes: StoredChange[], cursor: number): Promise<void>;
 }

@@ -113,6 +113,19 @@ describeApiContract('sync', api => {
     expect((await pullPage()).changes).toEqual(changes);
   });
 
+  it.each(['NULL', '{a,"b"} \\'])(
+    'finds a stored record by the id %s',
+    async id => {
+      const record = buildAirframe({id});
+      const request = {changes: [{type: 'airframe', record}]};
+      await user.fetchBody('POST', '/sync/push', request);
+
+      const {results} = await user.fetchBody('POST', '/sync/push', request);
+
+      expect(results[0].record).toEqual(record);
+    },
+  );
+
   it('ignores a userId in a pushed record', async () => {
     await pushFlights(user, [flight]);
 

@@ -6,6 +6,7 @@ import {
   pullResponseSchema,
   pushRequestSchema,
   pushResponseSchema,
+  type PageQuery,
 } from '@bladetime/core';
 import {ApiError} from '../ApiError';
 import {listFlights, pullChanges} from '../services/pull';
@@ -31,17 +32,18 @@ export const syncRoutes: RoutePlugin = async (server, dependencies) => {
       pushChanges(dependencies, caller.userId, body.changes),
   });
 
-  server.route({
+  server.route<{Querystring: PageQuery; Reply: string}>({
     method: 'GET',
     url: '/sync/pull',
-    ...skipResponseValidation,
     schema: {
       summary: 'Download the records written after a cursor',
       querystring: pageQuerySchema,
       response: {200: pullResponseSchema, ...errorResponses},
     },
-    handler: ({caller, query}) =>
-      pullChanges(dependencies, caller.userId, query),
+    async handler({caller, query}, reply) {
+      const json = await pullChanges(dependencies, caller.userId, query);
+      return reply.type('application/json').send(json);
+    },
   });
 
   server.route({

@@ -1,6 +1,6 @@
 import type {RecordChange} from '@bladetime/core';
 import {sql} from 'kysely';
-import type {RecordRepository, StoredChange} from '../types';
+import type {RecordRepository} from '../types';
 import type {Database} from './database';
 
 export function createRecordRepository(
@@ -8,14 +8,12 @@ export function createRecordRepository(
   userId: string,
 ): RecordRepository {
   const selectRecords = () =>
-    transaction
-      .selectFrom('records')
-      .select(['type', 'record'])
-      .where('userId', '=', userId);
+    transaction.selectFrom('records').where('userId', '=', userId);
 
   return {
     findRecords: ids =>
       selectRecords()
+        .select(['type', 'record'])
         .where('id', '=', sql<string>`any(${ids})`)
         .$castTo<RecordChange>()
         .execute(),
@@ -24,26 +22,28 @@ export function createRecordRepository(
         ? selectRecords().where('type', '=', type)
         : selectRecords();
       return query
-        .select('writtenAt')
+        .select([
+          'type',
+          sql<string>`record::text`.as('recordJson'),
+          'writtenAt',
+        ])
         .where('writtenAt', '>', since)
         .orderBy('writtenAt')
         .limit(limit)
-        .$castTo<StoredChange>()
         .execute();
     },
     async writeRecords(changes, cursor) {
-      const rows = changes.map(({type, record, writtenAt}) => ({
-        id: record.id,
-        type,
-        written_at: writtenAt,
-        record,
-      }));
+      const records = changes.map(change => change.record);
+      // One array per column: json_to_recordset would parse each record once more.
       await sql`
         with upsert as (
           insert into records (user_id, id, type, written_at, record)
-          select ${userId}, id, type, written_at, record
-          from json_to_recordset(${JSON.stringify(rows)})
-            as (id text, type text, written_at bigint, record json)
+          select ${userId}, * from rows from (
+            unnest(${records.map(record => record.id)}::text[]),
+            unnest(${changes.map(change => change.type)}::text[]),
+            unnest(${changes.map(change => change.writtenAt)}::bigint[]),
+            json_array_elements(${JSON.stringify(records)})
+          )
           on conflict (user_id, id, type)
             do update set written_at = excluded.written_at, record = excluded.record
         )
