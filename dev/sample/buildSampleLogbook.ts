@@ -4,6 +4,7 @@ import {
   deriveStarterRuleId,
   getMonthRange,
   type CalendarDate,
+  type Flight,
   type MinimumRule,
 } from '@bladetime/core';
 import {
@@ -76,6 +77,21 @@ const RECENT_FLIGHTS: [number, FlightValues][] = [
 ];
 
 const HISTORY_END_DAYS_AGO = 130;
+const SHIFTED_FLIGHT_COUNT = 6;
+const SHIFT_STEP_DAYS = 9;
+
+/**
+ * Shifts the newest `flights` toward `RECENT_FLIGHTS`, so that every month of the period has hours.
+ * None crosses the start of the period or of a 60-day window, so no status changes.
+ */
+function shiftNewestFlights(flights: readonly Flight[]): Flight[] {
+  return flights.map((flight, index) => {
+    const shiftDays = (SHIFTED_FLIGHT_COUNT - index) * SHIFT_STEP_DAYS;
+    return shiftDays > 0
+      ? {...flight, date: addCalendarDays(flight.date, shiftDays)}
+      : flight;
+  });
+}
 
 function buildSampleRules(effectiveDate: CalendarDate): MinimumRule[] {
   const getIds = (airframeId: string, starterKey: string) => ({
@@ -128,7 +144,7 @@ export function buildSampleLogbook(today: CalendarDate, flightCount = 300) {
       buildAirframe({name: 'UH-72A'}),
     ],
     rules: buildSampleRules(periodStart),
-    flights: [...recentFlights, ...olderFlights],
+    flights: [...recentFlights, ...shiftNewestFlights(olderFlights)],
   } satisfies LogbookSeed;
 }
 
