@@ -22,6 +22,15 @@ function estimateCharacterWidthPx(character: string): number {
   return widthPx;
 }
 
+export function estimateTextWidthPx(text: string): number {
+  return Math.ceil(
+    [...text].reduce(
+      (sum, character) => sum + estimateCharacterWidthPx(character),
+      0,
+    ),
+  );
+}
+
 /** Returns the length of the longest prefix that fits, ending at a space unless one word fills it. */
 function findLineLength(text: string, maxWidthPx: number): number {
   let length = 0;

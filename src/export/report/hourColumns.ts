@@ -5,13 +5,13 @@ import {
   type DurationTenths,
 } from '@bladetime/core';
 import {t} from '@i18n/i18n';
+import {estimateTextWidthPx} from '../pdf/wrapText';
 import type {LabeledValue, TableColumn} from '../table';
 
 const HOUR_CATEGORIES = ['total', ...TIME_CATEGORIES] as const;
 const NUMERIC_COLUMN_WIDTH_PX = 52;
-const CHARACTER_WIDTH_PX = 6;
-/** `max` fits "45,000.0" in bold. */
-const FITTED_WIDTH_PX = {padding: 11, min: 36, max: 48};
+/** `maxValue` fits "45,000.0" in bold. */
+const FITTED_WIDTH_PX = {padding: 11, min: 36, maxValue: 48};
 
 export function buildNumericColumn(label: string): TableColumn {
   return {label, widthPx: NUMERIC_COLUMN_WIDTH_PX, isNumeric: true};
@@ -38,10 +38,12 @@ export function listHourFigures(duration: DurationTenths): LabeledValue[] {
 /** Sizes each column for its label and its total, which leaves a text column the most space. */
 export function buildFittedHourColumns(totals: DurationTenths): TableColumn[] {
   return listHourFigures(totals).map(({label, value}) => {
-    const {padding, min, max} = FITTED_WIDTH_PX;
-    const textWidthPx =
-      Math.max(label.length, value.length) * CHARACTER_WIDTH_PX;
-    const widthPx = Math.min(Math.max(textWidthPx + padding, min), max);
+    const {padding, min, maxValue} = FITTED_WIDTH_PX;
+    const widthPx = Math.max(
+      min,
+      estimateTextWidthPx(label) + padding,
+      Math.min(estimateTextWidthPx(value) + padding, maxValue),
+    );
     return {label, widthPx, isNumeric: true};
   });
 }
