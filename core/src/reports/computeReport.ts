@@ -9,6 +9,7 @@ import {
   compareFlightsNewestFirst,
   computeCareerDuration,
   filterFlights,
+  getTotalTenths,
   sumDurations,
   TIME_CATEGORIES,
   type AirframeNames,
@@ -52,6 +53,8 @@ export interface CareerReport {
   openingTotals: OpeningTotal[];
   /** The logged hours that no opening total already includes. */
   addedDuration: DurationTenths;
+  /** The logged total time that an opening total already includes. */
+  coveredTenths: number;
   careerDuration: DurationTenths;
 }
 
@@ -93,7 +96,7 @@ function computeBaseReport(
 }
 
 function computeCareerReport(
-  {flights, filter: {airframeId}}: BaseReport,
+  {flights, totals, filter: {airframeId}}: BaseReport,
   allOpeningTotals: readonly OpeningTotal[],
 ): CareerReport {
   const openingTotals = allOpeningTotals.filter(
@@ -105,7 +108,9 @@ function computeCareerReport(
   for (const category of TIME_CATEGORIES) {
     addedDuration[category] -= openingDuration[category];
   }
-  return {openingTotals, addedDuration, careerDuration};
+  const coveredTenths =
+    getTotalTenths(totals.durationTenths) - getTotalTenths(addedDuration);
+  return {openingTotals, addedDuration, coveredTenths, careerDuration};
 }
 
 /** `records` must hold live records only. */

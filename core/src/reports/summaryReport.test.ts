@@ -106,6 +106,7 @@ describe('career', () => {
   it('adds only the flights after asOfDate to the opening totals', () => {
     expect(computeReport(flights, {}, openingTotals).career).toMatchObject({
       addedDuration: {day: 10},
+      coveredTenths: 10,
       careerDuration: {day: 5810},
     });
   });

@@ -1,5 +1,6 @@
 import {
   formatDate,
+  formatHours,
   getAirframeName,
   getShortfall,
   type AirframeNames,
@@ -66,6 +67,15 @@ export function listCareerParts(
     })),
     {label: t('reports.career.added'), durationTenths: addedDuration},
   ];
+}
+
+/** Explains why the career total adds fewer hours than the logged flights have. */
+export function formatCareerNote({
+  coveredTenths,
+}: CareerReport): string | undefined {
+  return coveredTenths > 0
+    ? t('reports.career.covered', {hours: formatHours(coveredTenths)})
+    : undefined;
 }
 
 function describeOutcome(minimum: PeriodMinimum): string | null {

@@ -16,6 +16,7 @@ import {
 } from './hourColumns';
 import type {TableContext} from './reportContext';
 import {
+  formatCareerNote,
   formatDutyPosition,
   formatInterval,
   listCareerParts,
@@ -90,6 +91,7 @@ function buildCareerTable(
   const title = t('reports.sections.career');
   return {
     title,
+    note: formatCareerNote(career),
     columns: [{label: t('reports.columns.source')}, ...buildHourColumns()],
     rows: listCareerParts(career, airframeNames).map(
       ({label, durationTenths}) => ({

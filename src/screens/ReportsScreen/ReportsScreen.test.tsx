@@ -76,6 +76,38 @@ it('shows one career total on the screen, in the PDF and in the CSV', async () =
   expect(csv.content).toContain('Career total,1007.5');
 });
 
+it('states the logged hours that an opening total already includes', async () => {
+  const openingTotals = [buildOpeningTotal({asOfDate: '2026-07-31'})];
+  const {files} = await openReports({...SEED, openingTotals});
+  await pressButtons(/^Dates/);
+  await pressControl('radio', 'All dates');
+  const note =
+    'Another 4.0 h of logged flights is already in the opening totals.';
+  expect(screen.getByText(note)).toBeOnTheScreen();
+
+  await pressButtons('Export', 'Export PDF');
+
+  expect(files.sharedFiles[0].content).toContain(note);
+});
+
+it('names the year of each month in the chart of all dates', async () => {
+  await openReports({...SEED, flights: [buildFlight({date: '2020-01-01'})]});
+
+  await pressButtons('Show all flights');
+
+  expect(screen.getByText('Jan 2020')).toBeOnTheScreen();
+});
+
+it('omits the monthly chart when there is only simulator time', async () => {
+  await openReports({
+    ...SEED,
+    flights: [buildFlight({durationTenths: {simulator: 20}})],
+  });
+
+  expect(screen.getByLabelText('Simulator: 2.0 hours')).toBeOnTheScreen();
+  expect(screen.queryByText('Hours by month')).toBeNull();
+});
+
 it('shows the shortfall and the override of a past period', async () => {
   await openReports();
   await pressControl('radio', 'Semiannual');

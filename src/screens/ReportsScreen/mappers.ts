@@ -10,7 +10,7 @@ import {
   type MinimumOutcome,
   type PeriodMinimum,
   type ReportTotals,
-  type Timeline,
+  type SummaryReport,
 } from '@bladetime/core';
 import type {ChartSegment} from '@components/organisms/chartSegment';
 import type {Bar} from '@components/organisms/StackedBarChart';
@@ -19,7 +19,7 @@ import {t} from '@i18n/i18n';
 import {joinTextParts} from '@screens/shared/textMappers';
 import type {ColorName, Tone} from '@theme/colors';
 
-/** A longer chart names the year under each month. */
+/** A longer chart, or one whose filter shows no dates, names the year under each month. */
 const MAX_MONTH_COUNT_WITHOUT_YEAR = 6;
 
 export const CONDITION_COLORS: Record<BaseCondition, ColorName> = {
@@ -51,13 +51,15 @@ export function mapConditionSegments(duration: DurationTenths): ChartSegment[] {
 
 export function mapIntervalBar(
   interval: Interval,
-  {unit, intervals}: Timeline,
+  {filter, timeline: {unit, intervals}}: SummaryReport,
 ): Omit<Bar, 'onPress'> {
   const {dateRange, durationTenths} = interval;
   const label = formatInterval(interval, unit);
   const totalTenths = getTotalTenths(durationTenths);
   const omitsYear =
-    unit === 'month' && intervals.length <= MAX_MONTH_COUNT_WITHOUT_YEAR;
+    unit === 'month' &&
+    filter.dateRange !== undefined &&
+    intervals.length <= MAX_MONTH_COUNT_WITHOUT_YEAR;
   return {
     accessibilityLabel: describeConditions(
       label,

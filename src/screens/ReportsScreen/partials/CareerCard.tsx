@@ -11,7 +11,7 @@ import {Text} from '@components/atoms/Text';
 import {HoursHeadline} from '@components/molecules/HoursHeadline';
 import {StatRow} from '@components/molecules/StatRow';
 import {SummaryCard} from '@components/molecules/SummaryCard';
-import {listCareerParts} from '@export/report/reportText';
+import {formatCareerNote, listCareerParts} from '@export/report/reportText';
 import {useLogbook} from '@hooks/useLogbook';
 import {useTranslation} from 'react-i18next';
 
@@ -28,6 +28,7 @@ export function CareerCard({career, airframeId}: CareerCardProps) {
         airframe: getAirframeName(airframeNames, airframeId),
       })
     : t('reports.sections.career');
+  const note = formatCareerNote(career);
   return (
     <SummaryCard>
       <HoursHeadline
@@ -53,6 +54,11 @@ export function CareerCard({career, airframeId}: CareerCardProps) {
               <Hours tenths={getTotalTenths(part.durationTenths)} />
             </Row>
           ))}
+          {note !== undefined && (
+            <Text variant="caption" isSecondary>
+              {note}
+            </Text>
+          )}
         </>
       )}
     </SummaryCard>

@@ -58,7 +58,7 @@ export function CategoryCard({duration, onSelect}: CategoryCardProps) {
 
   return (
     <Card style={!isStacked && styles.regularCard}>
-      <ChartLayout gap={isCompact ? 'sm' : 'xl'}>
+      <ChartLayout gap={isCompact ? 'md' : 'xl'}>
         <DonutChart
           label={formatHoursLabel(t('common.category.total'), totalTenths)}
           segments={mapConditionSegments(duration)}>

@@ -54,18 +54,21 @@ export function DutyConditionCard({table, onSelect}: DutyConditionCardProps) {
             <Text variant="captionBold" isSecondary style={styles.label}>
               {t('reports.columns.dutyPosition')}
             </Text>
-            {[
-              ...CONDITIONS.map(condition => CONDITION_SYMBOLS[condition]),
-              totalLabel,
-            ].map(label => (
+            {CONDITIONS.map(condition => (
               <Text
-                key={label}
+                key={condition}
                 variant="captionBold"
                 isSecondary
                 style={styles.cell}>
-                {label}
+                {CONDITION_SYMBOLS[condition]}
               </Text>
             ))}
+            <Text
+              variant="captionBold"
+              isSecondary
+              style={[styles.cell, styles.totalCell]}>
+              {totalLabel}
+            </Text>
           </Row>
         )}
         {rows.map(row => (
@@ -104,7 +107,7 @@ function GridRow({label, conditionTenths, totalTenths}: RowProps) {
           {formatHours(conditionTenths[condition])}
         </Text>
       ))}
-      <Text variant="captionBold" style={styles.cell}>
+      <Text variant="captionBold" style={[styles.cell, styles.totalCell]}>
         {formatHours(totalTenths)}
       </Text>
     </Row>
@@ -147,5 +150,6 @@ const styles = StyleSheet.create({
   },
   label: {flex: 1},
   cell: {flex: 1, textAlign: 'right', fontVariant: ['tabular-nums']},
+  totalCell: {flex: 1.25},
   blockCell: {minWidth: '15%', paddingRight: spacing.xs},
 });

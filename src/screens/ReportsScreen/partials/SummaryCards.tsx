@@ -1,5 +1,6 @@
-import type {SummaryReport} from '@bladetime/core';
+import {getTotalTenths, type SummaryReport} from '@bladetime/core';
 import {EmptyState} from '@components/molecules/EmptyState';
+import {SectionHeader} from '@components/molecules/SectionHeader';
 import {StackedBarChart} from '@components/organisms/StackedBarChart';
 import {faFilter} from '@fortawesome/free-solid-svg-icons/faFilter';
 import {useOpenFlights} from '@hooks/reports/useOpenFlights';
@@ -23,12 +24,13 @@ export const SummaryCards = memo(function SummaryCardsView({
   const {t} = useTranslation();
   const {filter, career, totals, timeline} = report;
   const openFlights = useOpenFlights(filter);
+  const hasOpeningTotals = career !== null && career.openingTotals.length > 0;
   const careerCard = career && (
     <CareerCard career={career} airframeId={filter.airframeId} />
   );
 
   if (totals.flightCount === 0) {
-    return career?.openingTotals.length ? (
+    return hasOpeningTotals ? (
       careerCard
     ) : (
       <EmptyState
@@ -44,19 +46,24 @@ export const SummaryCards = memo(function SummaryCardsView({
   return (
     <>
       {careerCard}
+      {hasOpeningTotals && (
+        <SectionHeader title={t('reports.career.loggedFlights')} />
+      )}
       <CategoryCard
         duration={totals.durationTenths}
         onSelect={category => openFlights({category})}
       />
-      <ReportCard title={t(`reports.sections.${timeline.unit}`)}>
-        <StackedBarChart
-          overflowHint={t('reports.chartHint')}
-          bars={timeline.intervals.map(interval => ({
-            ...mapIntervalBar(interval, timeline),
-            onPress: () => openFlights({dateRange: interval.dateRange}),
-          }))}
-        />
-      </ReportCard>
+      {getTotalTenths(totals.durationTenths) > 0 && (
+        <ReportCard title={t(`reports.sections.${timeline.unit}`)}>
+          <StackedBarChart
+            overflowHint={t('reports.chartHint')}
+            bars={timeline.intervals.map(interval => ({
+              ...mapIntervalBar(interval, report),
+              onPress: () => openFlights({dateRange: interval.dateRange}),
+            }))}
+          />
+        </ReportCard>
+      )}
       <BreakdownCard
         criterion="airframeId"
         groups={report.byAirframe}
