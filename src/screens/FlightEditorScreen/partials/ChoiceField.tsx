@@ -4,6 +4,7 @@ import {Column} from '@components/atoms/Stack';
 import {RadioChips} from '@components/molecules/RadioChips';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import type {TextFieldProps} from '@components/molecules/TextField';
+import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
 import {ControlledTextField} from '@screens/shared/ControlledTextField';
 import {useState} from 'react';
@@ -67,6 +68,7 @@ export function ChoiceField({
           label={t(`flights.${name}.custom`)}
           placeholder={t(`flights.${name}.custom`)}
           isLabelHidden
+          icon={faPen}
           invalidMessage={t('flights.errors.invalidText')}
           selectTextOnFocus
           {...inputProps}

@@ -10,6 +10,7 @@ import {ListCard} from '@components/molecules/ListCard';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
 import type {FlightFormControl} from '@hooks/flights/flightForm';
 import type {RegisterAnchor} from '@hooks/flights/useFieldScroll';
+import {useIsCompact} from '@theme/useIsCompact';
 import {memo, useEffect, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -31,6 +32,7 @@ export const DurationFields = memo(function DurationFieldsView({
   revealRow,
 }: DurationFieldsProps) {
   const {t} = useTranslation();
+  const isCompact = useIsCompact();
   const {field, formState} = useController({control, name: 'durationTenths'});
   const duration = field.value;
   const [expandedCategory, setExpandedCategory] = useState(initialCategory);
@@ -100,7 +102,7 @@ export const DurationFields = memo(function DurationFieldsView({
                 category: t(`common.category.${category}`),
               })}
               icon={faPlus}
-              isFlexible
+              isFlexible={!isCompact}
               onPress={() => {
                 pinCategory(category);
                 setExpandedCategory(category);

@@ -28,7 +28,11 @@ export const TotalCard = memo(function TotalCardView({
   const {errors} = useFormState({control});
   return (
     <SummaryCard hasWatermark={false}>
-      <Row justify="flex-end" isWrapping style={styles.header}>
+      <Row
+        align="flex-start"
+        justify="flex-end"
+        isWrapping
+        style={styles.header}>
         <LiveTotal control={control} />
         <DateField control={control} hasShortcut={hasDateShortcut} />
       </Row>
