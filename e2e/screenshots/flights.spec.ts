@@ -4,10 +4,19 @@ import {
   buildFlight,
   buildProfile,
 } from '../../dev/testing/builders';
-import {getButton, getVisibleText, openTab} from '../support/deviceActions';
+import {
+  clickButtons,
+  getButton,
+  getField,
+  getRadio,
+  getVisibleText,
+  openTab,
+  setDeviceState,
+} from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
 import {chooseHours, getFlightRows, swipeLeft} from '../support/flightActions';
 import {captureScreen, captureScreenAt} from './captureScreen';
+import {disableToastTimeout} from './disableToastTimeout';
 
 test('flight editor', async ({openDevice}) => {
   const page = await openDevice({seed: buildSampleLogbook(TODAY)});
@@ -41,17 +50,69 @@ test('discarding and saving', async ({openDevice}) => {
   await captureScreen(page, 'flights-editor-discard');
 
   await getButton(page, 'Keep editing').click();
-  // Drops timeouts of 2 s or more, so that the toast is visible in all four screenshots.
-  await page.evaluate(() => {
-    const {setTimeout} = window;
-    Object.assign(window, {
-      setTimeout: (callback, delayMs = 0) =>
-        delayMs < 2000 ? setTimeout(callback, delayMs) : 0,
-    });
-  });
+  await disableToastTimeout(page);
+  await setDeviceState(page, {isStorageFull: true});
+  await getButton(page, 'Save flight').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'flights-editor-save-failed');
+
+  await setDeviceState(page, {isStorageFull: false});
+  await clickButtons(page, 'Yesterday', 'Save and add another');
+  await expect(getButton(page, 'Save and add another')).toBeDisabled();
+  await captureScreen(page, 'flights-editor-follow-up');
+
+  await chooseHours(page, 'Day', '1.0');
   await getButton(page, 'Save flight').click();
   await expect(getVisibleText(page, 'Flight saved')).toBeVisible();
   await captureScreen(page, 'flights-saved');
+});
+
+test('custom values and invalid values', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY)});
+  await getButton(page, 'New Flight').click();
+  await clickButtons(page, 'Other duty position', 'Other mission');
+  await captureScreenAt(
+    getField(page, 'Custom duty position'),
+    'flights-editor-custom',
+  );
+
+  await clickButtons(page, 'Date: Today, 8 Jan', '9 Jan 2027');
+  await chooseHours(page, 'Day', '1.0');
+  await getButton(page, 'Add Actual instrument time').click();
+  await getRadio(page, '2.0').click();
+  await getButton(page, 'Save flight').click();
+  await captureScreenAt(
+    getVisibleText(page, 'The date cannot be in the future.'),
+    'flights-editor-future-date',
+  );
+  await captureScreenAt(
+    getVisibleText(page, /^Hood and actual together/),
+    'flights-editor-row-error',
+  );
+});
+
+test('editing a stored flight', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY)});
+  await openTab(page, 'Flights');
+  await getButton(page, /^4 Jan 2027/).click();
+  await captureScreen(page, 'flights-editor-simulator');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, /^18 Dec 2026/).click();
+  await getRadio(page, 'UH-60M').click();
+  await captureScreen(page, 'flights-editor-lapse');
+});
+
+test('filters', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY)});
+  await openTab(page, 'Reports');
+  await getButton(page, /^Gunnery/).click();
+  await getButton(page, 'Airframe: All airframes').click();
+  await captureScreen(page, 'flights-list-airframes');
+
+  await getRadio(page, 'UH-60M').click();
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+  await captureScreen(page, 'flights-list-filtered');
 });
 
 test('flight list', async ({openDevice}) => {
@@ -115,6 +176,7 @@ test('long text', async ({openDevice}) => {
   await captureScreen(page, 'flights-list-long-text');
 
   await getFlightRows(page).click();
+  await captureScreen(page, 'flights-editor-long-airframe');
   await page.getByLabel('Tail number').click();
   await captureScreen(page, 'flights-editor-long-text');
 });
