@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {createPortal} from 'react-dom';
 import {useWindowDimensions} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 
@@ -22,10 +23,15 @@ export function SystemBars({
   return (
     <SafeAreaInsetsContext value={insets}>
       {children}
-      {insets.top > 0 && (
-        <div className="status-bar" style={{height: insets.top}} />
+      {createPortal(
+        <>
+          {insets.top > 0 && (
+            <div className="status-bar" style={{height: insets.top}} />
+          )}
+          {insets.bottom > 0 && <div className="home-indicator" />}
+        </>,
+        document.body,
       )}
-      {insets.bottom > 0 && <div className="home-indicator" />}
     </SafeAreaInsetsContext>
   );
 }

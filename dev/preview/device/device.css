@@ -9,37 +9,19 @@
   scrollbar-width: none;
 }
 
+/* System bars are drawn above modals, whose z-index is 9999. */
 .status-bar,
 .home-indicator {
   position: fixed;
-  z-index: 1;
-  mix-blend-mode: difference;
+  z-index: 10000;
   pointer-events: none;
 }
 
+/* The filter yields white over a dark backdrop and black over a light or dimmed one. */
 .status-bar {
   inset: 0 0 auto;
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  padding: 0 34px;
-  font-size: 15px;
-  font-weight: 700;
-  color: #fff;
-}
-
-.status-bar::before {
-  content: '9:41';
-}
-
-.status-bar::after {
-  content: '';
-  width: 18px;
-  height: 7px;
-  padding: 1px;
-  border: 1px solid;
-  border-radius: 4px;
-  background: currentColor content-box;
+  backdrop-filter: grayscale(1) brightness(1.5) invert(1) contrast(100);
+  mask: url('./statusBar.svg');
 }
 
 .home-indicator {
@@ -49,7 +31,6 @@
   height: 5px;
   border-radius: 3px;
   background: #8c8eab;
-  mix-blend-mode: normal;
 }
 
 .share-sheet[open] {
