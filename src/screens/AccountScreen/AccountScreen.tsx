@@ -36,11 +36,6 @@ export function AccountScreen() {
       <SectionHeader title={t('account.security')} />
       <ListCard>
         <ListRow
-          icon={faServer}
-          title={t('account.fields.server')}
-          subtitle={serverUrl}
-        />
-        <ListRow
           icon={faLock}
           title={t('account.changePassword.title')}
           onPress={() => navigation.navigate('ChangePassword')}
@@ -49,6 +44,11 @@ export function AccountScreen() {
           icon={faKey}
           title={t('account.newRecoveryCode.title')}
           onPress={() => navigation.navigate('NewRecoveryCode')}
+        />
+        <ListRow
+          icon={faServer}
+          title={t('account.fields.server')}
+          subtitle={serverUrl}
         />
         <ListRow
           icon={faRightFromBracket}

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {
   buildAirframe,
   buildFlight,
+  buildOpeningTotal,
   buildProfile,
   buildRule,
 } from '../../../dev/testing/builders';
@@ -24,6 +25,24 @@ async function openAirframes() {
   await openSetting('Airframes');
   return device;
 }
+
+it('shows career hours that include the opening total', async () => {
+  await renderApp({
+    profile: buildProfile(),
+    airframes: [buildAirframe(), buildAirframe({name: 'UH-72A'})],
+    flights: [buildFlight()],
+    openingTotals: [buildOpeningTotal()],
+  });
+
+  await openSetting('Airframes');
+
+  expect(screen.getByRole('button', {name: /^UH-60M/})).toHaveTextContent(
+    /1,001\.0/,
+  );
+  expect(screen.getByRole('button', {name: /^UH-72A/})).toHaveTextContent(
+    /minimums0\.0/,
+  );
+});
 
 it('adds an airframe with its starter rules and goes back', async () => {
   await openAirframes();

@@ -1,4 +1,6 @@
 import {Button} from '@components/atoms/Button';
+import {Hours} from '@components/atoms/Hours';
+import {Column} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
@@ -13,6 +15,7 @@ import {
 import {useRecordModal} from '@hooks/useRecordModal';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {NoAirframesState} from '@screens/shared/NoAirframesState';
+import {useHasLargeText} from '@theme/useHasLargeText';
 import {useTranslation} from 'react-i18next';
 import {formatRecordCounts} from './mappers';
 import {AirframeSheet} from './partials/AirframeSheet';
@@ -22,6 +25,7 @@ export function AirframesScreen() {
   const navigation = useStackNavigation();
   const summaries = useAirframeSummaries();
   const editor = useRecordModal<AirframeSummary>();
+  const hasLargeText = useHasLargeText();
   const hasAirframes = summaries.length > 0;
 
   return (
@@ -47,9 +51,17 @@ export function AirframesScreen() {
             {summaries.map(summary => (
               <ListRow
                 key={summary.airframe.id}
-                icon={faHelicopter}
+                icon={hasLargeText ? undefined : faHelicopter}
                 title={summary.airframe.name}
                 subtitle={formatRecordCounts(summary)}
+                trailing={
+                  <Column align="flex-end">
+                    <Hours tenths={summary.careerTenths} />
+                    <Text variant="caption" isSecondary>
+                      {t('settings.airframes.career')}
+                    </Text>
+                  </Column>
+                }
                 onPress={() => editor.open(summary)}
               />
             ))}

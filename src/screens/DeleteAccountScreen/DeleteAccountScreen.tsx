@@ -71,7 +71,7 @@ export function DeleteAccountScreen() {
         tone="red"
         icon={faUserXmark}
         title={t('account.deleteAccount.confirmTitle')}
-        message={logbookOutcome}
+        message={t('account.deleteAccount.confirmMessage', {logbookOutcome})}
         actions={[
           {label: t('account.deleteAccount.confirm'), onPress: submit.run},
         ]}

@@ -32,7 +32,11 @@ export function ProfileScreen() {
       }>
       <ProfileFields control={control} />
       {isPeriodChanged && (
-        <Callout tone="amber" message={t('settings.profile.periodChanged')} />
+        <Callout
+          tone="amber"
+          icon={faCalendar}
+          message={t('settings.profile.periodChanged')}
+        />
       )}
       <Dialog
         isVisible={affectedRuleNames.length > 0}

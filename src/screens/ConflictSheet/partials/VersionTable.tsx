@@ -53,11 +53,14 @@ function VersionHeader({
   return (
     <Column accessible style={styles.valueCell}>
       <Text variant="labelBold">{t(`account.conflict.${side}`)}</Text>
-      <Text variant="caption" isSecondary>
-        {side === getNewerSide(conflict)
-          ? t('account.conflict.newer', {timestamp})
-          : timestamp}
-      </Text>
+      <Row isWrapping style={styles.timestamp}>
+        <Text variant="caption" isSecondary>
+          {timestamp}
+        </Text>
+        {side === getNewerSide(conflict) && (
+          <Text variant="captionBold">{t('account.conflict.newer')}</Text>
+        )}
+      </Row>
     </Column>
   );
 }
@@ -78,7 +81,8 @@ function FieldRow({row}: {row: ConflictRow}) {
         serverValue,
       })}
       align="stretch"
-      isWrapping={isCompact}>
+      isWrapping={isCompact}
+      style={isDifferent && styles.different}>
       <Text
         variant="caption"
         isSecondary
@@ -88,7 +92,7 @@ function FieldRow({row}: {row: ConflictRow}) {
       {[localValue, serverValue].map((value, index) => (
         <Column
           key={index}
-          style={[styles.valueCell, isDifferent && styles.different]}>
+          style={[styles.valueCell, isCompact && styles.compactValueCell]}>
           <Text
             variant={isDifferent ? 'labelBold' : 'label'}
             color={isDifferent ? 'amberText' : undefined}>
@@ -104,13 +108,15 @@ const useStyles = createThemedStyles(colors => ({
   labelCell: {
     width: '21%',
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingLeft: spacing.sm,
   },
   labelLine: {
     width: '100%',
     paddingHorizontal: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
   valueCell: {flex: 1, padding: spacing.sm},
+  compactValueCell: {paddingTop: 0},
+  timestamp: {columnGap: spacing.sm},
   different: {backgroundColor: colors.amberBackground},
 }));

@@ -38,7 +38,7 @@ export function Introduction() {
               <Icon icon={icon} color="accent" />
             </Column>
             <Column isFlexible>
-              <Text variant="rowTitle">
+              <Text variant={isCompact ? 'label' : 'rowTitle'}>
                 {t(`onboarding.welcome.benefits.${key}`)}
               </Text>
             </Column>

@@ -76,6 +76,7 @@ function SyncStatusRow() {
     summary,
     useToday(),
   );
+  const canSync = summary.isOnline && !summary.isSyncing;
   return (
     <>
       <Stack gap="sm">
@@ -95,9 +96,9 @@ function SyncStatusRow() {
         </Touchable>
         {summary.isSignedIn ? (
           <Chip
-            isSelected
+            isSelected={canSync}
             label={t('account.sync.syncNow')}
-            isDisabled={summary.isSyncing || !summary.isOnline}
+            isDisabled={!canSync}
             onPress={summary.syncNow}
           />
         ) : (

@@ -36,7 +36,9 @@ export function StarterRulesStep({
     <StepScreen
       progress={progress}
       title={t('onboarding.starterRules.title')}
-      description={t('onboarding.starterRules.description')}
+      description={t('onboarding.starterRules.description', {
+        count: groups.length,
+      })}
       action={{
         label: t('onboarding.starterRules.confirm', {
           count: enabledRules.length,

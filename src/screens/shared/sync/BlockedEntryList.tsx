@@ -3,6 +3,7 @@ import {DividedList} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {faCodeCompare} from '@fortawesome/free-solid-svg-icons/faCodeCompare';
 import {faPenToSquare} from '@fortawesome/free-solid-svg-icons/faPenToSquare';
+import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {useBlockedEntries} from '@hooks/sync/useBlockedEntries';
 import {useLogbook} from '@hooks/useLogbook';
 import {useTranslation} from 'react-i18next';
@@ -38,7 +39,7 @@ export function BlockedEntryList({onLeave}: {onLeave(): void}) {
         return (
           <ListRow
             key={getRecordKey(entry.type, id)}
-            icon={faPenToSquare}
+            icon={deleted ? faTrash : faPenToSquare}
             title={formatRecordName(
               toRecordChange(entry.type, entry.stored.record),
               airframeNames,

@@ -25,8 +25,13 @@ export function SyncSheet({isVisible, onClose}: SyncSheetProps) {
     useToday(),
   );
 
+  const needsAttention = summary.status === 'needsAttention';
+  // The title and message of the offline status already state that there is no signal.
+  const isProblemStated = summary.status === 'offline' && !summary.isOnline;
+
   const footer = summary.isSignedIn ? (
     <Button
+      variant={needsAttention || !summary.isOnline ? 'secondary' : 'primary'}
       label={t('account.sync.syncNow')}
       icon={faArrowsRotate}
       isBusy={summary.isSyncing}
@@ -53,10 +58,10 @@ export function SyncSheet({isVisible, onClose}: SyncSheetProps) {
       footer={footer}
       onClose={onClose}>
       <Text isSecondary>{message}</Text>
-      {summary.status === 'needsAttention' && (
-        <BlockedEntryList onLeave={onClose} />
+      {needsAttention && <BlockedEntryList onLeave={onClose} />}
+      {summary.problem && !isProblemStated && (
+        <Callout message={summary.problem} />
       )}
-      {summary.problem && <Callout message={summary.problem} />}
       <SyncProgressView />
     </Sheet>
   );

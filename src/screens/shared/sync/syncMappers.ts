@@ -29,16 +29,27 @@ const STATUS_STYLES: Record<SyncStatus, {icon: IconDefinition; tone: Tone}> = {
   synced: {icon: faCheck, tone: 'neutral'},
 };
 
+function formatLastSync(
+  status: SyncStatus,
+  lastSyncedAt: string | null,
+  today: CalendarDate,
+): string {
+  if (!lastSyncedAt) {
+    return t(
+      `account.sync.${status === 'syncing' ? 'firstSync' : 'neverSynced'}`,
+    );
+  }
+  const timestamp = formatTimestamp(lastSyncedAt, today);
+  return status === 'synced'
+    ? timestamp
+    : t('account.sync.lastSync', {timestamp});
+}
+
 export function mapSyncSummary(
   {status, pendingCount, isSignedIn, lastSyncedAt}: SyncSummary,
   today: CalendarDate,
 ) {
   const title = t(`account.sync.${status}.title`, {count: pendingCount});
-  const lastSync = lastSyncedAt
-    ? t('account.sync.lastSync', {
-        timestamp: formatTimestamp(lastSyncedAt, today),
-      })
-    : t('account.sync.neverSynced');
   return {
     ...STATUS_STYLES[status],
     title,
@@ -48,7 +59,9 @@ export function mapSyncSummary(
     }),
     message: t(`account.sync.${status}.message`),
     accessibilityLabel: t('account.sync.indicatorLabel', {status: title}),
-    lastSync: isSignedIn ? lastSync : undefined,
+    lastSync: isSignedIn
+      ? formatLastSync(status, lastSyncedAt, today)
+      : undefined,
   };
 }
 
