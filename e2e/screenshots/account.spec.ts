@@ -9,10 +9,14 @@ import {
   submitCredentials,
 } from '../support/accountActions';
 import {
+  clickButtons,
   getButton,
+  getField,
   getVisibleText,
+  openSetting,
   openTab,
   restartApp,
+  setDeviceState,
 } from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
 import {captureScreen} from './captureScreen';
@@ -65,11 +69,16 @@ test('account screens', async ({openDevice}) => {
     password,
   });
   await openTab(page, 'Settings');
+  await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'account-card');
   await getButton(page, 'Delete all data').click();
   await captureScreen(page, 'account-delete-all-data');
   await getButton(page, 'Delete my account too').click();
   await captureScreen(page, 'account-delete');
+  await getField(page, 'Password').fill(password);
+  await getButton(page, 'Delete account').click();
+  await captureScreen(page, 'account-delete-confirm');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Account: /).click();
@@ -90,4 +99,32 @@ test('account screens', async ({openDevice}) => {
   await getButton(page, 'Erase and switch').click();
   await saveRecoveryCode(page);
   await expect(getVisibleText(page, 'Your account is ready')).toBeVisible();
+});
+
+test('unsynced changes and an expired session', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY, 30)});
+  await registerDevice(page);
+  await setDeviceState(page, {isAirplaneMode: true});
+  await openSetting(page, 'Profile');
+  await getField(page, 'Rank (optional)').fill('CW4');
+  await getButton(page, 'Save profile').click();
+  await expectSyncStatus(page, '1 change pending');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'account-card-pending');
+  await getButton(page, 'Delete all data').click();
+  await captureScreen(page, 'account-delete-all-data-unsynced');
+
+  await clickButtons(page, 'Cancel', /^Account: /, /^Sign out/);
+  await captureScreen(page, 'account-sign-out');
+  await getButton(page, 'Cancel').click();
+
+  await page.route(/\/sync\//, route =>
+    route.continue({
+      headers: {...route.request().headers(), authorization: ''},
+    }),
+  );
+  await setDeviceState(page, {isAirplaneMode: false});
+  await expect(getVisibleText(page, 'You are signed out')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'account-signed-out');
 });

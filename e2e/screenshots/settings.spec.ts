@@ -1,6 +1,8 @@
 import {buildSampleLogbook} from '../../dev/sample/buildSampleLogbook';
 import {
   buildAirframe,
+  buildOpeningTotal,
+  buildPeriodRule,
   buildProfile,
   buildRule,
 } from '../../dev/testing/builders';
@@ -20,6 +22,7 @@ test('settings', async ({openDevice}) => {
   const page = await openDevice({seed: buildSampleLogbook(TODAY)});
   await openTab(page, 'Settings');
   await captureScreen(page, 'settings-list');
+  await captureScreenAt(getButton(page, 'About'), 'settings-list-end');
   for (const title of ['Profile', 'About']) {
     await openSetting(page, title);
     await captureScreen(page, `settings-${title.toLowerCase()}`);
@@ -36,9 +39,12 @@ test('settings', async ({openDevice}) => {
   await getButton(page, 'Merge').click();
   await getButton(page, /^UH-60M/).click();
   await getButton(page, 'Delete').click();
+  await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'settings-airframe-delete');
   await getButton(page, 'Delete airframe').click();
   await expect(getVisibleText(page, 'No airframes yet')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'settings-airframes-empty');
 
   await getButton(page, 'Back').click();
@@ -46,11 +52,39 @@ test('settings', async ({openDevice}) => {
   await captureScreen(page, 'settings-appearance');
 });
 
-test('new airframe and starter minimums', async ({openDevice}) => {
+test('period start month', async ({openDevice}) => {
+  const periodOverrides = [
+    {periodStart: '2026-08-01', requiredAmount: 0, note: ''},
+  ];
   const page = await openDevice({
-    seed: {profile: buildProfile(), airframes: [buildAirframe()]},
+    seed: {
+      profile: buildProfile(),
+      airframes: [buildAirframe()],
+      rules: [buildPeriodRule({periodOverrides})],
+    },
+  });
+  await openSetting(page, 'Profile');
+  await getRadio(page, 'Commander').click();
+  await getRadio(page, 'November').click();
+  await captureScreenAt(
+    getVisibleText(page, /over the new dates/),
+    'settings-profile-period-changed',
+  );
+  await getButton(page, 'Save profile').click();
+  await captureScreen(page, 'settings-profile-period-dialog');
+});
+
+test('new airframe and starter minimums', async ({openDevice}) => {
+  const longAirframe = buildAirframe({name: 'MH-47G BLOCK II SOAR'});
+  const page = await openDevice({
+    seed: {
+      profile: buildProfile(),
+      airframes: [buildAirframe(), longAirframe],
+      openingTotals: [buildOpeningTotal({airframeId: longAirframe.id})],
+    },
   });
   await openSetting(page, 'Airframes');
+  await captureScreen(page, 'settings-airframes-long-text');
   await getButton(page, 'Add airframe').click();
   await captureScreen(page, 'settings-add-airframe');
 

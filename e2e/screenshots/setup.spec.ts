@@ -32,6 +32,24 @@ test('welcome and setup', async ({openDevice}) => {
   await captureScreen(page, 'setup-edit-minimum');
 });
 
+test('commander setup', async ({openDevice}) => {
+  const page = await openDevice();
+  await getButton(page, 'Use offline').click();
+  await getField(page, 'Initials').fill('MDS');
+  await getRadio(page, 'Commander').click();
+  await getRadio(page, 'March').click();
+  await getButton(page, 'Continue').click();
+  await expect(getButton(page, 'Skip for now')).toBeVisible();
+  await getButton(page, 'Continue').click();
+  await captureScreen(page, 'setup-airframes-error');
+
+  await getField(page, 'Airframe name').fill('MH-47G BLOCK II SOAR');
+  await getButton(page, 'Continue').click();
+  await getRadio(page, 'FAC 3').click();
+  await page.getByRole('switch', {name: 'Simulator'}).click();
+  await captureScreen(page, 'setup-minimums-none');
+});
+
 test('unlock', async ({openDevice}) => {
   const page = await openDevice({
     deviceState: {isUnlocked: false, storeResponse: 'declined'},

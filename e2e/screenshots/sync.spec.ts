@@ -47,12 +47,21 @@ test('sync sheet', async ({openDevice}) => {
   await captureScreen(page, 'sync-indicator');
 });
 
-test('offline and expired session', async ({openDevice}) => {
+test('synced, failed, offline and expired session', async ({openDevice}) => {
   const page = await openDevice({seed: buildSampleLogbook(TODAY, 30)});
   await registerDevice(page);
-  await setDeviceState(page, {isAirplaneMode: true});
   await getSyncStatus(page).click();
   await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'sync-synced');
+
+  await page.route(/\/sync\/pull/, route => route.fulfill({status: 503}), {
+    times: 1,
+  });
+  await getButton(page, 'Sync now').click();
+  await expect(getVisibleText(page, /retries automatically/)).toBeVisible();
+  await captureScreen(page, 'sync-failed');
+
+  await setDeviceState(page, {isAirplaneMode: true});
   await captureScreen(page, 'sync-offline');
 
   await page.route(/\/sync\/pull/, route =>
@@ -65,13 +74,37 @@ test('offline and expired session', async ({openDevice}) => {
   await captureScreen(page, 'sync-signed-out');
 });
 
+test('rejected records', async ({openDevice}) => {
+  // The server rejects a mission of more than 60 characters.
+  const mission = 'x'.repeat(61);
+  const page = await openDevice({
+    seed: {
+      profile: buildProfile(),
+      airframes: [buildAirframe()],
+      flights: [
+        buildFlight({mission}),
+        buildFlight({mission, date: '2027-01-05', deleted: true}),
+      ],
+    },
+  });
+  await openSignIn(page);
+  await submitCredentials(page, buildCredentials(), 'Create account');
+  await saveRecoveryCode(page);
+  await expectSyncStatus(page, 'Needs attention');
+  await getSyncStatus(page).click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'sync-rejected');
+});
+
 test('conflict sheet', async ({openDevice}) => {
   const longAirframe = buildAirframe({name: 'EXPERIMENTAL TILT-20'});
   const shared = {
     profile: buildProfile(),
     airframes: [buildAirframe(), longAirframe],
   };
-  const rule = buildRule();
+  const rule = buildRule({
+    updatedAt: new Date('2027-01-04T16:20').toISOString(),
+  });
   const flight = buildFlight({
     durationTenths: {day: 25, hood: 8},
     tags: ['Hoist', 'MEDEVAC'],
@@ -81,6 +114,7 @@ test('conflict sheet', async ({openDevice}) => {
     date: '2027-01-02',
     airframeId: longAirframe.id,
     mission: 'Multi-ship air assault rehearsal with external loads at dusk',
+    updatedAt: new Date('2027-01-03T21:45').toISOString(),
     tags: Array.from({length: 10}, (_, index) => `Table ${index + 1}`),
   });
   const credentials = await registerDevice(
@@ -99,7 +133,13 @@ test('conflict sheet', async ({openDevice}) => {
           tags: ['Hoist'],
           updatedAt: new Date(`${TODAY}T08:12`).toISOString(),
         }),
-        {...longFlight, editIds: ['local'], mission: 'Service', tags: []},
+        {
+          ...longFlight,
+          editIds: ['local'],
+          mission: 'Service',
+          tags: [],
+          updatedAt: new Date('2027-01-07T18:30').toISOString(),
+        },
       ],
     },
   });
