@@ -32,8 +32,6 @@ import {
   type Transaction,
 } from './transaction';
 
-export type {Transaction};
-
 export interface Edit {
   drafts: readonly DraftChange[];
   documents?: Partial<Documents>;

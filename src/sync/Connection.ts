@@ -2,8 +2,9 @@ import {buildLogoutRequest} from '@api/accountRequests';
 import type {ApiClient, ApiRequest} from '@api/apiClient';
 import {ApiError, hasErrorCode} from '@api/ApiError';
 import type {AccountDocument} from '@db/documents/account';
-import type {Logbook, Transaction} from '@store/Logbook';
+import type {Logbook} from '@store/Logbook';
 import type {LogbookState} from '@store/logbookState';
+import type {Transaction} from '@store/transaction';
 
 interface ConnectionOptions {
   apiClient: ApiClient;
