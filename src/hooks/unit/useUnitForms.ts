@@ -1,3 +1,4 @@
+import {hasErrorCode} from '@api/ApiError';
 import {
   createUnitRequestSchema,
   JOIN_CODE_LENGTH,
@@ -23,15 +24,30 @@ export function useJoinUnitForm() {
   const {unitActions} = useRuntime();
   const {initials, rank} = useProfile();
   const showToast = useShowToast();
-  return useRequestForm({
+  const joinForm = useRequestForm({
     schema: joinFormSchema,
     defaultValues: {code: ''},
     describeError: describeUnitError,
-    async sendValues({code}) {
-      await unitActions.joinUnit({code, initials, rank});
-      showToast(t('unit.join.done'));
+    async sendValues({code}): Promise<void> {
+      try {
+        await unitActions.joinUnit({code, initials, rank});
+        showToast(t('unit.join.done'));
+      } catch (error) {
+        if (!hasErrorCode(error, 'codeNotFound')) {
+          throw error;
+        }
+        joinForm.form.setError('code', {type: 'codeNotFound'});
+      }
     },
   });
+  const isCodeNotFound =
+    joinForm.form.formState.errors.code?.type === 'codeNotFound';
+  return {
+    ...joinForm,
+    invalidMessage: t(
+      isCodeNotFound ? 'unit.errors.codeNotFound' : 'unit.join.invalid',
+    ),
+  };
 }
 
 export function useCreateUnitForm() {

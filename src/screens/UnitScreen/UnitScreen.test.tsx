@@ -3,8 +3,16 @@ import axios from 'axios';
 import {buildNvgLogbook} from '../../../dev/testing/buildBoard';
 import {buildDeadline, buildProfile} from '../../../dev/testing/builders';
 import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
+import {
+  renderSignedInApp,
+  TEST_ACCOUNT,
+} from '../../../dev/testing/renderSignedInApp';
 import {renderUnitApp} from '../../../dev/testing/renderUnitApp';
-import {pressLabels, pressText} from '../../../dev/testing/screenActions';
+import {
+  enterText,
+  pressLabels,
+  pressText,
+} from '../../../dev/testing/screenActions';
 
 it('offers sign-in while signed out', async () => {
   await renderApp({profile: buildProfile()});
@@ -12,6 +20,37 @@ it('offers sign-in while signed out', async () => {
   await pressLabels('Unit', 'Sign in');
 
   expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
+});
+
+it('reports the signed-out session of a logbook that has an account', async () => {
+  await renderApp({
+    profile: buildProfile(),
+    documents: {account: TEST_ACCOUNT},
+  });
+
+  await pressLabels('Unit');
+
+  expect(screen.getByText('You are signed out')).toBeOnTheScreen();
+});
+
+it('shows codeNotFound until the code is edited', async () => {
+  const {deviceStore} = await renderSignedInApp();
+  axios.defaults.adapter = jest.fn().mockRejectedValue({
+    isAxiosError: true,
+    response: {
+      status: 404,
+      data: {code: 'codeNotFound', message: 'code matches no unit'},
+    },
+  });
+  act(() => deviceStore.setState({isAirplaneMode: false}));
+  await pressLabels('Unit');
+  await enterText('Join code', 'K7M4QX');
+
+  await pressLabels('Join unit');
+
+  expect(screen.getByText('Code not found')).toBeOnTheScreen();
+  await enterText('Join code', 'K7M4QY');
+  expect(screen.queryByText('Code not found')).toBeNull();
 });
 
 it('previews the shared items and omits a private deadline', async () => {

@@ -1,10 +1,13 @@
 import {useMembership} from '@hooks/unit/useMembership';
 import {useUnitChange} from '@hooks/unit/useUnitChange';
+import {MembershipGate} from '@screens/shared/unit/MembershipGate';
 import {UnitChangeDialog} from '@screens/shared/unit/UnitChangeDialog';
+import {useTranslation} from 'react-i18next';
 import {MembershipView} from './partials/MembershipView';
-import {NoMembershipView} from './partials/NoMembershipView';
+import {UnitEntryForm} from './partials/UnitEntryForm';
 
 export function UnitScreen() {
+  const {t} = useTranslation();
   const membership = useMembership();
   const unitChange = useUnitChange();
   return (
@@ -15,7 +18,9 @@ export function UnitScreen() {
           onSelectChange={unitChange.setChange}
         />
       ) : (
-        <NoMembershipView />
+        <MembershipGate title={t('unit.title')}>
+          <UnitEntryForm />
+        </MembershipGate>
       )}
       <UnitChangeDialog {...unitChange} />
     </>

@@ -68,6 +68,7 @@ export function Roster({membership, onSelectChange}: RosterProps) {
           <LoadingState
             loadStatus={loadStatus}
             errorTitle={t('unit.manage.loadFailed')}
+            isListOnly
           />
         }
         refreshControl={refreshControl}

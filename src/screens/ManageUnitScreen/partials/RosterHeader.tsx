@@ -1,16 +1,12 @@
 import type {Membership} from '@bladetime/core';
-import {Button} from '@components/atoms/Button';
 import {Column} from '@components/atoms/Stack';
 import {Callout} from '@components/molecules/Callout';
 import {ListCard} from '@components/molecules/ListCard';
 import {SectionHeader} from '@components/molecules/SectionHeader';
-import {SummaryCard} from '@components/molecules/SummaryCard';
-import {faArrowUpFromBracket} from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import type {LoadStatus} from '@hooks/unit/loadStatus';
-import {useShareJoinCode} from '@hooks/unit/useShareJoinCode';
 import type {UnitChange} from '@hooks/unit/useUnitChange';
+import {JoinCodeCard} from '@screens/shared/unit/JoinCodeCard';
 import {UnitChangeRow} from '@screens/shared/unit/UnitChangeRow';
-import {UnitHeadline} from '@screens/shared/unit/UnitHeadline';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -30,21 +26,9 @@ export function RosterHeader({
   onSelectChange,
 }: RosterHeaderProps) {
   const {t} = useTranslation();
-  const shareJoinCode = useShareJoinCode(unit);
   return (
     <Column gap="md" style={styles.header}>
-      <SummaryCard>
-        <UnitHeadline
-          label={t('unit.code.title')}
-          title={unit.joinCode ?? ''}
-          message={t('unit.code.hint', {unitName: unit.name})}
-        />
-        <Button
-          label={t('unit.code.share')}
-          icon={faArrowUpFromBracket}
-          onPress={shareJoinCode.run}
-        />
-      </SummaryCard>
+      <JoinCodeCard unit={unit} />
       {isOwner ? (
         <ListCard>
           <UnitChangeRow

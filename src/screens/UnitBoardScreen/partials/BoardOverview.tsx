@@ -1,4 +1,4 @@
-import {formatDate} from '@bladetime/core';
+import {formatDate, type Membership} from '@bladetime/core';
 import {Column} from '@components/atoms/Stack';
 import {Callout} from '@components/molecules/Callout';
 import {SectionHeader} from '@components/molecules/SectionHeader';
@@ -9,6 +9,7 @@ import type {LoadStatus} from '@hooks/unit/loadStatus';
 import {useIsBoardMemoryOnly} from '@hooks/unit/useBoard';
 import type {BoardControls} from '@hooks/unit/useBoardView';
 import {formatTimestamp} from '@screens/shared/dateMappers';
+import {JoinCodeCard} from '@screens/shared/unit/JoinCodeCard';
 import {
   formatSharingCount,
   formatUpdateAge,
@@ -19,11 +20,16 @@ import {StyleSheet} from 'react-native';
 import {BoardFilters} from './BoardFilters';
 
 interface BoardOverviewProps {
+  unit: Membership['unit'];
   controls: BoardControls;
   loadStatus: LoadStatus;
 }
 
-export function BoardOverview({controls, loadStatus}: BoardOverviewProps) {
+export function BoardOverview({
+  unit,
+  controls,
+  loadStatus,
+}: BoardOverviewProps) {
   const {t} = useTranslation();
   const isOnline = useSyncStore(state => state.isOnline);
   const isMemoryOnly = useIsBoardMemoryOnly();
@@ -48,7 +54,11 @@ export function BoardOverview({controls, loadStatus}: BoardOverviewProps) {
         />
       )}
       {isMemoryOnly && <Callout message={t('unit.board.memoryOnly')} />}
-      {board.snapshots.length > 0 && <BoardFilters {...controls} />}
+      {board.snapshots.length > 0 ? (
+        <BoardFilters {...controls} />
+      ) : (
+        <JoinCodeCard unit={unit} />
+      )}
       {date !== today && (
         <Callout
           icon={faCalendar}

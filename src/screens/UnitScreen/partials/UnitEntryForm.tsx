@@ -55,7 +55,7 @@ export function UnitEntryForm() {
             name="code"
             label={t('unit.code.title')}
             hint={t('unit.join.hint')}
-            invalidMessage={t('unit.join.invalid')}
+            invalidMessage={forms.join.invalidMessage}
             autoCapitalize="characters"
             onSubmitEditing={submitForm}
           />

@@ -10,12 +10,15 @@ import {useTranslation} from 'react-i18next';
 interface LoadingStateProps {
   loadStatus: LoadStatus;
   errorTitle: string;
+  /** Omits the skeleton of the header, for a list whose header is already shown. */
+  isListOnly?: boolean;
 }
 
 /** A skeleton until the first response, or the error with a retry. */
 export function LoadingState({
   loadStatus: {isLoading, errorMessage, retry},
   errorTitle,
+  isListOnly,
 }: LoadingStateProps) {
   const {t} = useTranslation();
   return errorMessage === null ? (
@@ -24,8 +27,12 @@ export function LoadingState({
       role="progressbar"
       aria-label={t('common.loading')}
       gap="md">
-      <Skeleton height={size.row * 1.5} />
-      <Skeleton height={size.chip} width="70%" />
+      {!isListOnly && (
+        <>
+          <Skeleton height={size.row * 1.5} />
+          <Skeleton height={size.chip} width="70%" />
+        </>
+      )}
       <ListCardSkeleton />
     </Column>
   ) : (

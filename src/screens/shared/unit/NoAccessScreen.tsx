@@ -1,19 +1,17 @@
 import {EmptyState} from '@components/molecules/EmptyState';
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {faUsersSlash} from '@fortawesome/free-solid-svg-icons/faUsersSlash';
-import {useIsSignedIn} from '@hooks/sync/useSyncStore';
 import {useMembership} from '@hooks/unit/useMembership';
 import {useLogbook} from '@hooks/useLogbook';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {useTranslation} from 'react-i18next';
-import {SignedOutState} from './SignedOutState';
+import {MembershipGate} from './MembershipGate';
 import {UnitScrollScreen} from './UnitScrollScreen';
 
 /** Replaces a commander's screen when the session, the membership or the role ends. */
 export function NoAccessScreen({title}: {title: string}) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const isSignedIn = useIsSignedIn();
   const membership = useMembership();
   const formerUnitName = useLogbook(state => state.formerUnitName);
 
@@ -33,17 +31,15 @@ export function NoAccessScreen({title}: {title: string}) {
           : t('unit.noAccess.noUnitMessage'),
       };
   const action = {
-    label: t('unit.noAccess.openUnit'),
+    label: t(membership ? 'unit.noAccess.memberAction' : 'unit.entryMode'),
     onPress: () => navigation.popTo('Unit'),
   };
 
   return (
-    <UnitScrollScreen title={title}>
-      {isSignedIn ? (
+    <MembershipGate title={title}>
+      <UnitScrollScreen title={title}>
         <EmptyState {...explanation} actions={[action]} />
-      ) : (
-        <SignedOutState />
-      )}
-    </UnitScrollScreen>
+      </UnitScrollScreen>
+    </MembershipGate>
   );
 }

@@ -9,6 +9,8 @@ export function SignedOutState() {
   const {t} = useTranslation();
   const openSignIn = useOpenSignIn();
   const isStopPending = useLogbook(state => state.isStopSharingPending);
+  const hasAccount = useLogbook(state => state.account !== null);
+  const messageKey = hasAccount ? 'hasAccount' : 'noAccount';
   return (
     <>
       {isStopPending && (
@@ -16,8 +18,8 @@ export function SignedOutState() {
       )}
       <EmptyState
         icon={faUsers}
-        title={t('unit.signedOut.title')}
-        message={t('unit.signedOut.message')}
+        title={t(`unit.signedOut.${messageKey}.title`)}
+        message={t(`unit.signedOut.${messageKey}.message`)}
         actions={[{label: t('account.signIn'), onPress: openSignIn}]}
       />
     </>

@@ -1,28 +1,34 @@
 import {useIsSignedIn} from '@hooks/sync/useSyncStore';
 import {useMembershipLoadStatus} from '@hooks/unit/useMembershipLoadStatus';
-import {LoadingState} from '@screens/shared/unit/LoadingState';
-import {SignedOutState} from '@screens/shared/unit/SignedOutState';
-import {UnitScrollScreen} from '@screens/shared/unit/UnitScrollScreen';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {UnitEntryForm} from './UnitEntryForm';
+import {LoadingState} from './LoadingState';
+import {SignedOutState} from './SignedOutState';
+import {UnitScrollScreen} from './UnitScrollScreen';
 
-export function NoMembershipView() {
+interface MembershipGateProps {
+  title: string;
+  children: ReactNode;
+}
+
+/** Renders `children` once the user is signed in and a sync has reported their membership. */
+export function MembershipGate({title, children}: MembershipGateProps) {
   const {t} = useTranslation();
   const isSignedIn = useIsSignedIn();
   const loadStatus = useMembershipLoadStatus();
 
   if (!isSignedIn) {
     return (
-      <UnitScrollScreen title={t('unit.title')}>
+      <UnitScrollScreen title={title}>
         <SignedOutState />
       </UnitScrollScreen>
     );
   }
   return loadStatus ? (
-    <UnitScrollScreen title={t('unit.title')}>
+    <UnitScrollScreen title={title}>
       <LoadingState loadStatus={loadStatus} errorTitle={t('unit.loadFailed')} />
     </UnitScrollScreen>
   ) : (
-    <UnitEntryForm />
+    children
   );
 }
