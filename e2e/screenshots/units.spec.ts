@@ -1,3 +1,5 @@
+import type {LoginRequest} from '@bladetime/core';
+import type {Page} from '@playwright/test';
 import {buildSampleLogbook} from '../../dev/sample/buildSampleLogbook';
 import {buildBoard, buildBoardSnapshot} from '../../dev/testing/buildBoard';
 import {
@@ -7,24 +9,79 @@ import {
   buildRule,
 } from '../../dev/testing/builders';
 import {TEST_LOGINS} from '../../dev/testLogins';
-import {registerDevice, signInDevice} from '../support/accountActions';
+import {
+  registerDevice,
+  signInDevice,
+  submitCredentials,
+} from '../support/accountActions';
 import {
   clickButtons,
+  fillFields,
   getButton,
   getVisibleText,
+  openTab,
   restartApp,
   resumeApp,
   setDeviceState,
 } from '../support/deviceActions';
-import {test, TODAY} from '../support/fixtures';
+import {test, TODAY, type OpenDevice} from '../support/fixtures';
 import {
   createUnit,
+  getSharingSwitch,
   submitJoinCode,
   toggleSharing,
 } from '../support/unitActions';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureScreenAt} from './captureScreen';
 
 const BOARD_URL = '**/units/*/board';
+const ROSTER_URL = '**/units/*/members';
+const PULL_URL = /\/sync\/pull/;
+const NEW_PASSWORD = 'another-password';
+
+function waitForToastHidden(page: Page): Promise<void> {
+  return page.getByRole('alert').waitFor({state: 'hidden'});
+}
+
+/** Changes the password from the new device `page`, which signs every other device out. */
+async function revokeSessions(page: Page, credentials: LoginRequest) {
+  await signInDevice(page, credentials);
+  await openTab(page, 'Settings');
+  await clickButtons(page, /^Account: /, 'Change password');
+  await fillFields(page, {
+    'Current password': credentials.password,
+    'New password': NEW_PASSWORD,
+  });
+  const response = page.waitForResponse('**/account/password');
+  await clickButtons(page, 'Change password');
+  await response;
+}
+
+/** Returns the owner on Manage unit, and a promoted member with the board open. */
+async function openCommanderDevices(openDevice: OpenDevice) {
+  const owner = await openDevice({
+    seed: {profile: buildProfile({initials: 'MKD', rank: 'CPT'})},
+  });
+  await registerDevice(owner);
+  await clickButtons(owner, 'Unit');
+  const joinCode = await createUnit(owner, 'A Company');
+
+  const commander = await openDevice({
+    seed: {profile: buildProfile({role: 'commander'})},
+  });
+  const credentials = await registerDevice(commander);
+  await clickButtons(commander, 'Unit');
+  await commander.getByRole('radio', {name: 'Join'}).click();
+  await submitJoinCode(commander, joinCode);
+  await toggleSharing(commander);
+
+  await clickButtons(owner, 'Export and manage', 'Manage unit');
+  await clickButtons(owner, /^CW3 JRT/, 'Make commander', 'Promote');
+  await getVisibleText(owner, 'Commander · Sharing').waitFor();
+  await resumeApp(commander);
+  await clickButtons(commander, 'Back', 'Open unit board');
+  await getVisibleText(commander, '1 of 2 sharing').waitFor();
+  return {owner, commander, credentials};
+}
 
 test('sample board', async ({openDevice}) => {
   const page = await openDevice();
@@ -32,6 +89,7 @@ test('sample board', async ({openDevice}) => {
   await signInDevice(page, TEST_LOGINS.commander);
   await clickButtons(page, 'Open unit board');
   await getButton(page, 'Try again').waitFor();
+  await waitForToastHidden(page);
   await captureScreen(page, 'unit-board-error');
   await page.unroute(BOARD_URL);
   await clickButtons(page, 'Try again');
@@ -50,6 +108,10 @@ test('sample board', async ({openDevice}) => {
   await clickButtons(page, 'Clear filters', 'Item: All items');
   await page.getByRole('radio', {name: 'Aircraft'}).click();
   await captureScreen(page, 'unit-board-hidden-lapses');
+  await captureScreenAt(
+    getVisibleText(page, /are not counted/),
+    'unit-board-omissions',
+  );
   await clickButtons(page, 'Export and manage');
   await captureScreen(page, 'unit-board-actions');
   await clickButtons(page, 'Manage unit');
@@ -111,6 +173,9 @@ test('membership with long names', async ({openDevice}) => {
   await clickButtons(owner, 'Back');
   await toggleSharing(owner);
   await captureScreen(owner, 'unit-owner');
+  await clickButtons(owner, 'Leave unit');
+  await captureScreen(owner, 'unit-owner-leave');
+  await clickButtons(owner, 'Cancel');
   await clickButtons(owner, 'Open unit board', /^CW5/);
   await captureScreen(owner, 'unit-board-long-text');
 
@@ -122,10 +187,15 @@ test('membership with long names', async ({openDevice}) => {
   await captureScreen(aviator, 'unit-join-error');
   await submitJoinCode(aviator, joinCode);
   await getVisibleText(aviator, 'You joined the unit').waitFor();
-  await getVisibleText(aviator, 'You joined the unit').waitFor({
-    state: 'hidden',
-  });
+  await waitForToastHidden(aviator);
   await captureScreen(aviator, 'unit-member');
+  await captureScreenAt(
+    aviator.getByRole('group', {name: /^Semiannual hours/}).first(),
+    'unit-member-preview',
+  );
+  await clickButtons(aviator, 'Leave unit');
+  await captureScreen(aviator, 'unit-leave');
+  await clickButtons(aviator, 'Cancel');
 
   await clickButtons(owner, 'Export and manage', 'Manage unit', 'Disband unit');
   await captureScreen(owner, 'unit-manage-disband');
@@ -146,10 +216,122 @@ test('signed out and loading', async ({openDevice}) => {
   await captureScreen(page, 'unit-signed-out');
   await clickButtons(page, 'Back');
   await registerDevice(page);
+  await captureScreen(page, 'unit-dashboard-no-unit');
   await page.route(BOARD_URL, () => undefined);
-  await clickButtons(page, 'Unit');
+  await clickButtons(page, 'Unit', 'Create unit');
+  await getVisibleText(page, 'Enter a name for the unit.').waitFor();
+  await captureScreen(page, 'unit-create-invalid');
   await page.getByRole('textbox').fill('A Company');
   await clickButtons(page, 'Create unit');
   await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
   await captureScreen(page, 'unit-board-loading');
+  await page.route(ROSTER_URL, () => undefined);
+  await clickButtons(page, 'Back', 'Manage unit');
+  await captureScreen(page, 'unit-manage-loading');
+});
+
+test('failed requests', async ({openDevice}) => {
+  const page = await openDevice();
+  await signInDevice(page, TEST_LOGINS.commander);
+  await clickButtons(page, 'Open unit board');
+  await getVisibleText(page, '20 of 24 sharing').waitFor();
+  await page.route(BOARD_URL, route => route.abort());
+  await resumeApp(page);
+  await getButton(page, 'Try again').waitFor();
+  await waitForToastHidden(page);
+  await captureScreen(page, 'unit-board-outdated');
+
+  await page.route(ROSTER_URL, route => route.abort());
+  await clickButtons(page, 'Export and manage', 'Manage unit');
+  await getVisibleText(page, 'The members could not be loaded').waitFor();
+  await captureScreen(page, 'unit-manage-error');
+  await page.unroute(ROSTER_URL);
+  await clickButtons(page, 'Try again');
+  await getVisibleText(page, '24 members').waitFor();
+
+  await setDeviceState(page, {isAirplaneMode: true});
+  await clickButtons(page, 'Replace code');
+  await captureScreen(page, 'unit-manage-change-error', async () => {
+    await clickButtons(page, 'Replace');
+    await page.getByRole('alert').waitFor();
+  });
+});
+
+test('commander demoted', async ({openDevice}) => {
+  const {owner, commander} = await openCommanderDevices(openDevice);
+  await clickButtons(commander, /^CW3 JRT/);
+  await waitForToastHidden(commander);
+  await captureScreen(commander, 'unit-board-no-minimums');
+  await clickButtons(commander, 'Export and manage', 'Manage unit');
+  await getVisibleText(commander, '2 members').waitFor();
+  await captureScreen(commander, 'unit-manage-not-owner');
+  await clickButtons(commander, 'Back');
+
+  await clickButtons(owner, /^CW3 JRT/, 'Make member', 'Demote');
+  await getVisibleText(owner, 'Member · Sharing').waitFor();
+  await resumeApp(commander);
+  await getVisibleText(commander, 'For commanders only').waitFor();
+  await captureScreen(commander, 'unit-no-access-demoted');
+  await clickButtons(commander, 'Back');
+  await captureScreen(commander, 'unit-dashboard-member');
+});
+
+test('commander removed', async ({openDevice}) => {
+  const {owner, commander} = await openCommanderDevices(openDevice);
+  await clickButtons(owner, /^CW3 JRT/, 'Remove from unit', 'Remove');
+  await getVisibleText(owner, '1 member').waitFor();
+  await resumeApp(commander);
+  await getVisibleText(commander, /^You are no longer in/).waitFor();
+  await waitForToastHidden(commander);
+  await captureScreen(commander, 'unit-no-access-removed');
+  await clickButtons(commander, 'Join or create a unit');
+  await getButton(commander, 'Create unit').waitFor();
+});
+
+test('commander leaves', async ({openDevice}) => {
+  const {commander} = await openCommanderDevices(openDevice);
+  await clickButtons(commander, 'Export and manage', /^My status/);
+  await clickButtons(commander, 'Leave unit', 'Leave', 'Back');
+  await getVisibleText(commander, /^Join one with its code/).waitFor();
+  await waitForToastHidden(commander);
+  await captureScreen(commander, 'unit-no-access-left');
+});
+
+test('session ended', async ({openDevice}) => {
+  const {commander, credentials} = await openCommanderDevices(openDevice);
+  await revokeSessions(await openDevice(), credentials);
+  await resumeApp(commander);
+  await getVisibleText(commander, 'You are signed out').waitFor();
+  await waitForToastHidden(commander);
+  await captureScreen(commander, 'unit-no-access-signed-out');
+
+  await commander.route(PULL_URL, route => route.abort());
+  await clickButtons(commander, 'Sign in');
+  await submitCredentials(
+    commander,
+    {...credentials, password: NEW_PASSWORD},
+    'Sign in',
+  );
+  await getVisibleText(commander, 'Your unit could not be loaded').waitFor();
+  await waitForToastHidden(commander);
+  await captureScreen(commander, 'unit-no-access-load-error');
+  await commander.unroute(PULL_URL);
+  await clickButtons(commander, 'Try again');
+  await getVisibleText(commander, '1 of 2 sharing').waitFor();
+});
+
+test('session ended with a pending sharing change', async ({openDevice}) => {
+  const {commander, credentials} = await openCommanderDevices(openDevice);
+  await clickButtons(commander, 'Export and manage', /^My status/);
+  await setDeviceState(commander, {isAirplaneMode: true});
+  await getSharingSwitch(commander).click();
+  await getVisibleText(commander, /^Your status leaves the board/).waitFor();
+  await waitForToastHidden(commander);
+  await captureScreen(commander, 'unit-stop-pending');
+  await clickButtons(commander, 'Back');
+
+  await revokeSessions(await openDevice(), credentials);
+  await setDeviceState(commander, {isAirplaneMode: false});
+  await getButton(commander, 'Sign in').waitFor();
+  await captureScreen(commander, 'unit-no-access-stop-pending');
 });
