@@ -51,7 +51,7 @@ export function ReadinessItemRow({
   const {t} = useTranslation();
   const minWidth = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const view = mapItemStatus(item, date);
-  const {status, badgeLabel, progress} = view;
+  const {status, badgeLabel, badgeIcon, progress} = view;
   const subtitle = description ?? view.description;
   const isSubtitleInline = subtitle.length <= MAX_INLINE_SUBTITLE_LENGTH;
   // A set, because the badge of a lapsed item repeats the status word.
@@ -67,7 +67,7 @@ export function ReadinessItemRow({
           <Text variant="rowTitle">{title}</Text>
           {isSubtitleInline && <Subtitle item={item} text={subtitle} />}
         </Column>
-        <StatusBadge tone={status} label={badgeLabel} />
+        <StatusBadge tone={status} label={badgeLabel} icon={badgeIcon} />
       </Row>
       {!isSubtitleInline && <Subtitle item={item} text={subtitle} />}
       {progress && (

@@ -1,4 +1,5 @@
 import {computeRuleItem} from '@bladetime/core';
+import {faHourglassHalf} from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import {
   buildFlight,
   buildPeriodRule,
@@ -42,6 +43,18 @@ describe('on the day of computation', () => {
     expect(mapRule(buildPeriodRule(), '2026-08-20').badgeLabel).toBe(
       'Behind pace',
     );
+  });
+
+  it('replaces the check mark of a green period that is short', () => {
+    expect(mapRule(buildPeriodRule(), '2026-12-17').badgeIcon).toBe(
+      faHourglassHalf,
+    );
+  });
+
+  it('keeps the check mark of a met period', () => {
+    expect(
+      mapRule(buildPeriodRule({requiredAmount: 100}), '2026-12-17').badgeIcon,
+    ).toBeUndefined();
   });
 
   it('labels a period that is on pace', () => {

@@ -11,6 +11,8 @@ import {
   type SnapshotItem,
   type StatusColor,
 } from '@bladetime/core';
+import type {IconDefinition} from '@components/atoms/Icon';
+import {faHourglassHalf} from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
 import {t} from '@i18n/i18n';
 import {formatCompactDate} from './dateMappers';
 import {
@@ -28,13 +30,20 @@ interface ItemStatusView {
   status: StatusColor;
   /** "20 days", "Met", "Lapsed" */
   badgeLabel: string;
+  /** Replaces the default icon of `status`. */
+  badgeIcon?: IconDefinition;
   /** "Due 28 Jan 2027", "39.6 of 48.0 h · ends 31 Jan" */
   description: string;
   /** Present while a period in progress is short. */
   progress?: {fraction: number; markerFraction: number; note: string};
 }
 
-type ItemTexts = Omit<ItemStatusView, 'status'>;
+type ItemTexts = Omit<ItemStatusView, 'status' | 'badgeIcon'>;
+
+/** Returns the icon for an amount still to fly, where the default for green, a check mark, would read as met. */
+export function getUnmetIcon(status: StatusColor): IconDefinition | undefined {
+  return status === 'green' ? faHourglassHalf : undefined;
+}
 
 /** Returns "UH-60M NVG", or only the name of a deadline. */
 export function formatItemName({airframeName, name}: SnapshotItem): string {
@@ -166,5 +175,6 @@ export function mapItemStatus(
   date: CalendarDate,
 ): ItemStatusView {
   const status = getStatusOnDate(item, date);
-  return {status, ...mapItemTexts({...item, status}, date)};
+  const texts = mapItemTexts({...item, status}, date);
+  return {status, badgeIcon: texts.progress && getUnmetIcon(status), ...texts};
 }

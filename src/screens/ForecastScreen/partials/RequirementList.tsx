@@ -14,7 +14,7 @@ import {
   formatQualifyingAmount,
   formatRequirement,
 } from '@screens/shared/ruleMappers';
-import {mapItemStatus} from '@screens/shared/statusMappers';
+import {getUnmetIcon, mapItemStatus} from '@screens/shared/statusMappers';
 import {joinTextParts} from '@screens/shared/textMappers';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -63,6 +63,7 @@ export function RequirementList({requirements, today}: RequirementListProps) {
                 ])}
                 badge={{
                   tone: item.status,
+                  icon: getUnmetIcon(item.status),
                   label: formatBadgeLabel(item, dueDate),
                 }}
               />

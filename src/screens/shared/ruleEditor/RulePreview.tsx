@@ -1,10 +1,15 @@
-import type {AirframeNames, RuleDraft} from '@bladetime/core';
+import {
+  getShortfall,
+  type AirframeNames,
+  type RuleDraft,
+} from '@bladetime/core';
 import {Callout} from '@components/molecules/Callout';
 import type {RuleControl} from '@hooks/minimums/useRuleEditor';
 import {useRulePreview} from '@hooks/minimums/useRulePreview';
 import {useToday} from '@hooks/useToday';
 import {useTranslation} from 'react-i18next';
 import {describeRule} from '../ruleMappers';
+import {getUnmetIcon} from '../statusMappers';
 import {describeOutcome} from './mappers';
 
 interface RulePreviewProps {
@@ -30,6 +35,7 @@ export function RulePreview({
   return result ? (
     <Callout
       tone={result.status}
+      icon={getShortfall(result) > 0 ? getUnmetIcon(result.status) : undefined}
       message={`${sentence} ${describeOutcome(rule, result, today)}`}
     />
   ) : (
