@@ -80,6 +80,12 @@ describe('a rolling rule', () => {
     );
   });
 
+  it('shows the year of both bounds of a long window', async () => {
+    await openDetail(buildRule({windowDays: 365}));
+
+    expect(screen.getByText('8 Jan 2026 to 8 Jan 2027')).toBeOnTheScreen();
+  });
+
   it("preselects the rule's airframe, category and tag for a new flight", async () => {
     const device = await openDetail(
       buildRule({airframeId: 'UH72A', tag: 'Hoist'}),
@@ -158,6 +164,16 @@ describe('the override sheet', () => {
     await flushUpdates();
 
     expect(screen.getByText('0.0 of 32.0 h · School')).toBeOnTheScreen();
+  });
+
+  it('labels requiredAmount as the usual one after a save', async () => {
+    await openSheet();
+
+    await enterText('Months available', '4');
+    await pressLabels('Save');
+    await flushUpdates();
+
+    expect(screen.getByText('Normally 48.0 h')).toBeOnTheScreen();
   });
 
   it('rejects more months than the period has', async () => {

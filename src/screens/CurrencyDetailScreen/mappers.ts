@@ -5,6 +5,7 @@ import {
   getAirframeName,
   getShortfall,
   type CalendarDate,
+  type DateRange,
   type Flight,
   type FlightCredit,
   type MeasurementUnit,
@@ -18,6 +19,7 @@ import {formatCompactDate} from '@screens/shared/dateMappers';
 import {
   formatAmount,
   formatProgress,
+  formatRequirement,
   formatShortfall,
 } from '@screens/shared/ruleMappers';
 import {formatLapse, mapItemStatus} from '@screens/shared/statusMappers';
@@ -36,6 +38,27 @@ export function mapHeaderTitle({name, airframeName}: ReadinessItem) {
   return title.length > MAX_SINGLE_LINE_TITLE_LENGTH
     ? {title: name, subtitle: airframeName ?? undefined}
     : {title};
+}
+
+/** Returns the rule's requirement, or says that an override replaces it in this period. */
+export function formatOverline({rule, item}: CurrencyDetail): string {
+  return item.requiredAmount === rule.requiredAmount
+    ? formatRequirement(rule)
+    : t('currency.detail.usualAmount', {
+        amount: formatAmount(rule.requiredAmount, rule.measurementUnit),
+      });
+}
+
+/** Formats both bounds without a year, or both with one when either needs it. */
+export function formatRangeBounds(
+  {start, end}: DateRange,
+  today: CalendarDate,
+) {
+  const needsYear = [start, end].some(
+    date => formatCompactDate(date, today) === formatDate(date),
+  );
+  const style = needsYear ? 'full' : 'dayMonth';
+  return {start: formatDate(start, style), end: formatDate(end, style)};
 }
 
 function mapRollingHeadline(

@@ -1,7 +1,7 @@
 import {
   addCalendarDays,
   countDaysBetween,
-  type CalendarDate,
+  type DateRange,
   type StatusColor,
 } from '@bladetime/core';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
@@ -10,8 +10,7 @@ export interface TimelineView {
   segments: {status: StatusColor; dayCount: number}[];
   /** The position of today, from 0 to 1. */
   todayFraction: number;
-  startDate: CalendarDate;
-  endDate: CalendarDate;
+  range: DateRange;
 }
 
 /** Spans the window that ends on the due date, extended to today after a lapse. */
@@ -38,7 +37,6 @@ export function mapTimeline({
   return {
     segments: segments.filter(({dayCount}) => dayCount > 0),
     todayFraction: countDaysBetween(startDate, today) / (windowDays + redDays),
-    startDate,
-    endDate: redDays > 0 ? today : dueDate,
+    range: {start: startDate, end: redDays > 0 ? today : dueDate},
   };
 }

@@ -24,6 +24,12 @@ it('shows the empty state without airframes', async () => {
   ).toBeOnTheScreen();
 });
 
+it('offers to add an airframe in a card when only deadlines exist', async () => {
+  await renderDashboard({airframes: [], deadlines: [buildDeadline()]});
+
+  expect(screen.getByText('Then log your first flight.')).toBeOnTheScreen();
+});
+
 describe('the readiness card', () => {
   it('names what has lapsed and what is due next', async () => {
     await renderDashboard(buildSampleLogbook('2027-01-08'));

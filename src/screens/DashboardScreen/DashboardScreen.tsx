@@ -13,10 +13,10 @@ import {useStackNavigation} from '@navigation/navigationHooks';
 import {ReminderErrorCallout} from '@screens/shared/reminders/ReminderErrorCallout';
 import {SyncIndicator} from '@screens/shared/SyncIndicator';
 import {useTranslation} from 'react-i18next';
+import {AddAirframeCard} from './partials/AddAirframeCard';
 import {AirframeCard} from './partials/AirframeCard';
 import {DeadlinesCard} from './partials/DeadlinesCard';
 import {InactiveAirframesCard} from './partials/InactiveAirframesCard';
-import {OwnLogbookCard} from './partials/OwnLogbookCard';
 import {ReadinessCard} from './partials/ReadinessCard';
 import {UnitCard} from './partials/UnitCard';
 
@@ -36,6 +36,7 @@ export function DashboardScreen() {
     needsFirstFlight,
   } = useDashboard();
   const hasContent = hasAirframes || items.length > 0;
+  const isEmpty = !hasContent && !isCommander;
 
   return (
     <ScrollScreen
@@ -67,8 +68,10 @@ export function DashboardScreen() {
       {inactiveGroups.length > 0 && (
         <InactiveAirframesCard groups={inactiveGroups} today={today} />
       )}
-      {!hasAirframes && isCommander && <OwnLogbookCard />}
-      {!hasAirframes && !isCommander && (
+      {!hasAirframes && !isEmpty && (
+        <AddAirframeCard isCommander={isCommander} />
+      )}
+      {isEmpty && (
         <EmptyState
           icon={faHelicopter}
           title={t('currency.empty.title')}

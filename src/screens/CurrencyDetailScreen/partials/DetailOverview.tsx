@@ -4,11 +4,11 @@ import {Callout} from '@components/molecules/Callout';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {faLightbulb} from '@fortawesome/free-solid-svg-icons/faLightbulb';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
-import {formatCompactDate} from '@screens/shared/dateMappers';
 import {spacing} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatNextStep, formatRuleScope} from '../guidanceMappers';
+import {formatRangeBounds} from '../mappers';
 import {MissedPeriodCard} from './MissedPeriodCard';
 import {OrphanedOverrideCallout} from './OrphanedOverrideCallout';
 import {PeriodList} from './PeriodList';
@@ -46,10 +46,7 @@ export function DetailOverview({detail}: {detail: CurrencyDetail}) {
       <Column gap="xs">
         <SectionHeader
           title={t('currency.flights.title')}
-          detail={t('common.dateRange.range', {
-            start: formatCompactDate(range.start, today),
-            end: formatCompactDate(range.end, today),
-          })}
+          detail={t('common.dateRange.range', formatRangeBounds(range, today))}
         />
         <Text variant="caption" isSecondary style={styles.scope}>
           {formatRuleScope(detail)}

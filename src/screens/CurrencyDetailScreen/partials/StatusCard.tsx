@@ -7,17 +7,16 @@ import {StatRow} from '@components/molecules/StatRow';
 import {StatusHeadline} from '@components/molecules/StatusHeadline';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import type {CurrencyDetail} from '@hooks/currency/useCurrencyDetail';
-import {formatRequirement} from '@screens/shared/ruleMappers';
 import {mapItemStatus} from '@screens/shared/statusMappers';
 import {useTranslation} from 'react-i18next';
-import {mapHeadline, mapStats} from '../mappers';
+import {formatOverline, mapHeadline, mapStats} from '../mappers';
 import {mapTimeline} from '../timelineMappers';
 import {Timeline} from './Timeline';
 
 export function StatusCard({detail}: {detail: CurrencyDetail}) {
   const {t} = useTranslation();
   const {rule, item, today} = detail;
-  const {status, badgeLabel, progress} = mapItemStatus(item, today);
+  const {status, badgeLabel, badgeIcon, progress} = mapItemStatus(item, today);
   const timeline = mapTimeline(detail);
   // The headline already has the day count, so the badge has the status word instead.
   const isDayCountBadge =
@@ -29,11 +28,12 @@ export function StatusCard({detail}: {detail: CurrencyDetail}) {
         <Row gap="sm">
           <Column isFlexible>
             <Text variant="overline" color="accent">
-              {formatRequirement(rule)}
+              {formatOverline(detail)}
             </Text>
           </Column>
           <StatusBadge
             tone={status}
+            icon={badgeIcon}
             label={isDayCountBadge ? t(`common.status.${status}`) : badgeLabel}
           />
         </Row>

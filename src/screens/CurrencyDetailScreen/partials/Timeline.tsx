@@ -1,19 +1,36 @@
 import type {CalendarDate} from '@bladetime/core';
-import {Column, Row} from '@components/atoms/Stack';
+import {Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
-import {formatCompactDate} from '@screens/shared/dateMappers';
 import {createThemedStyles, useColors} from '@theme/theme';
 import {radius, size, spacing} from '@theme/tokens';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {formatRangeBounds} from '../mappers';
 import type {TimelineView} from '../timelineMappers';
 
 const MARKER_SIZE = 18;
-const MARKER_LABEL_WIDTH = 56;
 
 interface TimelineProps {
   timeline: TimelineView;
   today: CalendarDate;
+}
+
+/** Positions `children` from the start (`fraction` 0) to the end (1) of a row, never outside it. */
+function OffsetRow({
+  fraction,
+  children,
+}: {
+  fraction: number;
+  children: ReactNode;
+}) {
+  return (
+    <Row>
+      <View style={{flexGrow: fraction}} />
+      {children}
+      <View style={{flexGrow: 1 - fraction}} />
+    </Row>
+  );
 }
 
 /** The green, amber and red days of a rolling rule, with a marker on today. */
@@ -21,15 +38,19 @@ export function Timeline({timeline, today}: TimelineProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const {segments, todayFraction} = timeline;
-  const start = formatCompactDate(timeline.startDate, today);
-  const end = formatCompactDate(timeline.endDate, today);
+  const {segments, todayFraction, range} = timeline;
+  const {start, end} = formatRangeBounds(range, today);
   return (
     <View
       accessible
       role="img"
       aria-label={t('currency.detail.timeline', {start, end})}>
-      <Row>
+      <OffsetRow fraction={todayFraction}>
+        <Text variant="footnote" maxFontSizeMultiplier={1.4}>
+          {t('currency.detail.today')}
+        </Text>
+      </OffsetRow>
+      <View style={styles.plot}>
         <Row style={styles.track}>
           {segments.map(({status, dayCount}) => (
             <View
@@ -42,19 +63,10 @@ export function Timeline({timeline, today}: TimelineProps) {
             />
           ))}
         </Row>
-        <View style={{flexGrow: todayFraction}} />
-        <Column align="center" gap="xs" style={styles.marker}>
-          <Text
-            variant="footnote"
-            isCentered
-            maxFontSizeMultiplier={1.4}
-            style={styles.markerLabel}>
-            {t('currency.detail.today')}
-          </Text>
-          <View style={styles.markerDot} />
-        </Column>
-        <View style={{flexGrow: 1 - todayFraction}} />
-      </Row>
+        <OffsetRow fraction={todayFraction}>
+          <View style={styles.marker} />
+        </OffsetRow>
+      </View>
       <Row justify="space-between" isWrapping>
         <Text variant="caption" isSecondary>
           {start}
@@ -68,6 +80,7 @@ export function Timeline({timeline, today}: TimelineProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  plot: {marginTop: spacing.xs},
   track: {
     position: 'absolute',
     left: 0,
@@ -78,9 +91,7 @@ const useStyles = createThemedStyles(colors => ({
   segment: {height: size.bar, borderRadius: radius.pill},
   // Wider than the marker, which would hide a lapse of a few days.
   lapsedSegment: {minWidth: MARKER_SIZE + size.bar},
-  marker: {width: MARKER_SIZE},
-  markerLabel: {minWidth: MARKER_LABEL_WIDTH},
-  markerDot: {
+  marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     borderRadius: radius.pill,

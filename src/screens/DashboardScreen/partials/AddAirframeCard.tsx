@@ -4,8 +4,8 @@ import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {useTranslation} from 'react-i18next';
 
-/** Replaces the empty state for a commander, who may never log a flight. */
-export function OwnLogbookCard() {
+/** Replaces the empty state when the Dashboard has other cards. */
+export function AddAirframeCard({isCommander}: {isCommander: boolean}) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   return (
@@ -13,7 +13,9 @@ export function OwnLogbookCard() {
       <ListRow
         icon={faHelicopter}
         title={t('currency.empty.addAirframe')}
-        subtitle={t('unit.dashboard.ownLogbook')}
+        subtitle={t(
+          isCommander ? 'unit.dashboard.ownLogbook' : 'currency.empty.hint',
+        )}
         onPress={() => navigation.navigate('AddAirframe')}
       />
     </ListCard>
