@@ -33,7 +33,7 @@ export function DeadlineDetailScreen() {
     <ScrollScreen
       header={
         <ScreenHeader
-          title={t('planning.deadlineDetail.title')}
+          title={entry?.deadline.name ?? t('planning.deadlineDetail.title')}
           onBack={navigation.goBack}>
           {entry && (
             <Chip

@@ -45,6 +45,11 @@ it('excludes a rule with a missed period from the nothing-due summary', async ()
   expect(screen.getByText(/Nothing else comes due/)).toBeOnTheScreen();
 });
 
+it('replaces a timeline that has no entries with a message', async () => {
+  await openForecast({rules: [], deadlines: [buildDeadline()]});
+  expect(screen.getByText('No due dates in this forecast')).toBeOnTheScreen();
+});
+
 it('opens the detail of a timeline entry', async () => {
   await openForecast();
   await pressButtons(/^NVG, UH-60M/);

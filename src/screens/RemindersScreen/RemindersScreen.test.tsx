@@ -92,6 +92,11 @@ describe('a scheduling failure', () => {
     return device;
   }
 
+  it('labels the listed reminders as not set', async () => {
+    await enableWithFailure();
+    expect(screen.getByRole('heading', {name: 'Not set'})).toBeOnTheScreen();
+  });
+
   it('shows a warning on the Dashboard', async () => {
     await enableWithFailure();
     await pressButtons('Back');

@@ -7,7 +7,6 @@ import {SummaryCard} from '@components/molecules/SummaryCard';
 import type {DeadlineEntry} from '@hooks/planning/useDeadlineEntries';
 import {useToday} from '@hooks/useToday';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 export function DeadlineStatusCard({deadline, item}: DeadlineEntry) {
   const {t} = useTranslation();
@@ -16,20 +15,16 @@ export function DeadlineStatusCard({deadline, item}: DeadlineEntry) {
   const isLapsed = item.status === 'red';
   return (
     <SummaryCard>
-      <Row gap="sm" isWrapping>
-        <Text
-          role="heading"
-          variant="overline"
-          color="accent"
-          style={styles.name}>
-          {deadline.name}
-        </Text>
-        <StatusBadge
-          tone={item.status}
-          label={t(`common.status.${item.status}`)}
-        />
-      </Row>
       <Column accessible gap="xs">
+        <Row gap="sm" justify="space-between" isWrapping>
+          <Text variant="overline" color="accent">
+            {t('planning.deadlineDetail.title')}
+          </Text>
+          <StatusBadge
+            tone={item.status}
+            label={t(`common.status.${item.status}`)}
+          />
+        </Row>
         <StatusHeadline
           title={
             isLapsed
@@ -46,5 +41,3 @@ export function DeadlineStatusCard({deadline, item}: DeadlineEntry) {
     </SummaryCard>
   );
 }
-
-const styles = StyleSheet.create({name: {flexGrow: 1, flexBasis: '50%'}});

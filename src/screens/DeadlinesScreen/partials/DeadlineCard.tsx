@@ -61,6 +61,6 @@ export function DeadlineCard({
 }
 
 const styles = StyleSheet.create({
-  footer: {paddingTop: spacing.xs},
+  footer: {paddingTop: spacing.sm, paddingBottom: spacing.xs},
   details: {flexGrow: 1},
 });

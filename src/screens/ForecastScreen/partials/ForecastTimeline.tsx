@@ -7,8 +7,10 @@ import {
 import {Card} from '@components/atoms/Card';
 import {DateTile} from '@components/atoms/DateTile';
 import {IconTile} from '@components/atoms/IconTile';
+import {ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {SectionHeader} from '@components/molecules/SectionHeader';
+import {faCalendarDays} from '@fortawesome/free-solid-svg-icons/faCalendarDays';
 import {faHelicopter} from '@fortawesome/free-solid-svg-icons/faHelicopter';
 import {formatCompactDate} from '@screens/shared/dateMappers';
 import {spacing} from '@theme/tokens';
@@ -21,12 +23,28 @@ import {TimelineNode} from './TimelineNode';
 export function ForecastTimeline({forecast}: {forecast: Forecast}) {
   const {t} = useTranslation();
   const {today, resumeDate, endDate, entries} = forecast;
+  if (entries.length === 0) {
+    return (
+      <ListCard>
+        <ListRow
+          icon={faCalendarDays}
+          title={t('planning.forecast.noEntriesTitle')}
+          subtitle={t('planning.forecast.noEntriesMessage')}
+        />
+      </ListCard>
+    );
+  }
+
+  const lapsedEntries = entries.filter(({status}) => status === 'red');
+  const currentEntries = entries.filter(({status}) => status !== 'red');
 
   const renderNodes = (nodeEntries: ForecastEntry[]) =>
     [...groupByKey(nodeEntries, ({dueDate}) => dueDate)].map(
       ([date, dateEntries]) => (
         <TimelineNode
           key={date}
+          isFirst={date === lapsedEntries[0]?.dueDate}
+          isLast={date === currentEntries.at(-1)?.dueDate}
           marker={<DateTile date={date} caption="shortMonth" />}>
           {dateEntries.map(entry => (
             <EntryRow key={entry.item.id} entry={entry} today={today} />
@@ -44,14 +62,18 @@ export function ForecastTimeline({forecast}: {forecast: Forecast}) {
         })}
       />
       <Card style={styles.card}>
-        {renderNodes(entries.filter(({status}) => status === 'red'))}
-        <TimelineNode marker={<IconTile icon={faHelicopter} />} isHighlighted>
+        {renderNodes(lapsedEntries)}
+        <TimelineNode
+          marker={<IconTile icon={faHelicopter} />}
+          isFirst={lapsedEntries.length === 0}
+          isLast={currentEntries.length === 0}
+          isHighlighted>
           <ListRow
             title={t('planning.forecast.resume')}
             subtitle={formatDate(resumeDate, 'fullWithWeekday')}
           />
         </TimelineNode>
-        {renderNodes(entries.filter(({status}) => status !== 'red'))}
+        {renderNodes(currentEntries)}
       </Card>
     </>
   );

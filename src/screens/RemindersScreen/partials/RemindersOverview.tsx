@@ -13,7 +13,10 @@ import {NotificationPreview} from './NotificationPreview';
 export function RemindersOverview({reminders}: {reminders: Reminder[]}) {
   const {t} = useTranslation();
   const settings = useReminderSettings();
-  const isActive = settings.isEnabled && settings.error === null;
+  const {isEnabled, error} = settings;
+  const listTitle = error
+    ? t(`planning.reminders.${error}.badge`)
+    : t(`planning.reminders.${isEnabled ? 'upcoming' : 'inactive'}`);
   const [nextReminder] = reminders;
   return (
     <Column gap="cardGap" style={styles.overview}>
@@ -21,7 +24,7 @@ export function RemindersOverview({reminders}: {reminders: Reminder[]}) {
         <SwitchRow
           title={t('planning.reminders.switchTitle')}
           subtitle={t('planning.reminders.switchHint')}
-          isOn={settings.isEnabled}
+          isOn={isEnabled}
           onChange={settings.setIsEnabled}
         />
       </ListCard>
@@ -30,9 +33,7 @@ export function RemindersOverview({reminders}: {reminders: Reminder[]}) {
         <>
           <NotificationPreview reminder={nextReminder} />
           <SectionHeader
-            title={t(
-              `planning.reminders.${isActive ? 'upcoming' : 'inactive'}`,
-            )}
+            title={listTitle}
             detail={t('planning.reminders.count', {count: reminders.length})}
           />
         </>

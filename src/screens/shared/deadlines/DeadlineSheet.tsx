@@ -66,8 +66,8 @@ export function DeadlineSheet({
         maxLength={MAX_ITEM_NAME_LENGTH}
         autoCapitalize="sentences"
       />
-      <DueDateField control={control} />
       <DividedList>
+        <DueDateField control={control} />
         <AmberDaysField control={control} />
         <RepeatField control={control} />
         <PrivacyField control={control} />

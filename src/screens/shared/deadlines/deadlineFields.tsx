@@ -7,8 +7,10 @@ import {Text} from '@components/atoms/Text';
 import {Stepper} from '@components/molecules/Stepper';
 import {SwitchRow} from '@components/molecules/SwitchRow';
 import type {DeadlineControl} from '@hooks/planning/useDeadlineEditor';
+import {spacing} from '@theme/tokens';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {DateRow} from '../DateRow';
 
 const AMBER_LIMITS = {min: 0, max: MAX_DEADLINE_AMBER_DAYS};
@@ -22,12 +24,14 @@ export function DueDateField({control}: FieldProps) {
   const {t} = useTranslation();
   const {field} = useController({control, name: 'dueDate'});
   return (
-    <DateRow
-      title={t('planning.deadlineEditor.dueDate')}
-      hint={t('planning.deadlineEditor.dueDateHint')}
-      value={field.value}
-      onChange={field.onChange}
-    />
+    <View style={styles.dueDate}>
+      <DateRow
+        title={t('planning.deadlineEditor.dueDate')}
+        hint={t('planning.deadlineEditor.dueDateHint')}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </View>
   );
 }
 
@@ -83,10 +87,14 @@ export function PrivacyField({control}: FieldProps) {
     <SwitchRow
       title={t('planning.deadlineEditor.private')}
       subtitle={t(
-        `planning.deadlineDetail.${field.value ? 'privateHint' : 'sharedHint'}`,
+        field.value
+          ? 'planning.deadlineDetail.privateHint'
+          : 'planning.deadlineEditor.sharedHint',
       )}
       isOn={field.value}
       onChange={field.onChange}
     />
   );
 }
+
+const styles = StyleSheet.create({dueDate: {paddingBottom: spacing.sm}});
