@@ -7,14 +7,16 @@ import {
   buildRule,
 } from '../../dev/testing/builders';
 import {
+  clickButtons,
+  fillFields,
   getButton,
   getRadio,
   getVisibleText,
   openSetting,
-  openTab,
+  restartApp,
 } from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureScreenAt} from './captureScreen';
 
 async function captureDetail(page, itemLabel, name) {
   await getButton(page, itemLabel).first().click();
@@ -43,6 +45,46 @@ test('period adjustment', async ({openDevice}) => {
   await captureScreen(page, 'currency-adjust');
 });
 
+test('waived period and earlier periods', async ({openDevice}) => {
+  const periodOverrides = [
+    {periodStart: '2026-08-01', requiredAmount: 0, note: 'Advanced course'},
+    {periodStart: '2026-02-01', requiredAmount: 320, note: ''},
+  ];
+  const page = await openDevice({
+    seed: {
+      ...buildSampleLogbook(TODAY),
+      rules: [buildPeriodRule({effectiveDate: '2025-03-01', periodOverrides})],
+    },
+  });
+  await captureDetail(page, /^Semiannual hours/, 'waived');
+  await getButton(page, 'Earlier periods').click();
+  await captureScreenAt(
+    getButton(page, 'Earlier periods'),
+    'currency-detail-earlier-periods',
+  );
+  await getButton(page, /^Aug 2026 to Jan 2027/).click();
+  await fillFields(page, {'Months available': '7'});
+  await captureScreen(page, 'currency-adjust-error');
+});
+
+test('new and deleted minimums', async ({openDevice}) => {
+  const page = await openDevice({seed: buildSampleLogbook(TODAY)});
+  await clickButtons(page, /^NVG, Due soon/, 'Minimums', 'Add minimum');
+  await captureScreen(page, 'currency-rule-new');
+  await fillFields(page, {Name: 'Night hoist'});
+  await getRadio(page, 'Annual').click();
+  await getRadio(page, 'Events').click();
+  await fillFields(page, {'Flights required': '40'});
+  await captureScreenAt(getRadio(page, 'Events'), 'currency-rule-annual');
+  await getRadio(page, 'Other…').click();
+  await captureScreenAt(getRadio(page, 'Other…'), 'currency-rule-custom-tag');
+
+  await clickButtons(page, 'Save minimum', /^NVG, /, 'Delete');
+  await captureScreen(page, 'currency-rule-delete');
+  await clickButtons(page, 'Delete minimum', 'Back');
+  await captureScreen(page, 'currency-detail-deleted');
+});
+
 test('changed period dates', async ({openDevice}) => {
   const periodOverrides = [
     {periodStart: '2026-08-01', requiredAmount: 600, note: ''},
@@ -59,7 +101,8 @@ test('changed period dates', async ({openDevice}) => {
   await captureScreen(page, 'currency-period-change');
 
   await getButton(page, 'Change dates').click();
-  await openTab(page, 'Dashboard');
+  await expect(page.getByText('Profile saved')).toBeVisible();
+  await restartApp(page);
   await captureDetail(page, /^Semiannual hours/, 'orphaned-adjustment');
 });
 
@@ -150,6 +193,8 @@ test('long text', async ({openDevice}) => {
   await expect(getVisibleText(page, 'Readiness')).toBeVisible();
   await captureScreen(page, 'currency-dashboard-long-text');
   await captureDetail(page, /^Overwater/, 'long-text');
-  await getVisibleText(page, 'Evaluation').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'currency-detail-long-text-flights');
+  await captureScreenAt(
+    getVisibleText(page, 'Gunnery'),
+    'currency-detail-long-text-flights',
+  );
 });

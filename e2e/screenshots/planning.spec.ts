@@ -8,13 +8,15 @@ import {
   buildRule,
 } from '../../dev/testing/builders';
 import {
+  clickButtons,
   fillFields,
   getButton,
   openSetting,
-  setDeviceState,
+  openTab,
+  resumeApp,
 } from '../support/deviceActions';
 import {test, TODAY} from '../support/fixtures';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureScreenAt} from './captureScreen';
 
 const LONG_NAME = 'Underwater egress and sea survival class';
 
@@ -36,43 +38,93 @@ function buildLongTextSeed() {
   };
 }
 
+/** A listener that throws makes the stand-in's `replaceSchedule` reject. */
+function rejectNotificationScheduling(page) {
+  return page.evaluate(() => {
+    window.deviceControls.deviceStore.subscribe((state, previousState) => {
+      if (
+        state.scheduledNotifications !== previousState.scheduledNotifications
+      ) {
+        throw new Error('replaceSchedule failed');
+      }
+    });
+  });
+}
+
 test('forecast', async ({openDevice}) => {
   const page = await openDevice({seed: buildPreviewLogbook(TODAY)});
   await getButton(page, 'Forecast').waitFor();
   await captureScreen(page, 'planning-dashboard');
   await getButton(page, 'Forecast').click();
   await captureScreen(page, 'planning-forecast');
-  await getButton(page, /^NVG evaluation/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'planning-forecast-timeline');
+  await captureScreenAt(
+    getButton(page, /^NVG evaluation/),
+    'planning-forecast-timeline',
+  );
   await page.getByText('Still to fly').click();
-  await captureScreen(page, 'planning-forecast-requirements');
+  await captureScreenAt(
+    getButton(page, /Lapsed$/),
+    'planning-forecast-requirements',
+  );
 });
 
 test('deadlines', async ({openDevice}) => {
   const page = await openDevice({seed: buildPreviewLogbook(TODAY)});
-  await getButton(page, /^NVG evaluation/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'planning-dashboard-deadlines');
+  await captureScreenAt(
+    getButton(page, /^NVG evaluation/),
+    'planning-dashboard-deadlines',
+  );
   await getButton(page, 'Manage deadlines').click();
   await captureScreen(page, 'planning-deadlines');
   await getButton(page, /^Flight physical/).click();
   await captureScreen(page, 'planning-deadline');
   await getButton(page, 'Edit').click();
   await captureScreen(page, 'planning-deadline-editor');
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'planning-deadline-delete');
+});
+
+test('deadline that does not repeat', async ({openDevice}) => {
+  const deadlines = [buildDeadline({name: 'Dunker', repeatMonths: null})];
+  const page = await openDevice({seed: {profile: buildProfile(), deadlines}});
+  await getButton(page, 'Forecast').waitFor();
+  await captureScreen(page, 'planning-dashboard-deadline-only');
+  await getButton(page, 'Forecast').click();
+  await captureScreen(page, 'planning-forecast-nothing-due');
+  await page.getByText('Still to fly').click();
+  await captureScreenAt(
+    page.getByText('No hours outstanding'),
+    'planning-forecast-no-requirements',
+  );
+
+  await clickButtons(page, 'Back', 'Manage deadlines', 'Mark done: Dunker');
+  await captureScreen(page, 'planning-finish-deadline');
+  await clickButtons(page, 'Cancel', 'Add deadline', 'Save deadline');
+  await captureScreen(page, 'planning-deadline-error');
 });
 
 test('reminders', async ({openDevice}) => {
   const page = await openDevice({seed: buildPreviewLogbook(TODAY)});
   await openSetting(page, 'Reminders');
+  await captureScreen(page, 'planning-reminders-off');
   await page.getByRole('switch').click();
   await captureScreen(page, 'planning-reminders');
-  await setDeviceState(page, {
-    isForeground: false,
-    hasNotificationPermission: false,
-  });
-  await setDeviceState(page, {isForeground: true});
+  await resumeApp(page, {hasNotificationPermission: false});
   await captureScreen(page, 'planning-reminders-blocked');
   await getButton(page, 'Back').click();
   await captureScreen(page, 'planning-settings');
+});
+
+test('reminder scheduling failure', async ({openDevice}) => {
+  const page = await openDevice({seed: buildPreviewLogbook(TODAY)});
+  await openSetting(page, 'Reminders');
+  await rejectNotificationScheduling(page);
+  await page.getByRole('switch').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'planning-reminders-failed');
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Dashboard');
+  await captureScreen(page, 'planning-dashboard-reminders-failed');
 });
 
 test('opening totals', async ({openDevice}) => {
@@ -84,8 +136,10 @@ test('opening totals', async ({openDevice}) => {
   await captureScreen(page, 'planning-total-editor');
   await fillFields(page, {Combat: '400'});
   await getButton(page, 'Save opening total').click();
-  await page.getByText(/^Combat cannot/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'planning-total-error');
+  await captureScreenAt(
+    page.getByText(/^Combat cannot/),
+    'planning-total-error',
+  );
 });
 
 test('empty states', async ({openDevice}) => {
