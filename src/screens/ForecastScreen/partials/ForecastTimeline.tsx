@@ -22,9 +22,10 @@ import {TimelineNode} from './TimelineNode';
 /** The due dates in order. Those above the resume date lapse. */
 export function ForecastTimeline({forecast}: {forecast: Forecast}) {
   const {t} = useTranslation();
-  const {today, resumeDate, endDate, entries} = forecast;
+  const {today, resumeDate, endDate, entries, redItems} = forecast;
   if (entries.length === 0) {
-    return (
+    // A red item, listed separately, can still have a due date ahead.
+    return redItems.length > 0 ? null : (
       <ListCard>
         <ListRow
           icon={faCalendarDays}
