@@ -86,7 +86,7 @@ test('shows a commander the status and sends their device no flight', async ({
 
   await clickButtons(commander, /^CW3 JRT, Due soon, 20 days/);
 
-  await expect(getVisibleText(commander, /^Due 28\sJan 2027/)).toBeVisible();
+  await expect(getVisibleText(commander, /^Due 28\sJan\s2027/)).toBeVisible();
   const {id, date, tail, mission, remarks, tags} = flight;
   for (const text of [
     id,

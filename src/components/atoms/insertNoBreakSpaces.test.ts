@@ -1,11 +1,17 @@
 import {insertNoBreakSpaces} from './insertNoBreakSpaces';
 
-test('joins a day to its month', () => {
-  expect(insertNoBreakSpaces('Due 28 Jan 2027')).toBe('Due 28\u00a0Jan 2027');
+test('joins the parts of a date', () => {
+  expect(insertNoBreakSpaces('Due 28 Jan 2027')).toBe(
+    'Due 28\u00a0Jan\u00a02027',
+  );
 });
 
 test('joins hours to their unit', () => {
   expect(insertNoBreakSpaces('1.0 h short')).toBe('1.0\u00a0h short');
+});
+
+test('joins a form to its number', () => {
+  expect(insertNoBreakSpaces('DA Form 759')).toBe('DA Form\u00a0759');
 });
 
 test('joins a separator to the preceding word', () => {

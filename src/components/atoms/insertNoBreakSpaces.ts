@@ -1,8 +1,14 @@
-/** Matches the space in "28 Jan", the space in "1.5 h" and the space before a middle dot. */
-const NO_BREAK_PATTERN =
-  /\d (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|h)\b| ·/g;
+const MONTH = 'Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec';
+
+/** Matches the spaces in "28 Jan 2027", "1.5 h" and "Form 759", and the one before a middle dot. */
+const NO_BREAK_PATTERN = new RegExp(
+  `\\d (?:${MONTH})\\b(?: \\d{4})?|\\d h\\b|Form \\d| ·`,
+  'g',
+);
 
 /** For display only: exported files and accessibility labels keep ordinary spaces. */
 export function insertNoBreakSpaces(text: string): string {
-  return text.replace(NO_BREAK_PATTERN, match => match.replace(' ', '\u00a0'));
+  return text.replace(NO_BREAK_PATTERN, match =>
+    match.replaceAll(' ', '\u00a0'),
+  );
 }

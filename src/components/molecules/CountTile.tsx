@@ -6,9 +6,19 @@ import {TONE_ICONS} from '@components/atoms/toneIcons';
 import {Touchable} from '@components/atoms/Touchable';
 import type {Tone} from '@theme/colors';
 import {createThemedStyles} from '@theme/theme';
-import {radius, shadow, spacing, typography} from '@theme/tokens';
+import {
+  getMaxFontScale,
+  radius,
+  shadow,
+  spacing,
+  typography,
+} from '@theme/tokens';
 import {useIsCompact} from '@theme/useIsCompact';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+
+/** The width of the longest label at a font scale of 1. */
+const LABEL_WIDTH = 64;
 
 interface CountTileProps {
   count: number;
@@ -22,7 +32,7 @@ interface CountTileProps {
   onPress(): void;
 }
 
-/** A count that filters the list below it. Three share a `Row`. */
+/** A count that filters the list below it. Three share a `Row`, which wraps at large text sizes. */
 export function CountTile({
   count,
   maxCount = count,
@@ -36,6 +46,11 @@ export function CountTile({
   const styles = useStyles();
   const {t} = useTranslation();
   const isCompact = useIsCompact();
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    getMaxFontScale('caption'),
+  );
+  const minWidth = LABEL_WIDTH * fontScale + 2 * spacing.md;
   const countText = t('common.number', {value: count});
   return (
     <Touchable
@@ -43,7 +58,7 @@ export function CountTile({
       aria-label={`${countText} ${label}`}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.tile, isSelected && styles.selected]}>
+      style={[styles.tile, {minWidth}, isSelected && styles.selected]}>
       <Row justify="space-between" isWrapping style={styles.count}>
         <Text variant={maxCount < 1000 ? 'figure' : 'button'}>{countText}</Text>
         {isCompact ? (

@@ -2,6 +2,7 @@ import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
 import {createThemedStyles} from '@theme/theme';
 import {radius, shadow, size, spacing} from '@theme/tokens';
+import {useIsCompact} from '@theme/useIsCompact';
 import {View} from 'react-native';
 import type {Option} from './option';
 
@@ -20,6 +21,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  // Elsewhere each segment takes the width of its label, so that no word breaks.
+  const hasEqualWidths = !useIsCompact() && options.length === 2;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -30,7 +33,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}>
+            style={[styles.touchTarget, hasEqualWidths && styles.equalWidth]}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant={isSelected ? 'labelBold' : 'label'}
@@ -54,6 +57,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceVariant,
   },
   touchTarget: {flexGrow: 1, minHeight: size.touchTarget, padding: spacing.xs},
+  equalWidth: {flexBasis: 0},
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

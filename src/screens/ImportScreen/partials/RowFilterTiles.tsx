@@ -46,7 +46,8 @@ export function RowFilterTiles({
       role="radiogroup"
       aria-label={t('import.preview.rows')}
       gap="sm"
-      align="stretch">
+      align="stretch"
+      isWrapping>
       {tiles.map(({filter, count, tone, icon}) => (
         <CountTile
           key={filter}

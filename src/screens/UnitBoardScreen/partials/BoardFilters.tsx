@@ -12,13 +12,8 @@ import {
   formatStatus,
   STATUSES_BY_URGENCY,
 } from '@screens/shared/unit/unitMappers';
-import {getMaxFontScale, spacing} from '@theme/tokens';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
-
-/** The width of the longest status label at a font scale of 1. */
-const STATUS_LABEL_WIDTH = 56;
 
 function buildOptions(
   allLabel: string,
@@ -37,11 +32,6 @@ export function BoardFilters({
   updateSelection,
 }: BoardControls) {
   const {t} = useTranslation();
-  const fontScale = Math.min(
-    useWindowDimensions().fontScale,
-    getMaxFontScale('caption'),
-  );
-  const minTileWidth = STATUS_LABEL_WIDTH * fontScale + 2 * spacing.md;
   const {airframeNames, itemNames} = useMemo(
     () => listBoardFilterValues(board),
     [board],
@@ -50,21 +40,16 @@ export function BoardFilters({
     <>
       <Row gap="sm" align="stretch" isWrapping>
         {STATUSES_BY_URGENCY.map(status => (
-          <Row
+          <CountTile
             key={status}
-            align="stretch"
-            isFlexible
-            style={{minWidth: minTileWidth}}>
-            <CountTile
-              role="checkbox"
-              icon={TONE_ICONS[status]}
-              tone={counts[status] > 0 ? status : 'neutral'}
-              count={counts[status]}
-              label={formatStatus(status)}
-              isSelected={selection.statuses.includes(status)}
-              onPress={() => toggleStatus(status)}
-            />
-          </Row>
+            role="checkbox"
+            icon={TONE_ICONS[status]}
+            tone={counts[status] > 0 ? status : 'neutral'}
+            count={counts[status]}
+            label={formatStatus(status)}
+            isSelected={selection.statuses.includes(status)}
+            onPress={() => toggleStatus(status)}
+          />
         ))}
       </Row>
       <ChipGroup>
