@@ -24,12 +24,14 @@ export function expectSyncStatus(page: Page, status: string): Promise<void> {
 
 /** Starts on the Welcome screen, the Dashboard or Settings. */
 export async function openSignIn(page: Page): Promise<void> {
-  const signInButton = getButton(page, 'Sign in / create account');
-  await expect(signInButton.or(getSyncStatus(page))).toBeVisible();
+  const welcomeButton = getButton(page, 'Sign in / create account');
+  await expect(welcomeButton.or(getSyncStatus(page))).toBeVisible();
   if (await getSyncStatus(page).isVisible()) {
     await getSyncStatus(page).click();
+    await getButton(page.getByRole('dialog'), /^Sign in/).click();
+  } else {
+    await welcomeButton.click();
   }
-  await signInButton.click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 

@@ -3,6 +3,7 @@ import {SummaryCard} from '@components/molecules/SummaryCard';
 import {useOpenSignIn} from '@hooks/account/useOpenSignIn';
 import {useSyncStore} from '@hooks/sync/useSyncStore';
 import {useMembership} from '@hooks/unit/useMembership';
+import {useMembershipLoadStatus} from '@hooks/unit/useMembershipLoadStatus';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {UnitHeadline} from '@screens/shared/unit/UnitHeadline';
 import {useTranslation} from 'react-i18next';
@@ -15,11 +16,23 @@ export function UnitCard() {
   const openSignIn = useOpenSignIn();
   const sessionStatus = useSyncStore(state => state.sessionStatus);
   const membership = useMembership();
+  const loadStatus = useMembershipLoadStatus();
   if (sessionStatus === 'restoring') {
     return null;
   }
   if (membership?.role === 'commander') {
     return <UnitSummaryCard unitName={membership.unit.name} />;
+  }
+  if (sessionStatus === 'signedIn' && !membership && loadStatus) {
+    return (
+      <SummaryCard>
+        <UnitHeadline
+          label={t('unit.dashboard.title')}
+          title={t('unit.dashboard.loadingTitle')}
+          message={loadStatus.errorMessage ?? t('common.loading')}
+        />
+      </SummaryCard>
+    );
   }
 
   const signedInStep = membership ? 'member' : 'noUnit';

@@ -40,7 +40,11 @@ export function SyncSheet({isVisible, onClose}: SyncSheetProps) {
     />
   ) : (
     <Button
-      label={t('account.signInOrCreate')}
+      label={t(
+        summary.status === 'expired'
+          ? 'account.signIn'
+          : 'account.signInOrCreate',
+      )}
       onPress={() => {
         onClose();
         openSignIn();
