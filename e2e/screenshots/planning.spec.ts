@@ -7,10 +7,12 @@ import {
   buildProfile,
   buildRule,
 } from '../../dev/testing/builders';
+import {registerDevice, signInDevice} from '../support/accountActions';
 import {
   clickButtons,
   fillFields,
   getButton,
+  getVisibleText,
   openSetting,
   openTab,
   resumeApp,
@@ -103,6 +105,20 @@ test('deadline that does not repeat', async ({openDevice}) => {
   await captureScreen(page, 'planning-deadline-error');
 });
 
+test('deadline deleted on another device', async ({openDevice}) => {
+  const deadlines = [buildDeadline({name: 'Dunker'})];
+  const phone = await openDevice({seed: {profile: buildProfile(), deadlines}});
+  const tablet = await openDevice();
+  await signInDevice(tablet, await registerDevice(phone));
+  await clickButtons(phone, /^Dunker/);
+  const push = tablet.waitForResponse(/\/sync\/push/);
+  await clickButtons(tablet, /^Dunker/, 'Edit', 'Delete', 'Delete deadline');
+  await push;
+  await resumeApp(phone);
+  await getVisibleText(phone, 'No longer tracked').waitFor();
+  await captureScreen(phone, 'planning-deadline-deleted');
+});
+
 test('reminders', async ({openDevice}) => {
   const page = await openDevice({seed: buildPreviewLogbook(TODAY)});
   await openSetting(page, 'Reminders');
@@ -152,6 +168,14 @@ test('empty states', async ({openDevice}) => {
   await captureScreen(page, 'planning-reminders-empty');
   await getButton(page, 'Add deadlines').click();
   await captureScreen(page, 'planning-deadlines-empty');
+});
+
+test('no airframes', async ({openDevice}) => {
+  const page = await openDevice({seed: {profile: buildProfile()}});
+  await openSetting(page, 'Opening totals');
+  await captureScreen(page, 'planning-totals-no-airframes');
+  await clickButtons(page, 'Back', /^Minimums/);
+  await captureScreen(page, 'minimums-no-airframes');
 });
 
 test('long deadline and rule names', async ({openDevice}) => {

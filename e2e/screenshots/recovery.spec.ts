@@ -24,6 +24,18 @@ test('unreadable storage and loading', async ({openDevice}) => {
   await captureScreen(page, 'recovery-loading');
 });
 
+test('newer format version', async ({openDevice}) => {
+  const page = await openDevice({seed: {profile: buildProfile()}});
+  await page.evaluate(() =>
+    window.deviceControls.storage.setMany({formatVersion: '99'}),
+  );
+  await restartApp(page);
+  await getVisibleText(page, /^Update Bladetime/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'recovery-newer-format');
+});
+
 test.describe('render error', () => {
   test.use({expectedConsoleMessage: /Cannot read properties of null/});
 

@@ -118,3 +118,7 @@ export async function saveSharedFile(
     content: await readFile(await download.path()),
   };
 }
+
+export function waitForToastHidden(page: Page): Promise<void> {
+  return page.getByRole('alert').waitFor({state: 'hidden'});
+}
