@@ -34,7 +34,13 @@ export async function captureProgress(
     name,
     label,
     startTask,
-  }: {name: string; label: string; startTask(): Promise<void>},
+    whilePaused,
+  }: {
+    name: string;
+    label: string;
+    startTask(): Promise<void>;
+    whilePaused?(): Promise<void>;
+  },
 ): Promise<void> {
   const pause = await page.evaluateHandle(pauseTask, label);
   await startTask();
@@ -43,6 +49,7 @@ export async function captureProgress(
   });
   const bar = page.getByRole('progressbar', {name: label});
   await captureScreenAt(bar, name);
+  await whilePaused?.();
   await pause.evaluate(({resume}) => resume());
   await bar.waitFor({state: 'hidden'});
 }

@@ -124,6 +124,11 @@ test('import progress', async ({openDevice}) => {
     name: 'import-saving',
     label: 'Adding the flights',
     startTask: () => clickButtons(page, 'Import 3,000 flights'),
+    async whilePaused() {
+      await clickButtons(page, 'Back');
+      await captureAt(page, 'Stop this import?', 'import-stop');
+      await clickButtons(page, 'Keep importing');
+    },
   });
   await captureProgress(page, {
     name: 'import-undoing',

@@ -15,10 +15,10 @@ export async function runInTimeSlices<Result>(
     if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
       onProgress(step.value);
       await waitForNextFrame();
-      if (signal?.aborted) {
-        throw new Error('signal was aborted');
-      }
       sliceStartMs = Date.now();
+    }
+    if (signal?.aborted) {
+      throw new Error('signal was aborted');
     }
     step = task.next();
   }

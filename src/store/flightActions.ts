@@ -20,5 +20,5 @@ export function deleteFlight(
   logbook: Logbook,
   flight: Draft<Flight>,
 ): Promise<void> {
-  return saveFlight(logbook, {...flight, deleted: true});
+  return logbook.saveEdit(() => ({drafts: [buildFlightTombstone(flight)]}));
 }

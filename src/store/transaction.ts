@@ -32,6 +32,7 @@ export function* runBuilder<Result extends object>(
   state: LogbookState,
 ): Task<Result> {
   const result = build(state);
+  // A Task is an iterator; an Edit or a Transaction has no `next` property.
   return 'next' in result ? yield* result : result;
 }
 

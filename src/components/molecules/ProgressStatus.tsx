@@ -1,6 +1,8 @@
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Column, Row} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
+import {spacing} from '@theme/tokens';
+import {StyleSheet} from 'react-native';
 
 interface ProgressStatusProps {
   label: string;
@@ -13,7 +15,7 @@ export function ProgressStatus({label, fraction}: ProgressStatusProps) {
     return null;
   }
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.status}>
       <Row justify="space-between" gap="md">
         <Column isFlexible>
           <Text variant="label">{label}</Text>
@@ -26,3 +28,5 @@ export function ProgressStatus({label, fraction}: ProgressStatusProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({status: {paddingBottom: spacing.xs}});

@@ -1,15 +1,19 @@
+import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
 import {faPenToSquare} from '@fortawesome/free-solid-svg-icons/faPenToSquare';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from './Dialog';
 
 export interface DiscardDialogProps {
   isVisible: boolean;
+  /** `stopImport` replaces the wording about edits while an import is written. */
+  kind?: 'discard' | 'stopImport';
   onDiscard(): void;
   onCancel(): void;
 }
 
 export function DiscardDialog({
   isVisible,
+  kind = 'discard',
   onDiscard,
   onCancel,
 }: DiscardDialogProps) {
@@ -18,17 +22,17 @@ export function DiscardDialog({
     <Dialog
       isVisible={isVisible}
       tone="amber"
-      icon={faPenToSquare}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
+      icon={kind === 'discard' ? faPenToSquare : faFileImport}
+      title={t(`common.${kind}.title`)}
+      message={t(`common.${kind}.message`)}
       actions={[
         {
-          label: t('common.discard.confirm'),
+          label: t(`common.${kind}.confirm`),
           variant: 'danger',
           onPress: onDiscard,
         },
       ]}
-      cancelLabel={t('common.discard.cancel')}
+      cancelLabel={t(`common.${kind}.cancel`)}
       onCancel={onCancel}
     />
   );

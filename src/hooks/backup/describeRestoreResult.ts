@@ -19,10 +19,11 @@ export function describeRestoreResult(
   {added = [], updated = [], deleted = [], conflict = []}: RestorePlan,
   overwritesConflicts: boolean,
 ): string {
+  const overwrites = overwritesConflicts ? conflict : [];
   const changes = {
     added,
-    updated: overwritesConflicts ? [...updated, ...conflict] : updated,
-    deleted,
+    updated: [...updated, ...overwrites.filter(({record}) => !record.deleted)],
+    deleted: [...deleted, ...overwrites.filter(({record}) => record.deleted)],
   };
   const sentences = (['added', 'updated', 'deleted'] as const)
     .filter(effect => changes[effect].length > 0)

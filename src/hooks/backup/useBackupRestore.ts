@@ -66,7 +66,7 @@ export function useBackupRestore() {
   const [preview, setPreview] = useState<RestorePreview | null>(null);
   const [isPreviewVisible, setIsPreviewVisible] = useState(false);
 
-  const confirm = useProgressAction(
+  const confirmAction = useProgressAction(
     async (runTask, backup: Backup, overwritesConflicts: boolean) => {
       const plan = await restoreBackup(logbook, backup, {
         overwritesConflicts,
@@ -77,7 +77,7 @@ export function useBackupRestore() {
     },
   );
 
-  const chooseFile = useProgressAction(async runTask => {
+  const chooseAction = useProgressAction(async runTask => {
     const bytes = await pickBackupBytes(services.filePicker);
     if (!bytes) {
       return;
@@ -87,21 +87,26 @@ export function useBackupRestore() {
       setPreview(newPreview);
       setIsPreviewVisible(true);
     } else {
-      await confirm.run(newPreview.backup, false);
+      await confirmAction.run(newPreview.backup, false);
     }
   }, describeRestoreError);
 
   return {
-    chooseFile,
-    saveFraction: confirm.fraction,
+    chooseAction,
+    saveFraction: confirmAction.fraction,
     previewProps: preview && {
       ...preview,
       isVisible: isPreviewVisible,
-      isBusy: confirm.isBusy,
+      isBusy: confirmAction.isBusy,
       onConfirm: (overwritesConflicts: boolean) =>
-        confirm.run(preview.backup, overwritesConflicts),
-      onClose: () => setIsPreviewVisible(false),
+        confirmAction.run(preview.backup, overwritesConflicts),
+      onClose: () => {
+        confirmAction.cancel();
+        setIsPreviewVisible(false);
+      },
       onHidden: () => setPreview(null),
     },
   };
 }
+
+export type BackupRestore = ReturnType<typeof useBackupRestore>;

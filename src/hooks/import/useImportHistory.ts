@@ -34,5 +34,10 @@ export function useImportHistory() {
     }
   });
 
-  return {jobs, undoDialog, requestUndo, undoAction};
+  function cancelUndo() {
+    undoAction.cancel();
+    undoDialog.close();
+  }
+
+  return {jobs, undoDialog, requestUndo, undoAction, cancelUndo};
 }

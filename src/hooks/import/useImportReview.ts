@@ -65,7 +65,7 @@ export function useImportReview(
 
   const hasEdits =
     options !== initialOptions || decisions !== DEFAULT_IMPORT_DECISIONS;
-  const {dialogProps} = useDiscardGuard(hasEdits && !confirmAction.isBusy);
+  const {dialogProps} = useDiscardGuard(hasEdits || confirmAction.isBusy);
 
   return {
     file,

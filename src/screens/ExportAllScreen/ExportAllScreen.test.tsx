@@ -2,11 +2,13 @@ import {screen} from '@testing-library/react-native';
 import version1 from '../../../core/src/backup/fixtures/version1.json';
 import {buildFlight, buildProfile} from '../../../dev/testing/builders';
 import {buildPickedFile} from '../../../dev/testing/createTestDevice';
+import {pauseNextTask} from '../../../dev/testing/pauseNextTask';
 import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
 import {
   openSetting,
   pressButtons,
   pressControl,
+  readStoredFlights,
 } from '../../../dev/testing/screenActions';
 
 const BACKUP_TEXT = JSON.stringify(version1);
@@ -61,6 +63,28 @@ it('names a conflict and applies the backup version on request', async () => {
   await pressButtons('Restore');
 
   expect(device.storage.values.get('records/profile')).toContain('CW3');
+});
+
+it('restores nothing when the preview is closed during the write', async () => {
+  const device = await openExportAll();
+  await chooseBackup(device, BACKUP_TEXT);
+  const resumeTask = pauseNextTask();
+
+  await pressButtons('Restore', 'Close');
+  await resumeTask();
+
+  expect(await readStoredFlights(device)).toEqual([]);
+});
+
+it('stops checking a backup when the user leaves', async () => {
+  const device = await openExportAll();
+  const resumeTask = pauseNextTask();
+  await chooseBackup(device, BACKUP_TEXT);
+
+  await pressButtons('Back');
+  await resumeTask();
+
+  expect(screen.getByText('Stopped. Nothing changed.')).toBeOnTheScreen();
 });
 
 it('keeps the preview open when the write fails', async () => {

@@ -29,7 +29,7 @@ export function ExportAllScreen() {
   );
   const backupExport = useBackupExport();
   const csvExport = useFlightCsvExport();
-  const {chooseFile, saveFraction, previewProps} = useBackupRestore();
+  const {chooseAction, saveFraction, previewProps} = useBackupRestore();
   return (
     <ScrollScreen
       header={
@@ -61,10 +61,10 @@ export function ExportAllScreen() {
         action={csvExport}
         isDisabled={flights.length === 0}
       />
-      <ActionCard kind="restore" icon={faClockRotateLeft} action={chooseFile}>
+      <ActionCard kind="restore" icon={faClockRotateLeft} action={chooseAction}>
         <ProgressStatus
           label={t('reports.restore.progress.checking')}
-          fraction={chooseFile.fraction}
+          fraction={chooseAction.fraction}
         />
       </ActionCard>
       {previewProps && (

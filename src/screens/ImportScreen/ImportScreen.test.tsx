@@ -5,11 +5,13 @@ import {
   buildProfile,
 } from '../../../dev/testing/builders';
 import {buildPickedFile} from '../../../dev/testing/createTestDevice';
+import {pauseNextTask} from '../../../dev/testing/pauseNextTask';
 import {flushUpdates, renderApp} from '../../../dev/testing/renderApp';
 import {
   openSetting,
   pressButtons,
   pressControl,
+  readStoredFlights,
 } from '../../../dev/testing/screenActions';
 
 const HEADER = 'Date,Aircraft,Mission,Day';
@@ -58,13 +60,35 @@ it('rejects an oversized file without reading it', async () => {
   expect(files.pickedFile.readBytes).not.toHaveBeenCalled();
 });
 
+it('adds no flight when the user stops an import', async () => {
+  const device = await openFile(HEADER, '2026-04-07,UH-60M,Training,1.5');
+  const resumeTask = pauseNextTask();
+
+  await pressButtons('Import 1 flight', 'Back', 'Stop import');
+  await resumeTask();
+
+  expect(await readStoredFlights(device)).toHaveLength(1);
+  expect(screen.getByText('Stopped. Nothing changed.')).toBeOnTheScreen();
+});
+
+it('keeps the imported flights when an undo is cancelled', async () => {
+  const device = await openFile(HEADER, '2026-04-07,UH-60M,Training,1.5');
+  await pressButtons('Import 1 flight', 'Done', 'Undo flights.csv');
+  const resumeTask = pauseNextTask();
+
+  await pressButtons('Undo import', 'Cancel');
+  await resumeTask();
+
+  expect(await readStoredFlights(device)).toHaveLength(2);
+});
+
 it('shows a toast when the write finishes after the user has left', async () => {
   const {storage} = await openFile(HEADER, '2026-04-07,UH-60M,Training,1.5');
   let finishWrite;
   jest
     .spyOn(storage, 'setMany')
     .mockReturnValueOnce(new Promise(resolve => (finishWrite = resolve)));
-  await pressButtons('Import 1 flight', 'Back');
+  await pressButtons('Import 1 flight', 'Back', 'Stop import');
 
   finishWrite();
   await flushUpdates();

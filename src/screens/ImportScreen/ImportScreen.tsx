@@ -27,7 +27,7 @@ export function ImportScreen() {
   function showResult(importResult: ImportResult) {
     setResult(importResult);
     closeFile();
-    // The user can leave while a large import is written.
+    // A write that has reached storage completes even when the user leaves.
     if (!navigation.isFocused()) {
       const count = importResult.plan.addedCandidates.length;
       showToast(t('import.summary.title', {count}));

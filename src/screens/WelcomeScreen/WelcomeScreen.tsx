@@ -4,9 +4,9 @@ import {Column} from '@components/atoms/Stack';
 import {Text} from '@components/atoms/Text';
 import {useBottomPadding} from '@components/organisms/useBottomPadding';
 import {useOpenSignIn} from '@hooks/account/useOpenSignIn';
+import {useBackupRestore} from '@hooks/backup/useBackupRestore';
 import {useStackNavigation} from '@navigation/navigationHooks';
 import {useIsFocused} from '@react-navigation/native';
-import {RestoreBackupButton} from '@screens/shared/RestoreBackupButton';
 import {LayerContext} from '@theme/layer';
 import {createThemedStyles} from '@theme/theme';
 import {spacing} from '@theme/tokens';
@@ -14,6 +14,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Introduction} from './partials/Introduction';
+import {RestoreBackupButton} from './partials/RestoreBackupButton';
 
 const WATERMARK_SIZE = 620;
 
@@ -22,6 +23,8 @@ export function WelcomeScreen() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const openSignIn = useOpenSignIn();
+  const restore = useBackupRestore();
+  const isRestoring = restore.chooseAction.isBusy;
   const isFocused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = useBottomPadding();
@@ -42,15 +45,17 @@ export function WelcomeScreen() {
           <Column gap="sm">
             <Button
               label={t('onboarding.welcome.useOffline')}
+              isDisabled={isRestoring}
               onPress={() => navigation.navigate('Setup')}
             />
             <Button
               variant="secondary"
               label={t('onboarding.welcome.signIn')}
+              isDisabled={isRestoring}
               onPress={openSignIn}
             />
             <Column>
-              <RestoreBackupButton />
+              <RestoreBackupButton restore={restore} />
               <Text variant="caption" isSecondary isCentered>
                 {t('onboarding.welcome.terms')}
               </Text>

@@ -108,6 +108,7 @@ export function RestoreSheet({
             })}
             subtitle={t('reports.restore.useBackupHint')}
             isOn={overwritesConflicts}
+            isDisabled={isBusy}
             onChange={setOverwritesConflicts}
           />
         </>

@@ -15,7 +15,8 @@ import {describeJob, describeUndo} from '../mappers/historyMappers';
 export function ImportHistory() {
   const {t} = useTranslation();
   const isCompact = useIsCompact();
-  const {jobs, undoDialog, requestUndo, undoAction} = useImportHistory();
+  const {jobs, undoDialog, requestUndo, undoAction, cancelUndo} =
+    useImportHistory();
 
   return (
     <>
@@ -60,7 +61,7 @@ export function ImportHistory() {
             onPress: undoAction.run,
           },
         ]}
-        onCancel={undoDialog.close}>
+        onCancel={cancelUndo}>
         <ProgressStatus
           label={t('import.progress.undoing')}
           fraction={undoAction.fraction}

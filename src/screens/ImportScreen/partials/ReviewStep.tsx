@@ -96,7 +96,10 @@ export function ReviewStep({
         review={review}
         onClose={() => setIsMappingVisible(false)}
       />
-      <DiscardDialog {...review.discardDialogProps} />
+      <DiscardDialog
+        {...review.discardDialogProps}
+        kind={isSaving ? 'stopImport' : 'discard'}
+      />
     </ScreenFrame>
   );
 }

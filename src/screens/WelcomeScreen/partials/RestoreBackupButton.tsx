@@ -1,15 +1,15 @@
 import {Button} from '@components/atoms/Button';
 import {ProgressStatus} from '@components/molecules/ProgressStatus';
-import {useBackupRestore} from '@hooks/backup/useBackupRestore';
+import type {BackupRestore} from '@hooks/backup/useBackupRestore';
 import {size} from '@theme/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 /** For a logbook with no profile yet, which is restored without a preview. */
-export function RestoreBackupButton() {
+export function RestoreBackupButton({restore}: {restore: BackupRestore}) {
   const {t} = useTranslation();
-  const {chooseFile, saveFraction} = useBackupRestore();
-  const fraction = saveFraction ?? chooseFile.fraction;
+  const {chooseAction, saveFraction} = restore;
+  const fraction = saveFraction ?? chooseAction.fraction;
   if (fraction !== null) {
     const phase = saveFraction === null ? 'checking' : 'saving';
     return (
@@ -25,8 +25,8 @@ export function RestoreBackupButton() {
     <Button
       variant="link"
       label={t('reports.exportAll.restore.action')}
-      isBusy={chooseFile.isBusy}
-      onPress={chooseFile.run}
+      isBusy={chooseAction.isBusy}
+      onPress={chooseAction.run}
     />
   );
 }
