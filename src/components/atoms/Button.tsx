@@ -55,7 +55,10 @@ export function Button({
   accessibilityLabel = label,
 }: ButtonProps) {
   const colors = useColors();
-  const {fill, content} = useButtonColorNames(variant);
+  // Faded lime looks olive, so a disabled primary button takes the secondary colors.
+  const {fill, content} = useButtonColorNames(
+    isDisabled && variant === 'primary' ? 'secondary' : variant,
+  );
   return (
     <Touchable
       aria-label={accessibilityLabel}

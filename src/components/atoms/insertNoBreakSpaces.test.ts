@@ -10,8 +10,8 @@ test('joins hours to their unit', () => {
   expect(insertNoBreakSpaces('1.0 h short')).toBe('1.0\u00a0h short');
 });
 
-test('joins a form to its number', () => {
-  expect(insertNoBreakSpaces('DA Form 759')).toBe('DA Form\u00a0759');
+test('joins the name of a form', () => {
+  expect(insertNoBreakSpaces('DA Form 759')).toBe('DA\u00a0Form\u00a0759');
 });
 
 test('joins a separator to the preceding word', () => {

@@ -48,7 +48,11 @@ export function DeleteAccountScreen() {
         <SwitchRow
           icon={faMobileScreen}
           title={t('account.deleteAccount.keepLogbook')}
-          subtitle={logbookOutcome}
+          subtitle={
+            shouldKeepLogbook
+              ? logbookOutcome
+              : t('account.deleteAccount.keepLogbookOff')
+          }
           isOn={shouldKeepLogbook}
           isDisabled={submit.isBusy}
           onChange={setShouldKeepLogbook}

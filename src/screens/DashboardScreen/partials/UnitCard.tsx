@@ -31,6 +31,13 @@ export function UnitCard() {
           title={t('unit.dashboard.loadingTitle')}
           message={loadStatus.errorMessage ?? t('common.loading')}
         />
+        {loadStatus.errorMessage !== null && (
+          <Button
+            label={t('common.retry')}
+            isBusy={loadStatus.isLoading}
+            onPress={loadStatus.retry}
+          />
+        )}
       </SummaryCard>
     );
   }

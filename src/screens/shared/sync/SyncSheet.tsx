@@ -31,7 +31,7 @@ export function SyncSheet({isVisible, onClose}: SyncSheetProps) {
 
   const footer = summary.isSignedIn ? (
     <Button
-      variant={needsAttention || !summary.isOnline ? 'secondary' : 'primary'}
+      variant={needsAttention ? 'secondary' : 'primary'}
       label={t('account.sync.syncNow')}
       icon={faArrowsRotate}
       isBusy={summary.isSyncing}
