@@ -3,7 +3,7 @@ import {captureScreenAt} from './captureScreen';
 
 /**
  * Runs in the page. Advancing the clock at each read makes every batch outlast a time slice, on a
- * fast machine too. A task waits for a frame between slices, so withholding frames then pauses it.
+ * fast machine too. A task waits for a frame between slices, so withholding it then pauses it.
  */
 function pauseTask(label: string) {
   const getNowMs = Date.now;
@@ -13,7 +13,8 @@ function pauseTask(label: string) {
   Date.now = () => getNowMs() + (offsetMs += 50);
   window.requestAnimationFrame = callback => {
     const bar = document.querySelector(`[aria-label="${label}"]`);
-    return Number(bar?.ariaValueNow) >= 30
+    const isTaskFrame = new Error().stack?.includes('waitForNextFrame');
+    return isTaskFrame && Number(bar?.ariaValueNow) >= 30
       ? callbacks.push(callback)
       : requestFrame(callback);
   };

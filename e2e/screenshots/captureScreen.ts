@@ -6,7 +6,7 @@ const OUTPUT_DIRECTORY = `${__dirname}/../../output/screenshots`;
 const SMALL_VIEWPORT = {width: 320, height: 568};
 const DEFAULT_VIEWPORT = {width: 390, height: 844};
 
-/** Virtualized lists measure and lay out over several frames after a resize. */
+/** Virtualized lists measure and lay out over several frames after a resize or a scroll. */
 const LAYOUT_DELAY_MS = 150;
 
 async function expectNoAccessibilityViolations(page: Page, name: string) {
@@ -51,7 +51,9 @@ export async function captureScreen(
 
 /** Captures the screen with `element` scrolled to its center at each size. */
 export function captureScreenAt(element: Locator, name: string): Promise<void> {
-  return captureScreen(element.page(), name, () =>
-    element.evaluate(node => node.scrollIntoView({block: 'center'})),
-  );
+  const page = element.page();
+  return captureScreen(page, name, async () => {
+    await element.evaluate(node => node.scrollIntoView({block: 'center'}));
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+  });
 }

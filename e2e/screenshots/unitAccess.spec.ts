@@ -133,7 +133,6 @@ test('session ended', async ({openDevice}) => {
   await captureScreen(commander, 'unit-no-access-load-error');
   await clickButtons(commander, 'Back');
   await captureScreen(commander, 'unit-dashboard-load-error');
-  await clickButtons(commander, 'Unit');
   await commander.unroute(PULL_URL);
   await clickButtons(commander, 'Try again');
   await getButton(commander, 'Open unit board').waitFor();
