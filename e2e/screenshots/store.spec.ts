@@ -41,3 +41,18 @@ test('commander store image', async ({openDevice}) => {
   await getButton(page, 'Open unit board').click();
   await captureStoreImage(page, 'unit-board', /^CW3 JRT/);
 });
+
+test.describe('iPad', () => {
+  test.use({deviceScaleFactor: 2});
+
+  test('aviator store images', async ({openDevice}) => {
+    const page = await openDevice();
+    await signInDevice(page, TEST_LOGINS.aviator);
+    // 2064 × 2752 pixels. Set after launch, because a wide window would start in the phone frame.
+    await page.setViewportSize({width: 1032, height: 1376});
+    await captureStoreImage(page, 'ipad-dashboard', /^NVG/);
+
+    await openTab(page, 'Reports');
+    await captureStoreImage(page, 'ipad-reports', /^Day/);
+  });
+});
