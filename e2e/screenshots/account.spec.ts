@@ -17,6 +17,7 @@ import {
   openTab,
   restartApp,
   setDeviceState,
+  waitForToastHidden,
 } from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
 import {captureScreen} from './captureScreen';
@@ -57,7 +58,7 @@ test('requests in progress', async ({openDevice}) => {
   await openSignIn(page);
   await submitCredentials(page, TEST_LOGINS.aviator, 'Sign in');
   await expect(getVisibleText(page, 'Getting your logbook')).toBeVisible();
-  await expect(page.getByRole('alert')).toBeHidden();
+  await waitForToastHidden(page);
   await captureScreen(page, 'account-first-sync-loading');
 });
 
@@ -69,7 +70,7 @@ test('account screens', async ({openDevice}) => {
     password,
   });
   await openTab(page, 'Settings');
-  await expect(page.getByRole('alert')).toBeHidden();
+  await waitForToastHidden(page);
   await captureScreen(page, 'account-card');
   await getButton(page, 'Delete all data').click();
   await captureScreen(page, 'account-delete-all-data');
@@ -109,7 +110,7 @@ test('unsynced changes and an expired session', async ({openDevice}) => {
   await getField(page, 'Rank (optional)').fill('CW4');
   await getButton(page, 'Save profile').click();
   await expectSyncStatus(page, '1 change pending');
-  await expect(page.getByRole('alert')).toBeHidden();
+  await waitForToastHidden(page);
   await captureScreen(page, 'account-card-pending');
   await getButton(page, 'Delete all data').click();
   await captureScreen(page, 'account-delete-all-data-unsynced');
@@ -125,6 +126,6 @@ test('unsynced changes and an expired session', async ({openDevice}) => {
   );
   await setDeviceState(page, {isAirplaneMode: false});
   await expect(getVisibleText(page, 'You are signed out')).toBeVisible();
-  await expect(page.getByRole('alert')).toBeHidden();
+  await waitForToastHidden(page);
   await captureScreen(page, 'account-signed-out');
 });

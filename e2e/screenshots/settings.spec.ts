@@ -14,6 +14,7 @@ import {
   openSetting,
   openTab,
   restartApp,
+  waitForToastHidden,
 } from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
 import {captureScreen, captureScreenAt} from './captureScreen';
@@ -39,12 +40,12 @@ test('settings', async ({openDevice}) => {
   await getButton(page, 'Merge').click();
   await getButton(page, /^UH-60M/).click();
   await getButton(page, 'Delete').click();
-  await expect(page.getByRole('alert')).toBeHidden();
+  await waitForToastHidden(page);
   await captureScreen(page, 'settings-airframe-delete');
   await getButton(page, 'Delete airframe').click();
   await expect(getVisibleText(page, 'No airframes yet')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(page.getByRole('alert')).toBeHidden();
+  await waitForToastHidden(page);
   await captureScreen(page, 'settings-airframes-empty');
 
   await getButton(page, 'Back').click();

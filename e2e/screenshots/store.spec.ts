@@ -1,6 +1,6 @@
 import {TEST_LOGINS} from '../../dev/testLogins';
 import {signInDevice} from '../support/accountActions';
-import {getButton, openTab} from '../support/deviceActions';
+import {getButton, openTab, waitForToastHidden} from '../support/deviceActions';
 import {expect, test} from '../support/fixtures';
 import {chooseHours} from '../support/flightActions';
 
@@ -11,7 +11,7 @@ test.use({viewport: {width: 430, height: 932}, deviceScaleFactor: 3});
 
 async function captureStoreImage(page, name, expectedButtonName) {
   await expect(getButton(page, expectedButtonName).first()).toBeVisible();
-  await expect(page.getByRole('alert')).toBeHidden();
+  await waitForToastHidden(page);
   await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.png`});
 }
 

@@ -18,6 +18,7 @@ import {
   getButton,
   getVisibleText,
   setDeviceState,
+  waitForToastHidden,
 } from '../support/deviceActions';
 import {expect, test, TODAY} from '../support/fixtures';
 import {captureScreen} from './captureScreen';
@@ -51,7 +52,7 @@ test('synced, failed, offline and expired session', async ({openDevice}) => {
   const page = await openDevice({seed: buildSampleLogbook(TODAY, 30)});
   await registerDevice(page);
   await getSyncStatus(page).click();
-  await expect(page.getByRole('alert')).toBeHidden();
+  await waitForToastHidden(page);
   await captureScreen(page, 'sync-synced');
 
   await page.route(/\/sync\/pull/, route => route.fulfill({status: 503}), {
@@ -92,7 +93,7 @@ test('rejected records', async ({openDevice}) => {
   await saveRecoveryCode(page);
   await expectSyncStatus(page, 'Needs attention');
   await getSyncStatus(page).click();
-  await expect(page.getByRole('alert')).toBeHidden();
+  await waitForToastHidden(page);
   await captureScreen(page, 'sync-rejected');
 });
 
@@ -149,12 +150,12 @@ test('conflict sheet', async ({openDevice}) => {
   await getButton(page, 'Decide later').click();
   await expectSyncStatus(page, 'Needs attention');
   await getSyncStatus(page).click();
-  await expect(page.getByRole('alert')).toBeHidden();
+  await waitForToastHidden(page);
   await captureScreen(page, 'sync-needs-attention');
   await getButton(page, /^3 entries changed/).click();
   for (const name of ['deleted', 'flight', 'long-text']) {
     await expect(getButton(page, 'Keep the other')).toBeEnabled();
-    await expect(page.getByRole('alert')).toBeHidden();
+    await waitForToastHidden(page);
     await captureScreen(page, `sync-conflict-${name}`);
     await getButton(page, 'Keep the other').click();
   }
