@@ -1,5 +1,5 @@
 import type {Repositories} from '../../server/src/repositories/types';
-import {createTaskQueue} from '../../src/store/taskQueue';
+import {createOperationQueue} from '../../src/store/operationQueue';
 import {createAccountRepository} from './memory/accountRepository';
 import {createAttemptRepository} from './memory/attemptRepository';
 import {createRecordRepository} from './memory/recordRepository';
@@ -13,7 +13,7 @@ import {
 /** Transactions run one at a time, with no rollback and no row-level security. */
 export function createMemoryRepositories(): Repositories {
   const tables = createTables();
-  const enqueueTask = createTaskQueue();
+  const enqueueOperation = createOperationQueue();
   return {
     attempts: createAttemptRepository(tables),
     checkHealth: async () => {},
@@ -28,7 +28,7 @@ export function createMemoryRepositories(): Repositories {
       deleteRows(tables.attemptsByKey, row => row.expiresAt <= now);
     },
     runAsUser: (userId, task) =>
-      enqueueTask(() =>
+      enqueueOperation(() =>
         task({
           userId,
           accounts: createAccountRepository(tables, userId),

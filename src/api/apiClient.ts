@@ -3,7 +3,7 @@ import {
   errorResponseSchema,
   type ApiErrorCode,
 } from '@bladetime/core';
-import {createTaskQueue} from '@store/taskQueue';
+import {createOperationQueue} from '@store/operationQueue';
 import axios, {isAxiosError, isCancel, type AxiosResponse} from 'axios';
 import {z} from 'zod';
 import {ApiError} from './ApiError';
@@ -109,10 +109,10 @@ export function parseResponse<Response>(
 
 /** The client has one request in flight at a time, and sends none while `isOnline` returns false. */
 export function createApiClient(isOnline: () => boolean): ApiClient {
-  const enqueueTask = createTaskQueue();
+  const enqueueOperation = createOperationQueue();
   return {
     sendRequest: (target, request) =>
-      enqueueTask(async () => {
+      enqueueOperation(async () => {
         if (!isOnline()) {
           throw new ApiError('offline', `No connectivity for ${request.path}`);
         }

@@ -4,7 +4,7 @@ import type {
   Unsubscribe,
 } from '@services/types';
 import type {Logbook} from '@store/Logbook';
-import {createTaskQueue} from '@store/taskQueue';
+import {createOperationQueue} from '@store/operationQueue';
 import type {TodayStore} from '@store/todayStore';
 import {buildNotifications} from './reminderNotifications';
 import type {ReminderStore} from './reminderStore';
@@ -35,7 +35,7 @@ export function startReminderScheduler({
   todayStore,
   reminderStore,
 }: SchedulerDependencies): Unsubscribe {
-  const enqueueTask = createTaskQueue();
+  const enqueueOperation = createOperationQueue();
   /** null while the system's schedule is unknown: at launch, and after a failed replacement. */
   let appliedScheduleJson: string | null = null;
   let cancelTimer = () => {};
@@ -65,7 +65,7 @@ export function startReminderScheduler({
 
   function rescheduleNow() {
     cancelTimer();
-    enqueueTask(updateSchedule).catch(() =>
+    enqueueOperation(updateSchedule).catch(() =>
       reminderStore.setState({error: 'schedulingFailed'}),
     );
   }

@@ -23,8 +23,8 @@ import {
   selectInitialSyncState,
   type LogbookState,
 } from './logbookState';
+import {createOperationQueue} from './operationQueue';
 import {RecordTable} from './RecordTable';
-import {createTaskQueue} from './taskQueue';
 import {
   prepareWrite,
   runBuilder,
@@ -47,7 +47,7 @@ export class Logbook {
   readonly clock: Clock;
   private readonly storage: KeyValueStorage;
   private readonly tables = new Map<RecordType, RecordTable>();
-  private readonly enqueueTask = createTaskQueue();
+  private readonly enqueueOperation = createOperationQueue();
 
   constructor({storage, clock}: {storage: KeyValueStorage; clock: Clock}) {
     this.storage = storage;
@@ -69,7 +69,7 @@ export class Logbook {
 
   /** Never rejects: a failure sets `status`, which blocks every write. */
   load(): Promise<void> {
-    return this.enqueueTask(async () => {
+    return this.enqueueOperation(async () => {
       this.resetMemory('loading');
       try {
         const {partitions, documents} = await readLogbook(this.storage);
@@ -95,7 +95,7 @@ export class Logbook {
     buildTransaction: Builder<Transaction>,
     runTask: TaskRunner = completeTask,
   ): Promise<void> {
-    return this.enqueueTask(async () => {
+    return this.enqueueOperation(async () => {
       const state = this.getState();
       if (state.status !== 'ready') {
         throw new StorageError(
@@ -117,7 +117,7 @@ export class Logbook {
 
   /** Deletes every record and document from this device, leaving no tombstones. */
   eraseAll(): Promise<void> {
-    return this.enqueueTask(async () => {
+    return this.enqueueOperation(async () => {
       await this.storage.clear();
       this.resetMemory('ready');
     });

@@ -9,7 +9,7 @@ import {emailSchema} from '@bladetime/core';
 import {DEFAULT_UNIT_DOCUMENTS, NO_UNIT_DOCUMENTS} from '@db/documents/unit';
 import type {Services} from '@services/types';
 import type {Logbook} from '@store/Logbook';
-import {createTaskQueue} from '@store/taskQueue';
+import {createOperationQueue} from '@store/operationQueue';
 import {Connection} from './Connection';
 import {readSecrets, writeSecrets} from './sessionSecrets';
 import {resetSyncStates} from './syncEntries';
@@ -27,7 +27,7 @@ export class AccountSession {
   private readonly logbook: Logbook;
   private readonly syncStore: SyncStore;
   private readonly apiClient: ApiClient;
-  private readonly enqueueTask = createTaskQueue();
+  private readonly enqueueOperation = createOperationQueue();
   private connection: Connection | null = null;
 
   constructor(
@@ -51,7 +51,7 @@ export class AccountSession {
 
   /** Resumes the stored session of a loaded logbook. Never rejects: a failure leaves it signed out. */
   restoreSession(): Promise<void> {
-    return this.enqueueTask(async () => {
+    return this.enqueueOperation(async () => {
       const {account} = this.logbook.getState();
       const secrets = await readSecrets(this.services.keychain);
       if (account && secrets) {
@@ -74,7 +74,7 @@ export class AccountSession {
     request: SignInRequest,
     {canEraseLogbook = false} = {},
   ): Promise<void> {
-    return this.enqueueTask(async () => {
+    return this.enqueueOperation(async () => {
       const serverUrl = this.validateServerUrl(address);
       const email = emailSchema.parse(request.body.email);
       const {account} = this.logbook.getState();
@@ -114,7 +114,7 @@ export class AccountSession {
   /** Shows `recoveryCode`, also after a restart, until it is set to null. */
   setRecoveryCode(recoveryCode: string | null): Promise<void> {
     this.syncStore.setState({recoveryCode});
-    return this.enqueueTask(async () => {
+    return this.enqueueOperation(async () => {
       const secrets = await readSecrets(this.services.keychain);
       if (secrets) {
         await writeSecrets(this.services.keychain, {...secrets, recoveryCode});
@@ -124,7 +124,7 @@ export class AccountSession {
 
   /** Keeps the logbook, which remembers its account. */
   signOut(): Promise<void> {
-    return this.enqueueTask(() => {
+    return this.enqueueOperation(() => {
       this.connection?.revokeToken();
       return this.endSession();
     });
@@ -132,7 +132,7 @@ export class AccountSession {
 
   /** Erases this device and signs out. The account keeps what was synced. */
   deleteAllData(): Promise<void> {
-    return this.enqueueTask(async () => {
+    return this.enqueueOperation(async () => {
       this.connection?.revokeToken();
       await this.closeConnection('signedOut');
       await this.eraseLogbook();
@@ -146,7 +146,7 @@ export class AccountSession {
     await this.getConnection().sendRequest(
       buildDeleteAccountRequest({password}),
     );
-    await this.enqueueTask(async () => {
+    await this.enqueueOperation(async () => {
       await this.closeConnection('signedOut');
       if (shouldKeepLogbook) {
         await this.logbook.commitTransaction(({storedRecords}) => ({
@@ -177,7 +177,7 @@ export class AccountSession {
       serverUrl,
       token,
       onUnauthorized: () =>
-        this.enqueueTask(async () => {
+        this.enqueueOperation(async () => {
           if (this.connection === connection) {
             await this.endSession('expired');
           }

@@ -1,6 +1,6 @@
 import {t} from '@i18n/i18n';
 import type {Notifications, ScheduledNotification} from '@services/types';
-import {createTaskQueue} from '@store/taskQueue';
+import {createOperationQueue} from '@store/operationQueue';
 import {Linking, Platform} from 'react-native';
 import notifee, {
   AlarmType,
@@ -92,13 +92,13 @@ async function replaceSchedule(
 
 export function createNotifications(): Notifications {
   // Overlapping replacements would leave notifications of the older schedule.
-  const enqueueTask = createTaskQueue();
+  const enqueueOperation = createOperationQueue();
   return {
     hasPermission,
     requestPermission,
     openSystemSettings,
     replaceSchedule: notifications =>
-      enqueueTask(() => replaceSchedule(notifications)),
+      enqueueOperation(() => replaceSchedule(notifications)),
     subscribeToPress: observeNotificationPresses(),
   };
 }
